@@ -1,0 +1,3 @@
+from datetime import timedelta
+
+SCHEDULE: dict[str, timedelta] = {}

@@ -1,0 +1,6 @@
+"""File storage interface."""
+
+from typing import Protocol
+
+
+class Storage(Protocol): ...

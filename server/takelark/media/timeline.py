@@ -1,0 +1,156 @@
+"""The Timeline: everything that the preview and the renderer draw.
+
+Times are whole frames at 30 fps, and ranges exclude their end. Positions are pixels in the
+1080x1920 frame. Layers from bottom to top: background, clips (zoomed), b-roll, graphics.
+"""
+
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from takelark.schemas import Schema, Text
+
+FRAME_RATE = 30
+FRAME_WIDTH = 1080
+FRAME_HEIGHT = 1920
+MAX_FRAME_COUNT = 10 * 60 * FRAME_RATE
+MAX_SOURCE_FRAME_COUNT = 20 * 60 * FRAME_RATE
+
+FrameIndex = Annotated[int, Field(strict=True, ge=0, le=MAX_FRAME_COUNT)]
+SourceFrameIndex = Annotated[int, Field(strict=True, ge=0, le=MAX_SOURCE_FRAME_COUNT)]
+FrameCount = Annotated[int, Field(strict=True, ge=1, le=MAX_FRAME_COUNT)]
+Coordinate = Annotated[int, Field(strict=True, ge=-32768, le=32768)]
+Length = Annotated[int, Field(strict=True, ge=1, le=32768)]
+Color = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
+Opacity = Annotated[float, Field(strict=True, ge=0, le=1)]
+AssetId = Annotated[Text, Field(min_length=1, max_length=1024)]
+
+
+class Rect(Schema):
+    """Where a whole upright source is drawn. What lies outside the frame is cropped."""
+
+    x: Coordinate
+    y: Coordinate
+    width: Length
+    height: Length
+
+
+class ColorLayer(Schema):
+    """Over the footage, in RGB: output = input * (1 - opacity) + color * opacity."""
+
+    color: Color
+    opacity: Opacity
+
+
+class Footage(Schema):
+    """A range of a video, or a photo. An animated photo loops."""
+
+    asset_id: AssetId
+    source_start_frame: SourceFrameIndex = 0
+    frame_count: FrameCount
+    # Without a rect, the source fills the frame and is centre-cropped.
+    rect: Rect | None = None
+    color_layers: list[ColorLayer] = Field(default=[], max_length=8)
+
+
+class Clip(Footage):
+    """Main footage. Clips play in sequence from frame 0, with their sound.
+
+    After the last clip, its final frame is held in silence until the Timeline ends.
+    """
+
+
+class Broll(Footage):
+    """Muted footage over the clips. A later entry covers an earlier one."""
+
+    start_frame: FrameIndex
+    # Covers the whole frame behind the footage. Without it, the layers below show through.
+    background_color: Color | None = None
+
+
+class Zoom(Schema):
+    """Scales the clips about an origin. Zooms do not overlap.
+
+    At the zoom's frame n, with t = min(1, min(n, frame_count - n) / ease_frame_count), the factor
+    is 1 + (scale - 1) * t * t * (3 - 2 * t). With ease_frame_count=0, t is 1.
+    """
+
+    start_frame: FrameIndex
+    frame_count: FrameCount
+    scale: float = Field(strict=True, ge=1, le=3)
+    ease_frame_count: FrameIndex = 0
+    origin_x: int = Field(default=FRAME_WIDTH // 2, strict=True, ge=0, le=FRAME_WIDTH)
+    origin_y: int = Field(default=FRAME_HEIGHT // 2, strict=True, ge=0, le=FRAME_HEIGHT)
+
+
+class Element(Schema):
+    """Part of a Graphic. `start_frame` is relative to it, and by default they end together."""
+
+    start_frame: FrameIndex = 0
+    frame_count: FrameCount | None = None
+
+
+class BoxElement(Element):
+    type: Literal["box"]
+    rect: Rect
+    color: Color
+    opacity: Opacity = 1
+    corner_radius: int = Field(default=0, strict=True, ge=0, le=FRAME_WIDTH)
+
+
+class TextElement(Element):
+    """One line of text, never wrapped. Its advance width is centred on `center_x`."""
+
+    type: Literal["text"]
+    text: Text = Field(min_length=1, max_length=200)
+    # The stem of a font file, such as Montserrat_700Bold.
+    font_face: str = Field(pattern=r"^[A-Za-z]{1,40}_[1-9]00[A-Za-z]{1,20}$")
+    # The em size.
+    size_px: int = Field(strict=True, ge=4, le=400)
+    center_x: Coordinate
+    baseline_y: Coordinate
+    color: Color
+    outline_color: Color = "#000000"
+    # How far the outline extends outside the glyphs. Joins are round.
+    outline_width: int = Field(default=0, strict=True, ge=0, le=40)
+
+
+class EmojiElement(Element):
+    """One emoji sequence in colour, fitted into `rect`."""
+
+    type: Literal["emoji"]
+    text: Text = Field(min_length=1, max_length=32)
+    rect: Rect
+
+
+class ImageElement(Element):
+    """The first frame of a photo, such as the logo, with its transparency."""
+
+    type: Literal["image"]
+    asset_id: AssetId
+    rect: Rect
+    corner_radius: int = Field(default=0, strict=True, ge=0, le=FRAME_WIDTH)
+
+
+AnyElement = Annotated[
+    BoxElement | TextElement | EmojiElement | ImageElement, Field(discriminator="type")
+]
+
+
+class Graphic(Schema):
+    """A caption page, a text card or the brand mark. Later graphics and elements lie on top."""
+
+    start_frame: FrameIndex
+    frame_count: FrameCount
+    elements: list[AnyElement] = Field(max_length=200)
+
+
+class Timeline(Schema):
+    schema_version: Literal[1]
+    frame_count: FrameCount
+    # Shows where a clip does not fill the frame.
+    background_color: Color = "#1A2D45"
+    clips: list[Clip] = Field(min_length=1, max_length=5000)
+    zooms: list[Zoom] = Field(default=[], max_length=2000)
+    broll: list[Broll] = Field(default=[], max_length=500)
+    graphics: list[Graphic] = Field(default=[], max_length=5000)
