@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Account = () => <Screen />;
+
+export default Account;

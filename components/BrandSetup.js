@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const BrandSetup = () => <Screen />;
+
+export default BrandSetup;

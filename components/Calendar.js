@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Calendar = () => <Screen />;
+
+export default Calendar;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const CodeEntry = () => <Screen />;
+
+export default CodeEntry;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Connections = () => <Screen />;
+
+export default Connections;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const CreditHistory = () => <Screen />;
+
+export default CreditHistory;

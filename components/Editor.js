@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Editor = () => <Screen />;
+
+export default Editor;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Export = () => <Screen />;
+
+export default Export;

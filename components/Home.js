@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Home = () => <Screen />;
+
+export default Home;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Ideas = () => <Screen />;
+
+export default Ideas;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Plans = () => <Screen />;
+
+export default Plans;

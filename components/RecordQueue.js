@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const RecordQueue = () => <Screen />;
+
+export default RecordQueue;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Recorder = () => <Screen />;
+
+export default Recorder;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const SchedulePost = () => <Screen />;
+
+export default SchedulePost;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const Settings = () => <Screen />;
+
+export default Settings;

@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const ShootPlan = () => <Screen />;
+
+export default ShootPlan;

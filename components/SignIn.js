@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const SignIn = () => <Screen />;
+
+export default SignIn;

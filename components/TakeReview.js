@@ -1,0 +1,5 @@
+import Screen from './common/Screen';
+
+const TakeReview = () => <Screen />;
+
+export default TakeReview;

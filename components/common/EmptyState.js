@@ -1,0 +1,47 @@
+import {StyleSheet, View} from 'react-native';
+
+import {colors, radii, scaleSize, spacing} from '../../constants/theme';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+
+/** `action` holds the props of the one Button. */
+const EmptyState = ({icon, title, message, action}) => (
+  <View style={styles.container}>
+    <View style={styles.ring}>
+      <Icon name={icon} size={scaleSize(32)} color="accentText" />
+    </View>
+    <AppText role="heading" variant="title" isCentered>
+      {title}
+    </AppText>
+    <AppText color="textSecondary" isCentered style={styles.message}>
+      {message}
+    </AppText>
+    {action && <Button style={styles.action} {...action} />}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  ring: {
+    width: scaleSize(80),
+    height: scaleSize(80),
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.accentSurface,
+  },
+  message: {maxWidth: 300},
+  action: {minWidth: 180, marginTop: spacing.md, paddingHorizontal: spacing.xl},
+});
+
+export default EmptyState;

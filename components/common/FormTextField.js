@@ -1,0 +1,20 @@
+import {useController} from 'react-hook-form';
+
+import TextField from './TextField';
+
+/** A TextField bound to the react-hook-form field `name`. */
+const FormTextField = ({control, name, rules, ...fieldProps}) => {
+  const {field, fieldState} = useController({control, name, rules});
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+};
+
+export default FormTextField;

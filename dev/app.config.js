@@ -1,0 +1,3 @@
+const {name, slug, version, scheme, orientation} = require('../app.json').expo;
+
+module.exports = {name, slug, version, scheme, orientation};

@@ -1,0 +1,9 @@
+export const network = {
+  subscribe: listener => {
+    const controller = new AbortController();
+    const {signal} = controller;
+    window.addEventListener('online', () => listener(true), {signal});
+    window.addEventListener('offline', () => listener(false), {signal});
+    return () => controller.abort();
+  },
+};

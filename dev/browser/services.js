@@ -1,0 +1,25 @@
+import './page';
+import {audioMeter} from './audioMeter';
+import {camera} from './camera';
+import {datePicker} from './datePicker';
+import {fileCache} from './fileCache';
+import {links} from './links';
+import {network} from './network';
+import {photoLibrary} from './photoLibrary';
+import {sessionStore} from './sessionStore';
+import {uploadFiles} from './uploadFiles';
+import {videoSaver} from './videoSaver';
+
+/** Browser stand-ins for the services in tools/device. */
+export const deviceServices = {
+  audioMeter,
+  camera,
+  datePicker,
+  fileCache,
+  links,
+  network,
+  photoLibrary,
+  sessionStore,
+  uploadFiles,
+  videoSaver,
+};

@@ -1,0 +1,10 @@
+/** Formats a duration as m:ss. */
+export const formatDuration = durationMs => {
+  const totalSeconds = Math.round(durationMs / 1000);
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+};
+
+/** Formats "1 credit" or "2 credits". */
+export const formatCount = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;

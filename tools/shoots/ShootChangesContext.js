@@ -1,0 +1,1 @@
+export const ShootChangesProvider = ({children}) => children;
