@@ -1,0 +1,57 @@
+const {AxeBuilder} = require('@axe-core/playwright');
+const {expect} = require('@playwright/test');
+
+const PHONE_SIZES = [
+  {width: 320, height: 568},
+  {width: 430, height: 932},
+  {width: 390, height: 844},
+];
+const ANIMATION_DURATION_MS = 350;
+// These rules concern a web page and its keyboard focus, which a phone app does not have.
+const WEB_ONLY_RULES = [
+  'document-title',
+  'html-has-lang',
+  'meta-viewport',
+  'scrollable-region-focusable',
+  'aria-hidden-focus',
+  'video-caption',
+];
+
+const listAccessibilityViolations = async page => {
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa'])
+    .disableRules(WEB_ONLY_RULES)
+    .analyze();
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+  );
+};
+
+const writeScreenshots = async (page, name) => {
+  const originalSize = page.viewportSize();
+  for (const size of PHONE_SIZES) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+      path: `screenshots/${size.width}x${size.height}/${name}.png`,
+    });
+  }
+  await page.setViewportSize(originalSize);
+};
+
+/** Checks the screen's accessibility. With SCREENSHOTS set, also saves it at each phone size. */
+const captureScreen = async (page, name) => {
+  if (process.env.SCREENSHOTS) {
+    await writeScreenshots(page, name);
+  }
+  // Polled, because text that is still fading in has too little contrast.
+  await expect
+    .poll(() => listAccessibilityViolations(page), {
+      message: `Accessibility of ${name}`,
+      timeout: 20_000,
+    })
+    .toEqual([]);
+};
+
+module.exports = {captureScreen};
