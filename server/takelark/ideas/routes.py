@@ -1,3 +1,5 @@
 from apiflask import APIBlueprint
 
+from takelark.ideas import models  # noqa: F401
+
 blueprint = APIBlueprint("ideas", __name__)
