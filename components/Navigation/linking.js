@@ -1,6 +1,7 @@
 import {
   createNavigationContainerRef,
   getPathFromState,
+  getStateFromPath,
 } from '@react-navigation/native';
 
 const config = {
@@ -29,7 +30,23 @@ const config = {
   },
 };
 
-export const linking = {prefixes: ['takelark://'], config};
+/** Puts the shoot's plan under a linked screen of that shoot, so that Back returns through it. */
+const getLinkedState = (path, options) => {
+  const state = getStateFromPath(path, options);
+  const [tabsRoute, linkedRoute] = state?.routes ?? [];
+  const shootId = linkedRoute?.params?.shootId;
+  if (!shootId || linkedRoute.name === 'ShootPlan') {
+    return state;
+  }
+  const planRoute = {name: 'ShootPlan', params: {shootId}};
+  return {index: 2, routes: [tabsRoute, planRoute, linkedRoute]};
+};
+
+export const linking = {
+  prefixes: ['takelark://'],
+  config,
+  getStateFromPath: getLinkedState,
+};
 
 export const navigationRef = createNavigationContainerRef();
 

@@ -1,16 +1,7 @@
 const {test: base, expect} = require('@playwright/test');
 
+const {brand: BRAND} = require('../../server/dev/demo/content.json');
 const {API_PORT, API_URL} = require('./environment');
-
-const BRAND = {
-  name: 'Rye & Rise',
-  description: 'Neighbourhood bakery',
-  audience: 'Locals who love slow bread',
-  tone: 'Warm',
-  colors: ['#F4B23E', '#27423A', '#F3EADB'],
-  headingFont: 'Montserrat',
-  bodyFont: 'Roboto',
-};
 
 /** Returns a function that calls the API as `token` and resolves with the JSON body. */
 const createApiCaller = token => async (method, path, body) => {

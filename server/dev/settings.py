@@ -18,5 +18,7 @@ class DevSettings(Settings):
     font_directory: DirectoryPath = REPOSITORY_DIRECTORY / "node_modules" / "@expo-google-fonts"
     scratch_directory: Path = REPOSITORY_DIRECTORY / ".data" / "scratch"
     bcrypt_rounds: int = 4
+    terms_url: str | None = "https://example.com/terms"
+    privacy_url: str | None = "https://example.com/privacy"
     # Holds the stored files and the state of the other stand-ins.
     data_directory: Path = REPOSITORY_DIRECTORY / ".data" / "dev"
