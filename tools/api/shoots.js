@@ -1,0 +1,66 @@
+import {createDraftShoot, isShootBusy} from '../shoots/shootModel';
+
+// Socket.IO events normally arrive first. Polling covers a lost connection.
+const BUSY_REFETCH_INTERVAL_MS = 5000;
+
+export const SHOOT_LISTS_KEY = ['shoots'];
+
+export const getShootKey = shootId => ['shoot', shootId];
+
+export const getShootListKey = filter => [...SHOOT_LISTS_KEY, filter];
+
+const getShootParams = shootId => ({path: {shootId}});
+
+export const putShoot = (api, shootId, body) =>
+  api.PUT('/shoots/{shootId}', {params: getShootParams(shootId), body});
+
+export const deleteShoot = (api, shootId) =>
+  api.DELETE('/shoots/{shootId}', {params: getShootParams(shootId)});
+
+/** An id that the server does not have resolves with a draft. */
+export const getShootQueryOptions = (api, shootId) => ({
+  queryKey: getShootKey(shootId),
+  queryFn: async ({client, queryKey}) => {
+    try {
+      const params = getShootParams(shootId);
+      return (await api.GET('/shoots/{shootId}', {params})).data;
+    } catch (error) {
+      if (error.status !== 404) {
+        throw error;
+      }
+      const cachedShoot = client.getQueryData(queryKey);
+      return cachedShoot?.isDraft ? cachedShoot : createDraftShoot(shootId);
+    }
+  },
+  refetchInterval: ({state}) =>
+    state.data && isShootBusy(state.data) ? BUSY_REFETCH_INTERVAL_MS : false,
+  meta: {shouldPersist: true},
+});
+
+export const getShootListQueryOptions = (api, filter) => ({
+  queryKey: getShootListKey(filter),
+  queryFn: async ({pageParam}) => {
+    const params = {query: {filter, cursor: pageParam}};
+    return (await api.GET('/shoots', {params})).data;
+  },
+  initialPageParam: null,
+  getNextPageParam: page => page.nextCursor,
+  refetchInterval: ({state}) =>
+    state.data?.pages[0].items.some(isShootBusy)
+      ? BUSY_REFETCH_INTERVAL_MS
+      : false,
+  meta: {shouldPersist: true},
+});
+
+/** Records a change that the server has accepted. A fetch that began earlier would undo it, so it is cancelled. */
+export const updateCachedShoot = async (queryClient, shootId, updater) => {
+  const queryKey = getShootKey(shootId);
+  await queryClient.cancelQueries({queryKey});
+  queryClient.setQueryData(queryKey, shoot => shoot && updater(shoot));
+};
+
+export const refetchShoot = (queryClient, shootId) =>
+  Promise.all([
+    queryClient.invalidateQueries({queryKey: getShootKey(shootId)}),
+    queryClient.invalidateQueries({queryKey: SHOOT_LISTS_KEY}),
+  ]);

@@ -1,0 +1,137 @@
+import {getShootKey, refetchShoot, updateCachedShoot} from '../api/shoots';
+import {appendOperation, applyOperation, sendOperation} from './operations';
+import {getBackoffMs, isPermanentError} from './retry';
+
+const SEND_DEBOUNCE_MS = 500;
+
+/**
+ * Stores changes to shoots and their assets, then sends them in order.
+ * `store` holds one record a shoot: {id, operations, isNew, updatedAt}.
+ */
+export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
+  const flushesByShootId = new Map();
+  let isRunning = false;
+  let failureCount = 0;
+  let timer;
+
+  const getNextOperation = shootId => store.getRecord(shootId)?.operations[0];
+
+  const sendNextOperation = async shootId => {
+    const operation = getNextOperation(shootId);
+    try {
+      await sendOperation(api, shootId, operation);
+      await updateCachedShoot(queryClient, shootId, shoot =>
+        applyOperation({...shoot, isDraft: false}, operation),
+      );
+    } catch (error) {
+      if (!isPermanentError(error)) {
+        throw error;
+      }
+      // A 404 means already deleted. A rejected asset explains itself on its tile.
+      if (error.status !== 404 && operation.type !== 'createAsset') {
+        onRejection(error);
+      }
+    }
+    if (isRunning) {
+      // An operation that was extended meanwhile is a new object, and stays.
+      const record = store.getRecord(shootId);
+      const operations = record.operations.filter(item => item !== operation);
+      store.saveRecord({...record, operations});
+    }
+  };
+
+  // The record keeps its shoot current in the lists until they have been refetched.
+  const removeSentRecord = async shootId => {
+    await refetchShoot(queryClient, shootId);
+    if (isRunning && !getNextOperation(shootId)) {
+      store.removeRecord(shootId);
+    }
+  };
+
+  const sendOperations = async shootId => {
+    if (store.getRecord(shootId)) {
+      while (isRunning && getNextOperation(shootId)) {
+        await sendNextOperation(shootId);
+      }
+      removeSentRecord(shootId);
+    }
+  };
+
+  /** Runs after the previous flush of `shootId`, so that its requests never overlap. */
+  const flushOperations = shootId => {
+    const startFlush = () => sendOperations(shootId);
+    const previousFlush = flushesByShootId.get(shootId) ?? Promise.resolve();
+    const flush = previousFlush.then(startFlush, startFlush);
+    flushesByShootId.set(shootId, flush);
+    return flush;
+  };
+
+  const flushAllShoots = async () => {
+    const results = await Promise.allSettled(
+      store.listRecords().map(record => flushOperations(record.id)),
+    );
+    if (results.some(result => result.status === 'rejected')) {
+      failureCount += 1;
+      scheduleFlush(getBackoffMs(failureCount));
+    } else {
+      failureCount = 0;
+    }
+  };
+
+  const scheduleFlush = delayMs => {
+    clearTimeout(timer);
+    if (isRunning) {
+      timer = setTimeout(flushAllShoots, delayMs);
+    }
+  };
+
+  const getCachedShoot = shootId =>
+    queryClient.getQueryData(getShootKey(shootId));
+
+  /** A draft's first operation creates it on the server. */
+  const createRecord = shootId => {
+    const {
+      isDraft = true,
+      title,
+      paceWpm,
+      isRecap,
+    } = getCachedShoot(shootId) ?? {};
+    const creation = {type: 'updateShoot', body: {title, paceWpm, isRecap}};
+    return {id: shootId, isNew: isDraft, operations: isDraft ? [creation] : []};
+  };
+
+  const addOperation = (shootId, operation) => {
+    const record = store.getRecord(shootId) ?? createRecord(shootId);
+    scheduleFlush(SEND_DEBOUNCE_MS);
+    return store.saveRecord({
+      ...record,
+      operations: appendOperation(record.operations, operation),
+      updatedAt: new Date().toISOString(),
+    });
+  };
+
+  const updateShoot = (shootId, body) =>
+    addOperation(shootId, {type: 'updateShoot', body});
+
+  return {
+    store,
+    addOperation,
+    updateShoot,
+    /** Resolves once the server has the shoot and all its changes. Rejects with an ApiError. */
+    flushShoot: shootId => {
+      if (getCachedShoot(shootId)?.isDraft) {
+        updateShoot(shootId, {});
+      }
+      return flushOperations(shootId);
+    },
+    loadQueue: store.loadRecords,
+    resumeQueue: () => {
+      isRunning = true;
+      scheduleFlush(0);
+    },
+    stopQueue: () => {
+      isRunning = false;
+      clearTimeout(timer);
+    },
+  };
+};

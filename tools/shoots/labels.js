@@ -1,0 +1,2 @@
+export const getShootTitle = ({title, isRecap}) =>
+  title || (isRecap ? 'Photo recap' : 'Untitled shoot');

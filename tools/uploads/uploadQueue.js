@@ -1,0 +1,177 @@
+import {randomUUID} from 'expo-crypto';
+
+import {reprocessAsset} from '../api/assets';
+import {getShootKey, refetchShoot} from '../api/shoots';
+import {mergeShoot} from '../shoots/mergeShoot';
+import {createDraftShoot, isUnreviewedTake} from '../shoots/shootModel';
+import {createUploadWorker} from './uploadWorker';
+
+const MISSING_FILE_MESSAGE =
+  'This file is no longer on your phone. Remove it and import it again.';
+
+// iOS chooses a file's decoder by its extension.
+const getExtension = uri => /\.\w{1,5}$/.exec(uri)?.[0] ?? '';
+
+const getResumeChanges = ({state, localUri}) => {
+  if (state === 'uploaded') {
+    return {};
+  }
+  if (!localUri) {
+    return {state: 'failed', error: MISSING_FILE_MESSAGE};
+  }
+  return {state: state === 'failed' ? 'failed' : 'queued'};
+};
+
+/**
+ * Owns the files that wait for upload. `store` holds one record an asset, whose
+ * `state` is queued, uploading, uploaded or failed, and whose `request` is the POST /assets body.
+ */
+export const createUploadQueue = dependencies => {
+  const {api, queryClient, store, changeQueue, uploadFiles} = dependencies;
+  const worker = createUploadWorker(dependencies);
+  let unsubscribeFromCache = null;
+
+  const discardUploads = isDiscarded =>
+    Promise.all(
+      store
+        .listRecords()
+        .filter(isDiscarded)
+        .map(({id, storedName}) => {
+          worker.abortUpload(id);
+          store.removeRecord(id);
+          return uploadFiles.deleteFile(storedName);
+        }),
+    );
+
+  // The local file is shown until the server's copy is ready, and throughout take review.
+  const isFileRedundant = ({id, state, request}) => {
+    if (state !== 'uploaded') {
+      return false;
+    }
+    const asset = queryClient
+      .getQueryData(getShootKey(request.shootId))
+      ?.assets.find(item => item.id === id);
+    return !asset || (asset.state === 'ready' && !isUnreviewedTake(asset));
+  };
+
+  const handleCacheEvent = ({type, action, query}) => {
+    const isShootQuery = query.queryKey[0] === 'shoot';
+    if (isShootQuery && type === 'updated' && action.type === 'success') {
+      discardUploads(isFileRedundant);
+    }
+  };
+
+  /** Moves the file at `uri` out of the cache, and resolves with the new asset's id. */
+  const enqueueUpload = async ({uri, durationMs = null, ...fields}) => {
+    const id = randomUUID();
+    const storedName = id + getExtension(uri);
+    const localUri = await uploadFiles.storeFile(uri, storedName);
+    const request = {
+      id,
+      fileName: storedName,
+      isKept: true,
+      sizeBytes: await uploadFiles.getFileSize(localUri),
+      ...fields,
+    };
+    const sequenceNumbers = store
+      .listRecords()
+      .map(item => item.sequenceNumber);
+    await store.saveRecord({
+      id,
+      request,
+      storedName,
+      localUri,
+      durationMs,
+      state: 'queued',
+      progress: 0,
+      attemptCount: 0,
+      sequenceNumber: Math.max(0, ...sequenceNumbers) + 1,
+    });
+    await changeQueue.addOperation(request.shootId, {
+      type: 'createAsset',
+      assetId: id,
+      body: request,
+    });
+    worker.sendNextUpload();
+    return id;
+  };
+
+  const updateAsset = (shootId, assetId, body) => {
+    const upload = store.getRecord(assetId);
+    if (upload) {
+      // If the server rejects the asset, a later Retry creates it from `request`.
+      const {isArchived = upload.isArchived, ...fields} = body;
+      const request = {...upload.request, ...fields};
+      store.saveRecord({...upload, request, isArchived});
+    }
+    changeQueue.addOperation(shootId, {type: 'updateAsset', assetId, body});
+  };
+
+  /** Repeats whichever failed: the upload, or the server's processing, which may reject. */
+  const retryAsset = async (shootId, assetId) => {
+    const upload = store.getRecord(assetId);
+    if (upload?.state === 'failed') {
+      const retry = {...upload, state: 'queued', attemptCount: 0, error: null};
+      store.saveRecord({...retry, ...getResumeChanges(retry)});
+      worker.sendNextUpload();
+    } else {
+      await reprocessAsset(api, assetId);
+      await refetchShoot(queryClient, shootId);
+    }
+  };
+
+  /** Returns the shoot's assets as last known, with those that are not sent yet. */
+  const listAssets = shootId =>
+    mergeShoot(
+      queryClient.getQueryData(getShootKey(shootId)) ??
+        createDraftShoot(shootId),
+      changeQueue.store.getRecord(shootId)?.operations ?? [],
+      store.listRecords().filter(upload => upload.request.shootId === shootId),
+    ).assets;
+
+  const loadQueue = async () => {
+    await store.loadRecords();
+    for (const record of store.listRecords()) {
+      const localUri = await uploadFiles.getFileUri(record.storedName);
+      const upload = {...record, localUri};
+      store.setRecord({...upload, ...getResumeChanges(upload)});
+    }
+  };
+
+  return {
+    store,
+    enqueueUpload,
+    updateAsset,
+    retryAsset,
+    listAssets,
+    /** Supplies the asset's audioPeakDb until the server has measured it. */
+    setDevicePeak: (assetId, audioPeakDb) => {
+      const upload = store.getRecord(assetId);
+      if (upload) {
+        store.saveRecord({...upload, audioPeakDb});
+      }
+    },
+    removeAsset: (shootId, assetId) => {
+      discardUploads(upload => upload.id === assetId);
+      changeQueue.addOperation(shootId, {type: 'deleteAsset', assetId});
+    },
+    /** Deletes the shoot together with its unsent files. */
+    removeShoot: shootId => {
+      discardUploads(upload => upload.request.shootId === shootId);
+      changeQueue.addOperation(shootId, {type: 'deleteShoot'});
+    },
+    clearUploads: () => discardUploads(() => true),
+    loadQueue,
+    resumeQueue: () => {
+      unsubscribeFromCache ??= queryClient
+        .getQueryCache()
+        .subscribe(handleCacheEvent);
+      worker.resumeWorker();
+    },
+    stopQueue: () => {
+      unsubscribeFromCache();
+      unsubscribeFromCache = null;
+      worker.stopWorker();
+    },
+  };
+};
