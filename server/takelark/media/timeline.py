@@ -154,3 +154,8 @@ class Timeline(Schema):
     zooms: list[Zoom] = Field(default=[], max_length=2000)
     broll: list[Broll] = Field(default=[], max_length=500)
     graphics: list[Graphic] = Field(default=[], max_length=5000)
+
+    def get_asset_ids(self) -> set[str]:
+        elements = (element for graphic in self.graphics for element in graphic.elements)
+        image_ids = {element.asset_id for element in elements if element.type == "image"}
+        return image_ids | {footage.asset_id for footage in (*self.clips, *self.broll)}
