@@ -1,0 +1,125 @@
+"""Keeps the last complete attempt at each script sentence, and puts the result in script order."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+
+from takelark.speech.passages import Passage, cut_words, is_restart_remark, list_word_keys
+from takelark.speech.script import ScriptSentence
+
+# A reading that omits more of the sentence's opening continues the attempt before it.
+MAX_OMITTED_OPENING_TOKEN_COUNT = 2
+# An attempt is complete if it ends within this share of the sentence from the furthest attempt.
+MAX_OMITTED_ENDING_RATIO = 0.1
+# A take that stops before this share of its last sentence ends with a false start.
+MIN_FINAL_READING_RATIO = 0.5
+# Up to this many stray words between a removed attempt and its restart are removed with it.
+MAX_FRAGMENT_WORD_COUNT = 2
+
+# Readings that are spliced into one pass through a sentence.
+Attempt = list[Passage]
+
+
+def cut_attempts(takes: Sequence[Sequence[Passage]]) -> None:
+    readings_by_sentence: dict[ScriptSentence, list[Passage]] = defaultdict(list)
+    for passages in takes:
+        for passage in passages:
+            if passage.sentence:
+                readings_by_sentence[passage.sentence].append(passage)
+    for sentence, readings in readings_by_sentence.items():
+        _keep_last_complete_attempt(_splice_attempts(readings), sentence)
+    for passages in takes:
+        _cut_trailing_false_start(passages)
+        _cut_restart_remarks(passages)
+
+
+def order_passages(takes: Sequence[Sequence[Passage]]) -> list[Passage]:
+    """Sorts by script sentence. An ad-lib stays beside the sentence that it was said with."""
+    before, within, after = range(3)
+    positioned: list[tuple[tuple[int, int], Passage]] = []
+    furthest_index = -1
+    for passages in takes:
+        for index, passage in enumerate(passages):
+            previous = passages[index - 1] if index > 0 else None
+            following = passages[index + 1].sentence if index + 1 < len(passages) else None
+            if passage.sentence:
+                position = (passage.sentence.start_index, within)
+                furthest_index = max(furthest_index, passage.sentence.start_index)
+            elif following and (not previous or previous.words[-1].cut_reason == "false_start"):
+                position = (following.start_index, before)
+            elif previous and previous.sentence:
+                position = (previous.sentence.start_index, after)
+            else:
+                position = (furthest_index, after)
+            positioned.append((position, passage))
+    return [passage for _, passage in sorted(positioned, key=lambda entry: entry[0])]
+
+
+def _splice_attempts(readings: Sequence[Passage]) -> list[Attempt]:
+    """Joins each mid-sentence restart to the attempt before it, and cuts the words it replaces."""
+    attempts = [[readings[0]]]
+    for reading in readings[1:]:
+        attempt = attempts[-1]
+        restart_index = reading.script_indexes[0]
+        if restart_index <= attempt[0].script_indexes[0] + MAX_OMITTED_OPENING_TOKEN_COUNT:
+            attempts.append([reading])
+        elif reading.script_indexes[-1] < _get_last_script_index(attempt):
+            cut_words(reading.words, "false_start")
+        else:
+            for earlier in attempt:
+                _cut_from_script_index(earlier, restart_index)
+            attempt.append(reading)
+    return attempts
+
+
+def _cut_from_script_index(reading: Passage, script_index: int) -> None:
+    for index, word in enumerate(reading.words):
+        if word.match and word.match.script_index >= script_index:
+            cut_words(reading.words[index:], "false_start")
+            return
+
+
+def _keep_last_complete_attempt(attempts: Sequence[Attempt], sentence: ScriptSentence) -> None:
+    if len(attempts) == 1:
+        return
+    tolerance = MAX_OMITTED_ENDING_RATIO * sentence.token_count
+    required_index = max(map(_get_last_script_index, attempts)) - tolerance
+
+    def is_complete(attempt: Attempt) -> bool:
+        return _get_last_script_index(attempt) >= required_index
+
+    kept_attempt = next(filter(is_complete, reversed(attempts)))
+    for attempt in attempts:
+        words = [word for reading in attempt for word in reading.words]
+        for word in words:
+            word.attempt_group_id = attempts[0][0].words[0].id
+        if attempt is not kept_attempt:
+            cut_words(words, "retake" if is_complete(attempt) else "false_start")
+
+
+def _cut_trailing_false_start(passages: Sequence[Passage]) -> None:
+    if len(passages) < 2 or not (sentence := passages[-1].sentence):
+        return
+    read_count = passages[-1].script_indexes[-1] + 1 - sentence.start_index
+    if max(read_count, len(passages[-1].words)) < MIN_FINAL_READING_RATIO * sentence.token_count:
+        cut_words(passages[-1].words, "false_start")
+
+
+def _cut_restart_remarks(passages: Sequence[Passage]) -> None:
+    """Cuts an apology or a word fragment that is said before going back in the script."""
+    for index, passage in enumerate(passages[1:], start=1):
+        previous = passages[index - 1]
+        reason = previous.words[-1].cut_reason
+        if passage.sentence or not previous.sentence or not reason:
+            continue
+        following = passages[index + 1].sentence if index + 1 < len(passages) else None
+        if following:
+            is_restart = following.start_index <= previous.sentence.start_index
+        else:
+            is_restart = reason == "false_start"
+        is_fragment = len(list_word_keys(passage.words)) <= MAX_FRAGMENT_WORD_COUNT
+        if is_restart and (is_fragment or is_restart_remark(passage.words)):
+            cut_words(passage.words, "false_start")
+
+
+def _get_last_script_index(attempt: Attempt) -> int:
+    return attempt[-1].script_indexes[-1]

@@ -1,0 +1,73 @@
+"""ARPABET pronunciations of tokens, from PocketSphinx's dictionary and spelling rules."""
+
+import re
+from itertools import count, takewhile
+
+from pocketsphinx import Decoder
+
+from takelark.speech.spoken_forms import combine_variants, list_spoken_forms
+
+MAX_PRONUNCIATION_COUNT = 32
+MIN_SUBWORD_LENGTH = 4
+MAX_ACRONYM_LENGTH = 5
+
+# A consonant and a silent final "e" lengthen the vowel before them.
+LONG = "(?=[^aeiour]es?$)"
+# The first pattern that matches at an index gives the phones for the letters that it consumes.
+# fmt: off
+SPELLING_RULES = [(re.compile(pattern), phones) for pattern, phones in {
+    r"([^aeiou])(?=\1)": "", "tion": "SH AH N", "igh": "AY", "t?ch": "CH", "sh": "SH", "th": "TH",
+    "ph": "F", "wh": "W", "ck": "K", "ng": "NG", "qu": "K W", "^kn": "N", "gh": "G",
+    "c(?=[eiy])": "S", "ee|ea|ie|ey$": "IY", "oo|ew|ue": "UW", "ou": "AW", "ow|oa": "OW",
+    "a[iy]|e[iy]": "EY", "o[iy]": "OY", "a[uw]": "AO", "ar": "AA R", "or": "AO R", "[eiu]r": "ER",
+    f"a{LONG}": "EY", f"[iy]{LONG}": "AY", f"o{LONG}|o$": "OW", "u(?=[^aeiou][aeiou])|u$": "UW",
+    "(?<=..[^aeiou])e(?=s?$)": "", "a$": "AH", "^y|y(?=[aeiou])": "Y", "[iy]$|i(?=[aou])": "IY",
+    "(?<=[^ptkf])s$": "Z", "a": "AE", "e": "EH", "[iy]": "IH", "o": "AA", "u": "AH", "[cq]": "K",
+    "h": "HH", "j": "JH", "^x": "Z", "x": "K S",
+    **{letter: letter.upper() for letter in "bdfgklmnprstvwz"},
+}.items()]
+# fmt: on
+
+
+def list_pronunciations(decoder: Decoder, token: str) -> list[str]:
+    """Returns space-separated phones for each way to say `token`, the usual one first."""
+    forms = list_spoken_forms(token)
+    count_per_form = max(1, MAX_PRONUNCIATION_COUNT // len(forms))
+    pronunciations = []
+    for form in forms:
+        variants = (_list_word_variants(decoder, word, token.isupper()) for word in form.split())
+        pronunciations += combine_variants(variants)[:count_per_form]
+    return list(dict.fromkeys(pronunciations))
+
+
+def _list_word_variants(decoder: Decoder, word: str, is_uppercase: bool) -> list[str]:
+    entries = (word if number == 1 else f"{word}({number})" for number in count(1))
+    variants: list[str] = list(takewhile(bool, map(decoder.lookup_word, entries)))
+    letters = word.replace("'", "")
+    may_be_acronym = len(letters) <= MAX_ACRONYM_LENGTH and (is_uppercase or not variants)
+    if not variants:
+        variants.append(_guess_phones(decoder, letters))
+    if may_be_acronym:
+        variants.append(" ".join(decoder.lookup_word(f"{letter}.") for letter in letters))
+    return variants
+
+
+def _guess_phones(decoder: Decoder, letters: str) -> str:
+    phones = []
+    index = 0
+    while index < len(letters):
+        next_phones, index = _read_next_phones(decoder, letters, index)
+        phones += next_phones.split()
+    return " ".join(phones)
+
+
+def _read_next_phones(decoder: Decoder, letters: str, start_index: int) -> tuple[str, int]:
+    """Returns the phones and end index of the longest dictionary word, or else of one rule."""
+    for end_index in range(len(letters), start_index + MIN_SUBWORD_LENGTH - 1, -1):
+        if phones := decoder.lookup_word(letters[start_index:end_index]):
+            return phones, end_index
+    return next(
+        (phones, match.end())
+        for pattern, phones in SPELLING_RULES
+        if (match := pattern.match(letters, start_index))
+    )

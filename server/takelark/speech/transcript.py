@@ -1,0 +1,72 @@
+"""The auto-cut: a pure function from the words of all takes and the script to the Transcript."""
+
+import math
+from collections.abc import Sequence
+from itertools import groupby
+
+from takelark.speech.attempts import cut_attempts, order_passages
+from takelark.speech.passages import Passage, TakeWord
+from takelark.speech.readings import split_passages
+from takelark.speech.repeats import cut_repeats
+from takelark.speech.script import parse_script
+from takelark.speech.sequences import split_between
+from takelark.speech.tokens import is_sentence_end
+from takelark.speech.words import TranscriptWord, Word
+
+
+def build_transcript(
+    takes: Sequence[tuple[str, Sequence[Word]]], script: str
+) -> list[TranscriptWord]:
+    """Returns every word once, in default play order.
+
+    `takes` holds (asset_id, words) in recording order, so a later take replaces an earlier one.
+    """
+    parsed_script = parse_script(script)
+    passages_by_take = [
+        split_passages(_create_take_words(asset_id, words), parsed_script)
+        for asset_id, words in takes
+    ]
+    cut_attempts(passages_by_take)
+    passages = order_passages(passages_by_take)
+    for is_ad_lib, neighbors in groupby(passages, key=lambda passage: passage.sentence is None):
+        if is_ad_lib:
+            cut_repeats([word for passage in neighbors for word in passage.words])
+    return [
+        TranscriptWord(
+            **word.word.model_dump(),
+            id=word.id,
+            asset_id=word.asset_id,
+            cut_reason=word.cut_reason,
+            sentence_id=sentence[0].id,
+            attempt_group_id=sentence[0].attempt_group_id,
+            script_line_index=passage.sentence.line_index if passage.sentence else None,
+        )
+        for passage in passages
+        for sentence in _split_sentences(passage)
+        for word in sentence
+    ]
+
+
+def _create_take_words(asset_id: str, words: Sequence[Word]) -> list[TakeWord]:
+    return [
+        TakeWord(
+            id=f"{asset_id}:{index}",
+            asset_id=asset_id,
+            word=word,
+            pause_before_ms=word.start_ms - words[index - 1].end_ms if index else math.inf,
+        )
+        for index, word in enumerate(words)
+    ]
+
+
+def _split_sentences(passage: Passage) -> list[list[TakeWord]]:
+    if passage.sentence:
+        return [passage.words]
+    return split_between(
+        passage.words,
+        lambda left, right: (
+            is_sentence_end(left.word.text)
+            or right.is_attempt_start
+            or left.cut_reason != right.cut_reason
+        ),
+    )

@@ -1,0 +1,96 @@
+"""Finds speech with Moonshine's built-in Silero detector, and groups it into utterances."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+
+from takelark.speech.audio import (
+    SAMPLE_RATE,
+    SAMPLES_PER_MS,
+    Samples,
+    TimeRange,
+    get_duration_ms,
+    normalize_peak,
+    slice_samples,
+)
+from takelark.speech.recognition import open_transcriber
+from takelark.speech.sequences import split_between
+from takelark.speech.settings import SpeechSettings
+
+# The detector's run time is quadratic in the length of its input.
+BLOCK_MS = 32_000
+# The detector's state is global to the process. Leading silence clears the previous input.
+RESET_MS = 1024
+UTTERANCE_PAUSE_MS = 500
+MIN_UTTERANCE_MS = 150
+MAX_UTTERANCE_MS = 12_000
+UTTERANCE_PADDING_MS = 250
+
+
+@dataclass(frozen=True)
+class Utterance:
+    # The padded range that the recognisers receive. Utterances do not overlap.
+    time_range: TimeRange
+    voice_ranges: Sequence[TimeRange]
+
+
+def detect_voice(samples: Samples, settings: SpeechSettings) -> list[TimeRange]:
+    duration_ms = get_duration_ms(samples)
+    silence = [0.0] * (RESET_MS * SAMPLES_PER_MS)
+    voice_ranges = []
+    with open_transcriber(
+        settings,
+        skip_transcription="true",
+        vad_window_duration="0.032",
+        vad_look_behind_sample_count="512",
+    ) as detector:
+        for block_start_ms in range(0, duration_ms, BLOCK_MS):
+            block = TimeRange(block_start_ms, min(block_start_ms + BLOCK_MS, duration_ms))
+            audio = silence + normalize_peak(slice_samples(samples, block)).tolist()
+            for line in detector.transcribe_without_streaming(audio, SAMPLE_RATE).lines:
+                start_ms = block.start_ms - RESET_MS + round(line.start_time * 1000)
+                end_ms = start_ms + round(line.duration * 1000)
+                voice = TimeRange(max(start_ms, block.start_ms), min(end_ms, block.end_ms))
+                if voice.duration_ms > 0:
+                    voice_ranges.append(voice)
+    return voice_ranges
+
+
+def group_utterances(voice_ranges: Sequence[TimeRange], duration_ms: int) -> list[Utterance]:
+    runs = split_between(
+        voice_ranges, lambda left, right: right.start_ms - left.end_ms >= UTTERANCE_PAUSE_MS
+    )
+    groups = [
+        group
+        for run in runs
+        if get_extent(run).duration_ms >= MIN_UTTERANCE_MS
+        for group in _split_long_run(run)
+    ]
+    midpoints_ms = [(left[-1].end_ms + right[0].start_ms) // 2 for left, right in pairwise(groups)]
+    limits_ms = [0, *midpoints_ms, duration_ms]
+    return [
+        Utterance(
+            TimeRange(
+                max(group[0].start_ms - UTTERANCE_PADDING_MS, limits_ms[index]),
+                min(group[-1].end_ms + UTTERANCE_PADDING_MS, limits_ms[index + 1]),
+            ),
+            group,
+        )
+        for index, group in enumerate(groups)
+    ]
+
+
+def get_extent(ranges: Sequence[TimeRange]) -> TimeRange:
+    return TimeRange(ranges[0].start_ms, ranges[-1].end_ms)
+
+
+def _split_long_run(run: list[TimeRange]) -> list[list[TimeRange]]:
+    """Splits at the longest pause, or in half without one, until each part is short enough."""
+    extent = get_extent(run)
+    if extent.duration_ms <= MAX_UTTERANCE_MS:
+        return [run]
+    if len(run) == 1:
+        middle_ms = (extent.start_ms + extent.end_ms) // 2
+        run = [TimeRange(extent.start_ms, middle_ms), TimeRange(middle_ms, extent.end_ms)]
+    split_index = max(range(1, len(run)), key=lambda i: run[i].start_ms - run[i - 1].end_ms)
+    return _split_long_run(run[:split_index]) + _split_long_run(run[split_index:])
