@@ -1,6 +1,7 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {useEffect, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+
+import {useAppStateChange} from './useAppStateChange';
 
 /** Reports the connection and the foreground state to TanStack Query, which refetches on both. */
 export const useConnectivityMonitor = network => {
@@ -9,12 +10,7 @@ export const useConnectivityMonitor = network => {
     [network],
   );
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
+  useAppStateChange(isActive => focusManager.setFocused(isActive));
 };
 
 export const useIsOnline = () =>

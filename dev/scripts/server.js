@@ -4,7 +4,13 @@ const {concurrently} = require('concurrently');
 
 const POETRY_RUN = 'poetry -C server run';
 const CELERY = `${POETRY_RUN} celery --app dev.entry:celery --quiet`;
-const WORKER_CONCURRENCY = {media: 2, outbound: 2, prerender: 1, writing: 1};
+const WORKER_CONCURRENCY = {
+  media: 2,
+  outbound: 2,
+  prerender: 1,
+  publishing: 2,
+  writing: 1,
+};
 
 // On macOS, Objective-C and Kerberos abort in a forked worker without these.
 const FORK_SAFETY_ENV = {

@@ -17,6 +17,7 @@ from takelark.settings import Settings
 MEDIA_QUEUE = "media"
 OUTBOUND_QUEUE = "outbound"
 PRERENDER_QUEUE = "prerender"
+PUBLISHING_QUEUE = "publishing"
 WRITING_QUEUE = "writing"
 
 TASK_TIME_LIMIT_SECONDS = 2 * 60 * 60

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+
+import {getAccountKey} from './accountStorage';
+import {useSession} from './SessionContext';
+
+/** Like useState, for a JSON value that this phone remembers for the account. */
+export const usePreference = (name, defaultValue) => {
+  const queryClient = useQueryClient();
+  const storageKey = getAccountKey(
+    useSession().session.userId,
+    `preference:${name}`,
+  );
+  const queryKey = ['preference', name];
+  const {data} = useQuery({
+    queryKey,
+    queryFn: async () => JSON.parse(await AsyncStorage.getItem(storageKey)),
+    staleTime: 'static',
+  });
+  const setValue = value => {
+    queryClient.setQueryData(queryKey, value);
+    AsyncStorage.setItem(storageKey, JSON.stringify(value));
+  };
+  return [data ?? defaultValue, setValue];
+};
