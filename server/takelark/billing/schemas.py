@@ -1,6 +1,5 @@
 import uuid
 from datetime import datetime
-from typing import Annotated
 
 from pydantic import Field
 
@@ -44,10 +43,6 @@ class CatalogResponse(Schema):
     stores: list[Store]
     terms_url: str | None
     privacy_url: str | None
-
-
-class CreditHistoryQuery(Schema):
-    cursor: Annotated[int, Field(ge=0, lt=2**63)] | None = None
 
 
 class CreditEntryResponse(Schema):
