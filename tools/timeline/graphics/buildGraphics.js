@@ -1,0 +1,29 @@
+import {layOutBrandMark} from './brandMark';
+import {buildCaptions} from './captions';
+import {layOutTextCard} from './textCard';
+
+/** Lays out the brand mark, then the text card, then captions, so that none covers another. */
+export const buildGraphics = ({spans, frameCount, edit, kit}) => {
+  const {elements: markElements, freeArea} = layOutBrandMark(kit, edit.logo);
+  const card = layOutTextCard({
+    edit,
+    kit,
+    freeArea,
+    videoFrameCount: frameCount,
+  });
+  const cardRange = card && {
+    startFrame: card.startFrame,
+    frameCount: card.frameCount,
+  };
+  const {captions} = edit;
+  return {
+    textCard: cardRange,
+    graphics: [
+      ...(card ? [{...cardRange, elements: card.elements}] : []),
+      ...(captions.isOn
+        ? buildCaptions({spans, captions, kit, freeArea, textCard: card})
+        : []),
+      {startFrame: 0, frameCount, elements: markElements},
+    ],
+  };
+};

@@ -1,0 +1,89 @@
+// Builds the Timeline's graphic elements, which have whole-pixel geometry.
+import {containsFrame} from '../frames';
+import {measureText} from './text';
+
+const EMOJI_SIZE_EM = 1.08;
+const EMOJI_ASCENT_EM = 0.88;
+
+export const roundRect = ({x, y, width, height}) => ({
+  x: Math.round(x),
+  y: Math.round(y),
+  width: Math.max(1, Math.round(x + width) - Math.round(x)),
+  height: Math.max(1, Math.round(y + height) - Math.round(y)),
+});
+
+/** `range` is relative to the graphic. Without it, an element lasts as long as its graphic. */
+export const createBox = ({
+  rect,
+  color,
+  opacity = 1,
+  cornerRadius = 0,
+  range,
+}) => ({
+  type: 'box',
+  startFrame: range?.startFrame,
+  frameCount: range?.frameCount,
+  rect: roundRect(rect),
+  color,
+  opacity,
+  cornerRadius: Math.floor(
+    Math.min(cornerRadius, rect.width / 2, rect.height / 2),
+  ),
+});
+
+// Neither renderer draws a space at the end of a run, so those next to an emoji become an offset.
+const getTrimOffsetEm = (text, font) => {
+  const spaceCount = Number(text.startsWith(' ')) - Number(text.endsWith(' '));
+  return spaceCount && (spaceCount * measureText(' ', font).widthEm) / 2;
+};
+
+/** Draws measured text from `left`, in `color`, with an optional outline. */
+export const createTextElements = (
+  {runs},
+  {font, sizePx, left, baselineY},
+  {color, outlineColor, outlineWidth, range},
+) => {
+  const elements = [];
+  let runLeft = left;
+  for (const {text, isEmoji, widthEm} of runs) {
+    const centerX = runLeft + (widthEm * sizePx) / 2;
+    runLeft += widthEm * sizePx;
+    if (isEmoji) {
+      const size = EMOJI_SIZE_EM * sizePx;
+      const rect = {
+        x: centerX - size / 2,
+        y: baselineY - EMOJI_ASCENT_EM * sizePx,
+        width: size,
+        height: size,
+      };
+      elements.push({type: 'emoji', ...range, text, rect: roundRect(rect)});
+    } else if (text.trim()) {
+      elements.push({
+        type: 'text',
+        startFrame: range?.startFrame,
+        frameCount: range?.frameCount,
+        text: text.trim(),
+        fontFace: font.face,
+        sizePx,
+        centerX: Math.round(centerX + getTrimOffsetEm(text, font) * sizePx),
+        baselineY: Math.round(baselineY),
+        color,
+        outlineColor,
+        outlineWidth,
+      });
+    }
+  }
+  return elements;
+};
+
+/** Returns the graphics at `frame`, each with only the elements that show then. */
+export const getVisibleGraphics = (graphics, frame) =>
+  graphics
+    .filter(graphic => containsFrame(graphic, frame))
+    .map(graphic => ({
+      elements: graphic.elements.filter(
+        element =>
+          element.frameCount === undefined ||
+          containsFrame(element, frame - graphic.startFrame),
+      ),
+    }));

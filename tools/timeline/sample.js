@@ -1,0 +1,51 @@
+import {CAPTION_CENTER_Y} from '../../constants/captionStyles';
+import {FRAME_RATE} from '../../constants/video';
+import {createDefaultEdit} from './edit';
+import {convertFramesToMs} from './frames';
+import {createBrandKit} from './graphics/brandKit';
+import {buildGraphics} from './graphics/buildGraphics';
+import {getVisibleGraphics} from './graphics/elements';
+
+const WORD_FRAME_COUNT = FRAME_RATE / 3;
+
+/** The part of the frame around a caption at the default height. */
+export const CAPTION_SAMPLE_VIEWPORT = {
+  x: 120,
+  y: CAPTION_CENTER_Y.default - 210,
+  width: 840,
+  height: 420,
+};
+
+const createSampleSpan = (text, index) => {
+  const startFrame = index * WORD_FRAME_COUNT;
+  return {
+    startFrame,
+    sourceStartFrame: startFrame,
+    frameCount: WORD_FRAME_COUNT,
+    word: {
+      text,
+      startMs: convertFramesToMs(startFrame),
+      endMs: convertFramesToMs(startFrame + WORD_FRAME_COUNT),
+    },
+  };
+};
+
+/** Returns the graphics that `edit` would draw while the second word of `text` is spoken. */
+export const buildSampleGraphics = ({
+  brand,
+  edit = createDefaultEdit(),
+  text = 'Your words here',
+}) => {
+  const spans = text.split(' ').map(createSampleSpan);
+  const frameCount = spans.length * WORD_FRAME_COUNT;
+  const {graphics} = buildGraphics({
+    spans,
+    frameCount,
+    edit,
+    kit: createBrandKit(brand),
+  });
+  return getVisibleGraphics(
+    graphics,
+    Math.min(WORD_FRAME_COUNT, frameCount - 1),
+  );
+};

@@ -1,0 +1,109 @@
+// A shorter gap between two kept words is played.
+const MIN_PAUSE_MS = 80;
+
+/** Groups consecutive `items` for which `getKey` returns the same value. */
+const groupConsecutive = (items, getKey) => {
+  const groups = [];
+  items.forEach((item, index) => {
+    if (index > 0 && getKey(item) === getKey(items[index - 1])) {
+      groups[groups.length - 1].push(item);
+    } else {
+      groups.push([item]);
+    }
+  });
+  return groups;
+};
+
+const compareSourceTimes = (first, second) => {
+  if (first.assetId === second.assetId) {
+    return first.startMs - second.startMs;
+  }
+  return first.assetId < second.assetId ? -1 : 1;
+};
+
+/** Maps each transcript word to the words spoken just before and after it in its asset. */
+const findSourceNeighbors = transcriptWords => {
+  const neighbors = new Map();
+  [...transcriptWords]
+    .sort(compareSourceTimes)
+    .forEach((word, index, words) => {
+      const getNeighbor = offset =>
+        words[index + offset]?.assetId === word.assetId
+          ? words[index + offset]
+          : null;
+      neighbors.set(word, {previous: getNeighbor(-1), next: getNeighbor(1)});
+    });
+  return neighbors;
+};
+
+const deriveWord = (word, {previous, next}, override) => {
+  const isDeleted = override?.isDeleted ?? word.cutReason !== null;
+  const gapMs = next ? next.cutStartMs - word.cutEndMs : 0;
+  return {
+    id: word.id,
+    assetId: word.assetId,
+    sentenceId: word.sentenceId,
+    text: override?.text ?? word.text,
+    originalText: word.text,
+    startMs: word.startMs,
+    endMs: word.endMs,
+    cutStartMs: word.cutStartMs,
+    cutEndMs: word.cutEndMs,
+    cutReason: word.cutReason,
+    isFiller: word.isFiller,
+    isUncertain: word.isUncertain,
+    scriptLineIndex: word.scriptLineIndex,
+    isDeleted,
+    pause:
+      isDeleted || gapMs < MIN_PAUSE_MS
+        ? null
+        : {durationMs: gapMs, isDeleted: override?.isPauseDeleted ?? true},
+    sourcePrevious: previous,
+    sourceNext: next,
+  };
+};
+
+/** Attempts at one line form a group and move together. Any other sentence is a group of one. */
+export const groupAttempts = sentences =>
+  groupConsecutive(sentences, sentence => sentence.attemptGroupId ?? sentence);
+
+/** A group that `sentenceOrder` does not name, such as a new take's, follows its default predecessor. */
+const sortSentences = (sentences, sentenceOrder) => {
+  const ranks = new Map(sentenceOrder.map((wordId, rank) => [wordId, rank]));
+  let rank = -1;
+  return groupAttempts(sentences)
+    .map(group => {
+      const rankedWord = group
+        .flatMap(sentence => sentence.words)
+        .find(word => ranks.has(word.id));
+      rank = rankedWord ? ranks.get(rankedWord.id) : rank;
+      return {group, rank};
+    })
+    .sort((first, second) => first.rank - second.rank)
+    .flatMap(({group}) => group);
+};
+
+/** Applies the Edit's overrides to the transcript, and returns its sentences in play order. */
+export const deriveSentences = (transcriptWords, edit) => {
+  const neighbors = findSourceNeighbors(transcriptWords);
+  const sentences = groupConsecutive(
+    transcriptWords,
+    word => word.sentenceId,
+  ).map(group => {
+    const words = group.map(word =>
+      deriveWord(word, neighbors.get(word), edit.words[word.id]),
+    );
+    return {
+      id: group[0].sentenceId,
+      attemptGroupId: group[0].attemptGroupId,
+      cutReason: words.every(word => word.cutReason)
+        ? words[0].cutReason
+        : null,
+      isDeleted: words.every(word => word.isDeleted),
+      words,
+    };
+  });
+  return edit.sentenceOrder.length > 0
+    ? sortSentences(sentences, edit.sentenceOrder)
+    : sentences;
+};

@@ -1,0 +1,126 @@
+import {convertMsToFrames} from './frames';
+import {normalizeText, truncateText} from './graphics/text';
+import {groupAttempts} from './sentences';
+
+export const MAX_CORRECTION_LENGTH = 120;
+
+const overrideWords = (edit, wordIds, override) => {
+  const words = {...edit.words};
+  for (const wordId of wordIds) {
+    words[wordId] = {...words[wordId], ...override};
+  }
+  return {...edit, words};
+};
+
+const getIds = words => words.map(word => word.id);
+
+export const setWordsDeleted = (edit, wordIds, isDeleted) =>
+  overrideWords(edit, wordIds, {isDeleted});
+
+/** Cuts or restores the pause that follows the word. */
+export const setPauseDeleted = (edit, wordId, isDeleted) =>
+  overrideWords(edit, [wordId], {isPauseDeleted: isDeleted});
+
+/** Changes the caption and not the audio. An empty `text` leaves the word uncaptioned. */
+export const correctWord = (edit, wordId, text) =>
+  overrideWords(edit, [wordId], {
+    text: normalizeText(truncateText(text, MAX_CORRECTION_LENGTH)),
+  });
+
+export const listKeptFillers = composition =>
+  composition.words.filter(word => word.isFiller && !word.isDeleted);
+
+export const removeFillers = composition =>
+  setWordsDeleted(composition.edit, getIds(listKeptFillers(composition)), true);
+
+const getSourceRange = ({words}) => ({
+  assetId: words[0].assetId,
+  firstFrame: convertMsToFrames(words[0].cutStartMs),
+  lastFrame: convertMsToFrames(words[words.length - 1].cutEndMs) - 1,
+});
+
+/** Moves the anchors inside one sentence to the same relative time in another. */
+const transferAnchors = (edit, fromSentence, toSentence) => {
+  const from = getSourceRange(fromSentence);
+  const to = getSourceRange(toSentence);
+  const transferAnchor = anchor => {
+    const progress =
+      (anchor.sourceFrame - from.firstFrame) /
+      (from.lastFrame - from.firstFrame);
+    return anchor.assetId === from.assetId && progress >= 0 && progress <= 1
+      ? {
+          assetId: to.assetId,
+          sourceFrame:
+            to.firstFrame +
+            Math.round(progress * (to.lastFrame - to.firstFrame)),
+        }
+      : anchor;
+  };
+  return {
+    ...edit,
+    broll: edit.broll.map(entry => ({
+      ...entry,
+      anchor: transferAnchor(entry.anchor),
+    })),
+    zooms: edit.zooms.map(zoom => ({
+      ...zoom,
+      firstAnchor: transferAnchor(zoom.firstAnchor),
+      lastAnchor: transferAnchor(zoom.lastAnchor),
+    })),
+  };
+};
+
+/** Plays this attempt at its line instead of the others. Zooms and b-roll stay with the line. */
+export const selectAttempt = ({edit, sentences}, sentenceId) => {
+  const selected = sentences.find(sentence => sentence.id === sentenceId);
+  return groupAttempts(sentences)
+    .find(group => group.includes(selected))
+    .filter(attempt => attempt !== selected)
+    .reduce(
+      (result, attempt) =>
+        transferAnchors(
+          setWordsDeleted(result, getIds(attempt.words), true),
+          attempt,
+          selected,
+        ),
+      setWordsDeleted(edit, getIds(selected.words), false),
+    );
+};
+
+/** `direction` is -1 for earlier or 1 for later. At either end, the Edit is returned unchanged. */
+export const moveSentence = ({edit, sentences}, sentenceId, direction) => {
+  const groups = groupAttempts(sentences);
+  const index = groups.findIndex(group =>
+    group.some(sentence => sentence.id === sentenceId),
+  );
+  if (!groups[index + direction]) {
+    return edit;
+  }
+  const [movedGroup] = groups.splice(index, 1);
+  groups.splice(index + direction, 0, movedGroup);
+  return {
+    ...edit,
+    sentenceOrder: groups.flat().map(sentence => sentence.words[0].id),
+  };
+};
+
+export const canMoveSentence = (composition, sentenceId, direction) =>
+  moveSentence(composition, sentenceId, direction) !== composition.edit;
+
+/** Counts the automatic cuts that the owner has not restored. */
+export const summarizeAutoCut = ({sentences, words}) => {
+  const isAutoCut = word => word.isDeleted && word.cutReason !== null;
+  const pauses = words
+    .map(word => word.pause)
+    .filter(pause => pause?.isDeleted);
+  const durationsMs = [
+    ...words.filter(isAutoCut).map(word => word.cutEndMs - word.cutStartMs),
+    ...pauses.map(pause => pause.durationMs),
+  ];
+  return {
+    removedMs: durationsMs.reduce((sum, durationMs) => sum + durationMs, 0),
+    retakeCount: sentences.filter(sentence => sentence.words.some(isAutoCut))
+      .length,
+    pauseCount: pauses.length,
+  };
+};
