@@ -9,6 +9,29 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "file_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("prefix", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_file_deletions")),
+    )
+    op.create_index(op.f("ix_file_deletions_due_at"), "file_deletions", ["due_at"], unique=False)
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("mailbox", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
+    op.create_index(op.f("ix_sign_in_codes_mailbox"), "sign_in_codes", ["mailbox"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -178,9 +201,341 @@ def upgrade() -> None:
         ["user_id", "sequence_number"],
         unique=False,
     )
+    op.create_table(
+        "shoots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("user", "ai", "assistant", name="shootsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("idea_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("script", sa.Text(), nullable=False),
+        sa.Column("shot_list", sa.JSON(), nullable=False),
+        sa.Column("pace_wpm", sa.Integer(), nullable=False),
+        sa.Column("pace_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_recap", sa.Boolean(), nullable=False),
+        sa.Column("asset_order", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("chunks_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["idea_id"], ["ideas.id"], name=op.f("fk_shoots_idea_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_shoots_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shoots")),
+    )
+    op.create_index(op.f("ix_shoots_chunks_used_at"), "shoots", ["chunks_used_at"], unique=False)
+    op.create_index(op.f("ix_shoots_idea_id"), "shoots", ["idea_id"], unique=False)
+    op.create_index(op.f("ix_shoots_user_id"), "shoots", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_shoots_user_id_updated_at_id"),
+        "shoots",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "assets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("take", "video", "photo", name="assetkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum("main", "broll", "logo", name="assetrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("shot_index", sa.Integer(), nullable=True),
+        sa.Column("look", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("is_kept", sa.Boolean(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("directory_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("upload_id", sa.Text(), nullable=True),
+        sa.Column("upload_resumed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("media_info", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_ms", sa.Integer(), nullable=True),
+        sa.Column("has_alpha", sa.Boolean(), nullable=True),
+        sa.Column("is_animated", sa.Boolean(), nullable=True),
+        sa.Column("has_audio", sa.Boolean(), nullable=True),
+        sa.Column("audio_peak_db", sa.Double(), nullable=True),
+        sa.Column("source_key", sa.Text(), nullable=True),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.Column("proxy_key", sa.Text(), nullable=True),
+        sa.Column("filmstrip_key", sa.Text(), nullable=True),
+        sa.Column("filmstrip_layout", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("words", sa.JSON(), nullable=False),
+        sa.Column("word_count", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_assets_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_assets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
+    )
+    op.create_index(op.f("ix_assets_shoot_id"), "assets", ["shoot_id"], unique=False)
+    op.create_index(
+        op.f("ix_assets_upload_resumed_at"),
+        "assets",
+        ["upload_resumed_at"],
+        unique=False,
+        postgresql_where=sa.text("upload_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_assets_user_id"), "assets", ["user_id"], unique=False)
+    op.create_table(
+        "edits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_edits_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_edits_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_edits")),
+        sa.UniqueConstraint("shoot_id", name=op.f("uq_edits_shoot_id")),
+    )
+    op.create_index(op.f("ix_edits_user_id"), "edits", ["user_id"], unique=False)
+    op.create_table(
+        "prerenders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("timeline", sa.JSON(), nullable=False),
+        sa.Column("timeline_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued", "running", "done", "failed", name="jobstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_prerenders_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_prerenders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_prerenders")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_prerenders_user_id")),
+    )
+    op.create_index(op.f("ix_prerenders_shoot_id"), "prerenders", ["shoot_id"], unique=False)
+    op.create_index(op.f("ix_prerenders_state"), "prerenders", ["state"], unique=False)
+    op.create_index(op.f("ix_prerenders_user_id"), "prerenders", ["user_id"], unique=False)
+    op.create_table(
+        "renders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("edit_version", sa.Integer(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=True),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timeline", sa.JSON(), nullable=False),
+        sa.Column("timeline_hash", sa.Text(), nullable=False),
+        sa.Column("duration_ms", sa.Integer(), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("cover_frame", sa.Integer(), nullable=False),
+        sa.Column("directory_id", sa.Uuid(), nullable=False),
+        sa.Column("output_key", sa.Text(), nullable=True),
+        sa.Column("cover_key", sa.Text(), nullable=True),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued", "running", "done", "failed", name="jobstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_renders_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_renders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_renders")),
+    )
+    op.create_index(
+        op.f("ix_renders_shoot_id_requested_at"),
+        "renders",
+        ["shoot_id", "requested_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_renders_state"), "renders", ["state"], unique=False)
+    op.create_index(op.f("ix_renders_user_id"), "renders", ["user_id"], unique=False)
+    op.create_table(
+        "transcripts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Text(), nullable=False),
+        sa.Column("words", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_transcripts_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_transcripts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transcripts")),
+        sa.UniqueConstraint("shoot_id", name=op.f("uq_transcripts_shoot_id")),
+    )
+    op.create_index(op.f("ix_transcripts_user_id"), "transcripts", ["user_id"], unique=False)
+    op.create_table(
+        "brands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("audience", sa.Text(), nullable=False),
+        sa.Column("tone", sa.Text(), nullable=False),
+        sa.Column("colors", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("heading_font", sa.Text(), nullable=False),
+        sa.Column("body_font", sa.Text(), nullable=False),
+        sa.Column("logo_asset_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["logo_asset_id"],
+            ["assets.id"],
+            name=op.f("fk_brands_logo_asset_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_brands_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brands")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_brands_user_id")),
+    )
+    op.create_index(op.f("ix_brands_logo_asset_id"), "brands", ["logo_asset_id"], unique=False)
+    op.create_index(op.f("ix_brands_user_id"), "brands", ["user_id"], unique=False)
+    op.create_table(
+        "cover_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("render_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued", "running", "done", "failed", name="jobstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["render_id"], ["renders.id"], name=op.f("fk_cover_jobs_render_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cover_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cover_jobs")),
+    )
+    op.create_index(op.f("ix_cover_jobs_render_id"), "cover_jobs", ["render_id"], unique=False)
+    op.create_index(op.f("ix_cover_jobs_state"), "cover_jobs", ["state"], unique=False)
+    op.create_index(op.f("ix_cover_jobs_user_id"), "cover_jobs", ["user_id"], unique=False)
+    op.create_table(
+        "ingest_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "step",
+            sa.Enum(
+                "probe", "transcribe", "proxy", name="ingeststep", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued", "running", "done", "failed", name="jobstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_ingest_jobs_asset_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ingest_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ingest_jobs")),
+        sa.UniqueConstraint("asset_id", "step", name=op.f("uq_ingest_jobs_asset_id_step")),
+    )
+    op.create_index(op.f("ix_ingest_jobs_state"), "ingest_jobs", ["state"], unique=False)
+    op.create_index(op.f("ix_ingest_jobs_user_id"), "ingest_jobs", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_ingest_jobs_user_id"), table_name="ingest_jobs")
+    op.drop_index(op.f("ix_ingest_jobs_state"), table_name="ingest_jobs")
+    op.drop_table("ingest_jobs")
+    op.drop_index(op.f("ix_cover_jobs_user_id"), table_name="cover_jobs")
+    op.drop_index(op.f("ix_cover_jobs_state"), table_name="cover_jobs")
+    op.drop_index(op.f("ix_cover_jobs_render_id"), table_name="cover_jobs")
+    op.drop_table("cover_jobs")
+    op.drop_index(op.f("ix_brands_user_id"), table_name="brands")
+    op.drop_index(op.f("ix_brands_logo_asset_id"), table_name="brands")
+    op.drop_table("brands")
+    op.drop_index(op.f("ix_transcripts_user_id"), table_name="transcripts")
+    op.drop_table("transcripts")
+    op.drop_index(op.f("ix_renders_user_id"), table_name="renders")
+    op.drop_index(op.f("ix_renders_state"), table_name="renders")
+    op.drop_index(op.f("ix_renders_shoot_id_requested_at"), table_name="renders")
+    op.drop_table("renders")
+    op.drop_index(op.f("ix_prerenders_user_id"), table_name="prerenders")
+    op.drop_index(op.f("ix_prerenders_state"), table_name="prerenders")
+    op.drop_index(op.f("ix_prerenders_shoot_id"), table_name="prerenders")
+    op.drop_table("prerenders")
+    op.drop_index(op.f("ix_edits_user_id"), table_name="edits")
+    op.drop_table("edits")
+    op.drop_index(op.f("ix_assets_user_id"), table_name="assets")
+    op.drop_index(
+        op.f("ix_assets_upload_resumed_at"),
+        table_name="assets",
+        postgresql_where=sa.text("upload_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_assets_shoot_id"), table_name="assets")
+    op.drop_table("assets")
+    op.drop_index(op.f("ix_shoots_user_id_updated_at_id"), table_name="shoots")
+    op.drop_index(op.f("ix_shoots_user_id"), table_name="shoots")
+    op.drop_index(op.f("ix_shoots_idea_id"), table_name="shoots")
+    op.drop_index(op.f("ix_shoots_chunks_used_at"), table_name="shoots")
+    op.drop_table("shoots")
     op.drop_index(op.f("ix_credit_entries_user_id_sequence_number"), table_name="credit_entries")
     op.drop_index(op.f("ix_credit_entries_user_id"), table_name="credit_entries")
     op.drop_index(op.f("ix_credit_entries_plan_period_id"), table_name="credit_entries")
@@ -197,3 +552,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ideas_user_id"), table_name="ideas")
     op.drop_table("ideas")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_mailbox"), table_name="sign_in_codes")
+    op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_file_deletions_due_at"), table_name="file_deletions")
+    op.drop_table("file_deletions")

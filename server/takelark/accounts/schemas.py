@@ -1,0 +1,38 @@
+import uuid
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import AfterValidator, EmailStr, StringConstraints
+
+from takelark.schemas import Schema
+
+CODE_LENGTH = 6
+
+# EmailStr removes surrounding whitespace.
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Code = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, pattern=r"^[0-9]+$", min_length=CODE_LENGTH, max_length=CODE_LENGTH
+    ),
+]
+
+
+class CodeRequest(Schema):
+    email: Email
+
+
+class VerifyRequest(Schema):
+    email: Email
+    code: Code
+
+
+class SessionResponse(Schema):
+    token: str
+    user_id: uuid.UUID
+
+
+class AccountResponse(Schema):
+    id: uuid.UUID
+    email: str
+    created_at: datetime

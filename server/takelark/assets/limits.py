@@ -1,0 +1,12 @@
+"""Limits of uploads. The media package checks the duration and dimensions of each file."""
+
+MAX_VIDEO_SIZE_BYTES = 4 * 1024**3
+MAX_PHOTO_SIZE_BYTES = 100 * 1024**2
+MAX_ASSET_COUNT = 200
+MAX_MAIN_DURATION_MS = 60 * 60 * 1000
+
+EMPTY_FILE_MESSAGE = "This file is empty. Choose another one."
+VIDEO_SIZE_MESSAGE = "This video is larger than 4 GB. Trim it and try again."
+PHOTO_SIZE_MESSAGE = "This photo is larger than 100 MB. Choose a smaller one."
+ASSET_COUNT_MESSAGE = "A shoot holds up to 200 clips and photos. Remove some and try again."
+MAIN_DURATION_MESSAGE = "A shoot holds up to 60 minutes of main footage. Remove some and try again."
