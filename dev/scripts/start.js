@@ -36,6 +36,7 @@ const env = {
 
 checkPrerequisites();
 runServerModule('dev.database', env);
+runServerModule('dev.demo.seed', env);
 runCommands([
   ...listServerCommands({host: '0.0.0.0', port: API_PORT, env}),
   {
