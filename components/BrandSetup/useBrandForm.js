@@ -1,0 +1,74 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {BackHandler} from 'react-native';
+
+import {DEFAULT_BRAND} from '../../constants/brandOptions';
+import {useBrand, useSaveBrand} from '../../tools/api/brand';
+import {useSession} from '../../tools/SessionContext';
+import {useToast} from '../../tools/ToastContext';
+
+export const STEP_COUNT = 2;
+
+export const useBrandForm = () => {
+  const navigation = useNavigation();
+  const {endSession} = useSession();
+  const {showToast} = useToast();
+  // The first-run screen is replaced by Home as soon as a brand exists.
+  const [initialBrand] = useState(useBrand().data);
+  const saveBrand = useSaveBrand();
+  const {control, handleSubmit, formState} = useForm({
+    defaultValues: initialBrand ?? DEFAULT_BRAND,
+  });
+  const [stepNumber, setStepNumber] = useState(1);
+  const [discardPrompt, setDiscardPrompt] = useState(null);
+
+  const confirmDiscard = onConfirm =>
+    setDiscardPrompt({onConfirm, onClose: () => setDiscardPrompt(null)});
+
+  usePreventRemove(
+    Boolean(initialBrand) && formState.isDirty && !saveBrand.isSuccess,
+    ({data}) => confirmDiscard(() => navigation.dispatch(data.action)),
+  );
+
+  useEffect(() => {
+    if (initialBrand && saveBrand.isSuccess) {
+      showToast('Brand saved.');
+      navigation.goBack();
+    }
+  }, [initialBrand, saveBrand.isSuccess, navigation, showToast]);
+
+  const goBack = () => {
+    if (stepNumber > 1) {
+      setStepNumber(stepNumber - 1);
+    } else if (initialBrand) {
+      navigation.goBack();
+    } else if (formState.isDirty) {
+      confirmDiscard(endSession);
+    } else {
+      endSession();
+    }
+  };
+
+  const handleHardwareBack = useEffectEvent(goBack);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleHardwareBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+
+  const submitStep = handleSubmit(({logo, ...fields}) => {
+    if (stepNumber < STEP_COUNT) {
+      setStepNumber(stepNumber + 1);
+    } else {
+      saveBrand.mutate({...fields, logoAssetId: logo?.assetId ?? null});
+    }
+  });
+
+  return {control, stepNumber, saveBrand, submitStep, goBack, discardPrompt};
+};

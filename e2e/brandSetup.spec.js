@@ -1,0 +1,74 @@
+const {expect, test} = require('./support/fixtures');
+const {getDemoPath} = require('./support/footage');
+const {captureScreen} = require('./support/screens');
+
+const pressButton = (page, name) => page.getByRole('button', {name}).click();
+
+test('Brand setup saves the logo, colours and fonts', async ({
+  page,
+  newAccount,
+}) => {
+  await page.goto('/');
+  await page.getByLabel('Business name').fill('Rye & Rise');
+  await page.getByLabel('What you do').fill('Neighbourhood bakery');
+  await captureScreen(page, 'brand-business');
+  await pressButton(page, 'Continue');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add logo');
+  await (await fileChooser).setFiles(getDemoPath('logo.png'));
+  await page.getByText('logo.png').waitFor();
+  await pressButton(page, 'Add a colour');
+  await page.getByLabel('Hex code').fill(' 27423a');
+  await captureScreen(page, 'brand-colour');
+  await pressButton(page, 'Use colour');
+  await pressButton(page, 'Body font');
+  await captureScreen(page, 'brand-font');
+  await page.getByRole('radio', {name: 'Nunito'}).click();
+  await captureScreen(page, 'brand-appearance');
+  await pressButton(page, 'Save brand');
+
+  await expect(page.getByText('No shoots yet')).toBeVisible();
+  expect((await newAccount.callApi('GET', '/brand')).brand).toMatchObject({
+    name: 'Rye & Rise',
+    colors: ['#F4B23E', '#27423A'],
+    bodyFont: 'Nunito',
+    logo: {hasAlpha: true},
+  });
+});
+
+test('a blank business name is reported beside the field', async ({
+  page,
+  newAccount: _newAccount,
+}) => {
+  await page.goto('/');
+  await page.getByLabel('Business name').fill('   ');
+
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByText('Enter your business name.')).toBeVisible();
+  await captureScreen(page, 'brand-errors');
+});
+
+test('an edited brand is saved', async ({page, owner}) => {
+  await page.goto('/brand');
+  await page.getByLabel('Business name').fill('Crumb & Co');
+
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Save brand');
+
+  await expect(page.getByText('Brand saved.')).toBeVisible();
+  expect((await owner.callApi('GET', '/brand')).brand.name).toBe('Crumb & Co');
+});
+
+test('leaving with unsaved changes asks first', async ({
+  page,
+  owner: _owner,
+}) => {
+  await page.goto('/brand');
+  await page.getByLabel('Business name').fill('Crumb & Co');
+
+  await pressButton(page, 'Back');
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+});
