@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import {useFonts} from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import {StyleSheet} from 'react-native';
@@ -50,7 +51,7 @@ const SessionScreens = () => {
 };
 
 const App = ({services}) => {
-  const [areFontsLoaded] = useFonts(FONT_FILES);
+  const [areFontsLoaded] = useFonts({...FONT_FILES, ...Ionicons.font});
   useConnectivityMonitor(services.network);
   return (
     <GestureHandlerRootView style={styles.root}>

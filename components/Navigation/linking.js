@@ -17,7 +17,7 @@ const config = {
       },
     },
     ShootPlan: 'shoots/:shootId',
-    Recorder: 'shoots/:shootId/recorder',
+    Recorder: {path: 'shoots/:shootId/recorder', parse: {shotIndex: Number}},
     TakeReview: 'shoots/:shootId/takes/:assetId',
     Editor: 'shoots/:shootId/editor',
     Export: 'shoots/:shootId/export',

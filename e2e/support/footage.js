@@ -53,6 +53,18 @@ const addDemoLogo = async owner => {
   await owner.callApi('PUT', '/brand', {...DEMO.brand, logoAssetId: logo.id});
 };
 
+/** Creates a shoot with the demo's script and no footage, and resolves with its id. */
+const createPlannedShoot = async (owner, shoot) => {
+  const shootId = randomUUID();
+  await owner.callApi('PUT', `/shoots/${shootId}`, {
+    title: DEMO.title,
+    script: DEMO.scriptLines.join('\n'),
+    shotList: DEMO.shotList,
+    ...shoot,
+  });
+  return shootId;
+};
+
 /**
  * Creates the demo shoot through the real pipeline and resolves with GET /shoots/{id}.
  * `shoot` overrides its fields, and `takePath` replaces its 21 s take.
@@ -66,13 +78,7 @@ const createShootWithFootage = async (
     shoot,
   } = {},
 ) => {
-  const shootId = randomUUID();
-  await owner.callApi('PUT', `/shoots/${shootId}`, {
-    title: DEMO.title,
-    script: DEMO.scriptLines.join('\n'),
-    shotList: DEMO.shotList,
-    ...shoot,
-  });
+  const shootId = await createPlannedShoot(owner, shoot);
   await uploadAsset(owner, takePath, {shootId, kind: 'take'});
   if (hasBroll) {
     await uploadAsset(owner, getDemoPath('loaf.mp4'), {
@@ -95,6 +101,7 @@ const createShootWithFootage = async (
 module.exports = {
   DEMO,
   addDemoLogo,
+  createPlannedShoot,
   createShootWithFootage,
   getDemoPath,
   uploadAsset,

@@ -1,0 +1,27 @@
+import {formatDuration} from '../../tools/format';
+import Notice from '../common/Notice';
+
+const RecorderNotice = ({phase, limits, onRetrySave}) => {
+  if (phase === 'saveFailed') {
+    return (
+      <Notice
+        title="Your take isn't saved yet"
+        message="Free up some space on your phone, then retry."
+        action={{title: 'Retry', onPress: onRetrySave}}
+      />
+    );
+  }
+  if (phase === 'idle' && limits.isStorageLow) {
+    return (
+      <Notice
+        icon="warning-outline"
+        color="warning"
+        title="Storage is low"
+        message={`There's room for about ${formatDuration(limits.maxDurationSeconds * 1000)} of video.`}
+      />
+    );
+  }
+  return null;
+};
+
+export default RecorderNotice;
