@@ -11,6 +11,7 @@ from takelark.integrations.writing.interface import (
     IDEA_BATCH_SIZE,
     MAX_SCRIPT_SECONDS,
     MIN_SCRIPT_SECONDS,
+    SHORTER_RATIO,
     BrandProfile,
     IdeaDraft,
     RewriteGoal,
@@ -27,7 +28,6 @@ from takelark.schemas import TrimmedText
 MAX_EARLIER_TITLE_COUNT = 100
 # Fits the caption limit of every platform.
 MAX_CAPTION_LENGTH = 1500
-SHORTER_RATIO = 2 / 3
 # Models count words loosely, so only a script this many times off its range is refused.
 LENGTH_TOLERANCE = 1.5
 

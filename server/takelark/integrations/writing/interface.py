@@ -14,6 +14,8 @@ MAX_TITLE_LENGTH = 80
 MAX_SUMMARY_LENGTH = 500
 MIN_SCRIPT_SECONDS = 30
 MAX_SCRIPT_SECONDS = 45
+# The share of its words that a shortened script aims to keep.
+SHORTER_RATIO = 2 / 3
 
 
 def collapse_whitespace(text: str) -> str:

@@ -1,0 +1,156 @@
+"""A ScriptWriter that needs no model. It fills templates with the brand's own words."""
+
+import re
+import textwrap
+import zlib
+from collections.abc import Iterator, Mapping, Sequence
+from itertools import islice
+
+from dev.writer.own_ideas import write_own_idea
+from dev.writer.templates import FORMATS, VideoFormat, fill_template, lowercase_start
+from dev.writer.vocabulary import Vocabulary, build_vocabulary
+from takelark.integrations.publishers.interface import Platform
+from takelark.integrations.writing.interface import (
+    IDEA_BATCH_SIZE,
+    MAX_TITLE_LENGTH,
+    SHORTER_RATIO,
+    BrandProfile,
+    IdeaDraft,
+    RewriteGoal,
+    RewrittenLine,
+    ScriptDraft,
+    ScriptLine,
+    WriterError,
+    count_words,
+    replace_hook,
+)
+
+MAX_TOPIC_LENGTH = 46
+MAX_CAPTION_LINE_LENGTH = 200
+MAIN_SHOT = "You {setting}, facing a window or soft light, with the phone at eye level"
+# The first pattern that matches the brand's tone adds its line before the call to action.
+TONE_LINES = {
+    "play|fun|witty|cheeky": "And that's my speech. No need to clap.",
+    "bold|direct|confident|energ": "Simple as that.",
+    "expert|professional|formal": "I hope that makes things clearer.",
+    "": "I'm really glad you stopped by.",
+}
+HOOKS = (
+    "Stop scrolling for a second. This one's worth knowing.",
+    "Here's something about {field} that people rarely tell you.",
+    "I wish someone had told me this sooner.",
+    "If you only remember one thing from {name}, make it this.",
+)
+CAPTIONS = {
+    Platform.INSTAGRAM: "{hook}\n\n{ending}\n\n{hashtags} #smallbusiness",
+    Platform.TIKTOK: "{hook} {hashtags}",
+    Platform.YOUTUBE: "{title}. A short video from {name} for {audience}.\n\n{hashtags} #Shorts",
+    Platform.LINKEDIN: (
+        "{title}.\n\nAt {name} we spend our days on {offerings}, and this short video shows a "
+        "little of what that has taught us.\n\nWhat would you add?"
+    ),
+    Platform.FACEBOOK: "{hook}\n\nWe made this one for {audience}. {ending}",
+}
+
+
+class TemplateWriter:
+    def write_ideas(
+        self, brand: BrandProfile, topic: str, earlier_titles: Sequence[str]
+    ) -> list[IdeaDraft]:
+        used_titles = set(earlier_titles)
+        drafts = _generate_ideas(build_vocabulary(brand), topic)
+        new_drafts = (draft for draft in drafts if draft.title not in used_titles)
+        return list(islice(new_drafts, IDEA_BATCH_SIZE))
+
+    def write_script(
+        self, brand: BrandProfile, title: str, summary: str, pace_wpm: int
+    ) -> ScriptDraft:
+        vocabulary = build_vocabulary(brand)
+        values = vocabulary.values
+        lines = _write_known_format(vocabulary, title) or write_own_idea(title, summary, values)
+        tone_line = next(
+            line for pattern, line in TONE_LINES.items() if re.search(pattern, brand.tone.lower())
+        )
+        endings = vocabulary.sector.calls_to_action
+        ending = endings[zlib.crc32(title.encode()) % len(endings)]
+        return ScriptDraft(
+            main_shot=fill_template(MAIN_SHOT, values),
+            lines=[*lines, _fill_line(tone_line, values), _fill_line(ending, values)],
+        )
+
+    def rewrite_script(
+        self, brand: BrandProfile, lines: Sequence[str], goal: RewriteGoal
+    ) -> list[RewrittenLine]:
+        if goal is RewriteGoal.SHORTER:
+            return _drop_lines(lines)
+        hooks = [fill_template(hook, build_vocabulary(brand).values) for hook in HOOKS]
+        hook_index = hooks.index(lines[0]) + 1 if lines[0] in hooks else len(lines)
+        return replace_hook(lines, hooks[hook_index % len(hooks)])
+
+    def write_captions(
+        self, brand: BrandProfile, title: str, script: str, platforms: Sequence[Platform]
+    ) -> dict[Platform, str]:
+        vocabulary = build_vocabulary(brand)
+        title = title or f"New from {brand.name}"
+        tags = [re.sub(r"\W", "", text).lower() for text in (*vocabulary.subjects[:2], brand.name)]
+        hook = next(iter(script.strip().splitlines()), title)
+        values = {
+            **vocabulary.values,
+            "title": title,
+            "hook": textwrap.shorten(hook, MAX_CAPTION_LINE_LENGTH, placeholder="…"),
+            "ending": fill_template(vocabulary.sector.calls_to_action[0], vocabulary.values),
+            "hashtags": " ".join(f"#{tag}" for tag in tags if tag),
+        }
+        return {platform: fill_template(CAPTIONS[platform], values) for platform in platforms}
+
+
+def _generate_ideas(vocabulary: Vocabulary, topic: str) -> Iterator[IdeaDraft]:
+    """Yield every format once, then those with a subject again for each other subject."""
+    subjects = textwrap.wrap(topic.rstrip(".!?"), MAX_TOPIC_LENGTH)[:1] or vocabulary.subjects
+    for round_index in range(len(subjects)):
+        subject_index = round_index
+        for video_format in FORMATS:
+            if video_format.has_subject:
+                yield _fill_idea(video_format, vocabulary, subjects[subject_index % len(subjects)])
+                subject_index += 1
+            elif round_index == 0 and not topic:
+                yield _fill_idea(video_format, vocabulary, "")
+
+
+def _fill_idea(video_format: VideoFormat, vocabulary: Vocabulary, subject: str) -> IdeaDraft:
+    values = {**vocabulary.values, "subject": subject}
+    title = fill_template(video_format.title, values)
+    return IdeaDraft(
+        category=video_format.category,
+        title=textwrap.shorten(title, MAX_TITLE_LENGTH, placeholder="…"),
+        summary=fill_template(video_format.summary, values),
+    )
+
+
+def _write_known_format(vocabulary: Vocabulary, title: str) -> list[ScriptLine] | None:
+    """Return the lines of the format that produced `title`, if one did."""
+    for video_format in FORMATS:
+        subject = title.removesuffix(video_format.title.removeprefix("{subject}"))
+        if _fill_idea(video_format, vocabulary, subject).title == title:
+            values = {**vocabulary.values, "subject": lowercase_start(subject)}
+            return [_fill_line(line, values) for line in (video_format.hook, *video_format.lines)]
+    return None
+
+
+def _fill_line(template: str, values: Mapping[str, str]) -> ScriptLine:
+    text, _, broll = template.partition(" | ")
+    return ScriptLine(text=fill_template(text, values), broll=fill_template(broll, values) or None)
+
+
+def _drop_lines(lines: Sequence[str]) -> list[RewrittenLine]:
+    """Drop middle lines, last first. A fixed template line goes before one about the brand."""
+    if len(lines) < 3:
+        raise WriterError(f"line_count={len(lines)} leaves no middle line to drop")
+    fixed_lines = {*TONE_LINES.values(), *(line for item in FORMATS for line in item.lines)}
+    middle_indexes = range(len(lines) - 2, 0, -1)
+    fixed_indexes = [index for index in middle_indexes if lines[index] in fixed_lines]
+    kept_lines = dict(enumerate(lines))
+    for index in fixed_indexes or middle_indexes:
+        if count_words(list(kept_lines.values())) > count_words(lines) * SHORTER_RATIO:
+            del kept_lines[index]
+    return [RewrittenLine(text=text, source_index=index) for index, text in kept_lines.items()]

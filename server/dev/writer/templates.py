@@ -1,0 +1,54 @@
+"""Loads the formats and sectors, and fills their placeholders."""
+
+import re
+import tomllib
+from collections.abc import Mapping
+from pathlib import Path
+
+from pydantic import BaseModel
+
+TEMPLATE_DIRECTORY = Path(__file__).parent
+
+
+class VideoFormat(BaseModel):
+    category: str
+    title: str
+    summary: str
+    hook: str
+    lines: list[str]
+
+    @property
+    def has_subject(self) -> bool:
+        return self.title.startswith("{subject}")
+
+
+class Sector(BaseModel):
+    calls_to_action: list[str]
+    # Maps a regular expression for the brand's words to the name of its field of work.
+    fields: dict[str, str]
+    phrases: dict[str, str]
+
+
+FORMATS = [
+    VideoFormat(**table)
+    for table in tomllib.loads((TEMPLATE_DIRECTORY / "formats.toml").read_text("utf-8"))["formats"]
+]
+SECTORS = {
+    path.stem: Sector(**tomllib.loads(path.read_text("utf-8")))
+    for path in sorted((TEMPLATE_DIRECTORY / "sectors").glob("*.toml"))
+}
+
+
+def fill_template(template: str, values: Mapping[str, str]) -> str:
+    # A name such as "Hart & Co." brings its own full stop.
+    return capitalize_start(re.sub(r"(?<=[.!?])\.", "", template.format_map(values)))
+
+
+def capitalize_start(text: str) -> str:
+    return text[:1].upper() + text[1:]
+
+
+def lowercase_start(text: str) -> str:
+    """Lowercase the first letter, unless it starts an acronym, a name of several words or "I"."""
+    is_sentence_case = re.match(r"(A|[A-Z][a-z][a-z'’-]*)(?![\w'’-])(?! [A-Z][a-z])", text)
+    return text[0].lower() + text[1:] if is_sentence_case else text
