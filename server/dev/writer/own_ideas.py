@@ -7,7 +7,7 @@ from dev.writer.templates import capitalize_start, fill_template, lowercase_star
 from takelark.integrations.writing.interface import ScriptLine, count_words
 
 # The hook and the middle. The call to action brings the script to 30 seconds or more.
-MIN_WORD_COUNT = 58
+MIN_WORD_COUNT = 62
 MAX_SUMMARY_WORD_COUNT = 70
 QUESTION_WORD_PATTERN = re.compile(r"(?:why|how|what|where|when|who)\b", re.IGNORECASE)
 STATEMENT_PATTERN = re.compile(

@@ -27,14 +27,7 @@ from takelark.integrations.writing.interface import (
 
 MAX_TOPIC_LENGTH = 46
 MAX_CAPTION_LINE_LENGTH = 200
-MAIN_SHOT = "You {setting}, facing a window or soft light, with the phone at eye level"
-# The first pattern that matches the brand's tone adds its line before the call to action.
-TONE_LINES = {
-    "play|fun|witty|cheeky": "And that's my speech. No need to clap.",
-    "bold|direct|confident|energ": "Simple as that.",
-    "expert|professional|formal": "I hope that makes things clearer.",
-    "": "I'm really glad you stopped by.",
-}
+MAIN_SHOT = "You at work, facing a window, with the phone at eye level"
 HOOKS = (
     "Stop scrolling for a second. This one's worth knowing.",
     "Here's something about {field} that people rarely tell you.",
@@ -66,17 +59,11 @@ class TemplateWriter:
         self, brand: BrandProfile, title: str, summary: str, pace_wpm: int
     ) -> ScriptDraft:
         vocabulary = build_vocabulary(brand)
-        values = vocabulary.values
-        lines = _write_known_format(vocabulary, title) or write_own_idea(title, summary, values)
-        tone_line = next(
-            line for pattern, line in TONE_LINES.items() if re.search(pattern, brand.tone.lower())
-        )
-        endings = vocabulary.sector.calls_to_action
-        ending = endings[zlib.crc32(title.encode()) % len(endings)]
-        return ScriptDraft(
-            main_shot=fill_template(MAIN_SHOT, values),
-            lines=[*lines, _fill_line(tone_line, values), _fill_line(ending, values)],
-        )
+        lines = _write_known_format(vocabulary, title) or [
+            *write_own_idea(title, summary, vocabulary.values),
+            _fill_line(_select_call_to_action(vocabulary, title), vocabulary.values),
+        ]
+        return ScriptDraft(main_shot=MAIN_SHOT, lines=lines)
 
     def rewrite_script(
         self, brand: BrandProfile, lines: Sequence[str], goal: RewriteGoal
@@ -105,16 +92,32 @@ class TemplateWriter:
 
 
 def _generate_ideas(vocabulary: Vocabulary, topic: str) -> Iterator[IdeaDraft]:
+    if subjects := textwrap.wrap(topic.rstrip(".!?"), MAX_TOPIC_LENGTH)[:1]:
+        formats = [video_format for video_format in ALL_FORMATS if video_format.has_subject]
+        yield from _rotate_subjects(formats, vocabulary, subjects)
+    else:
+        yield from _rotate_subjects(FORMATS, vocabulary, vocabulary.subjects)
+        formats = [video_format for video_format in FORMATS if video_format.has_subject]
+        yield from _rotate_subjects(formats, vocabulary, vocabulary.sector.subjects)
+
+
+def _rotate_subjects(
+    formats: Sequence[VideoFormat], vocabulary: Vocabulary, subjects: Sequence[str]
+) -> Iterator[IdeaDraft]:
     """Yield every format once, then those with a subject again for each other subject."""
-    subjects = textwrap.wrap(topic.rstrip(".!?"), MAX_TOPIC_LENGTH)[:1] or vocabulary.subjects
     for round_index in range(len(subjects)):
         subject_index = round_index
-        for video_format in FORMATS:
+        for video_format in formats:
             if video_format.has_subject:
                 yield _fill_idea(video_format, vocabulary, subjects[subject_index % len(subjects)])
                 subject_index += 1
-            elif round_index == 0 and not topic:
+            elif round_index == 0:
                 yield _fill_idea(video_format, vocabulary, "")
+
+
+def _select_call_to_action(vocabulary: Vocabulary, title: str) -> str:
+    templates = vocabulary.sector.calls_to_action
+    return templates[zlib.crc32(title.encode()) % len(templates)]
 
 
 def _fill_idea(video_format: VideoFormat, vocabulary: Vocabulary, subject: str) -> IdeaDraft:
@@ -129,11 +132,13 @@ def _fill_idea(video_format: VideoFormat, vocabulary: Vocabulary, subject: str) 
 
 def _write_known_format(vocabulary: Vocabulary, title: str) -> list[ScriptLine] | None:
     """Return the lines of the format that produced `title`, if one did."""
-    for video_format in FORMATS:
+    for video_format in ALL_FORMATS:
         subject = title.removesuffix(video_format.title.removeprefix("{subject}"))
         if _fill_idea(video_format, vocabulary, subject).title == title:
             values = {**vocabulary.values, "subject": lowercase_start(subject)}
-            return [_fill_line(line, values) for line in (video_format.hook, *video_format.lines)]
+            ending = video_format.call_to_action or _select_call_to_action(vocabulary, title)
+            templates = (video_format.hook, *video_format.lines, ending)
+            return [_fill_line(template, values) for template in templates]
     return None
 
 
@@ -146,7 +151,7 @@ def _drop_lines(lines: Sequence[str]) -> list[RewrittenLine]:
     """Drop middle lines, last first. A fixed template line goes before one about the brand."""
     if len(lines) < 3:
         raise WriterError(f"line_count={len(lines)} leaves no middle line to drop")
-    fixed_lines = {*TONE_LINES.values(), *(line for item in FORMATS for line in item.lines)}
+    fixed_lines = {line for video_format in ALL_FORMATS for line in video_format.lines}
     middle_indexes = range(len(lines) - 2, 0, -1)
     fixed_indexes = [index for index in middle_indexes if lines[index] in fixed_lines]
     kept_lines = dict(enumerate(lines))

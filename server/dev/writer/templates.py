@@ -16,6 +16,7 @@ class VideoFormat(BaseModel):
     summary: str
     hook: str
     lines: list[str]
+    call_to_action: str | None = None
 
     @property
     def has_subject(self) -> bool:
@@ -23,16 +24,18 @@ class VideoFormat(BaseModel):
 
 
 class Sector(BaseModel):
+    # Used once the brand's own offerings have run out.
+    subjects: list[str]
     calls_to_action: list[str]
     # Maps a regular expression for the brand's words to the name of its field of work.
     fields: dict[str, str]
     phrases: dict[str, str]
 
 
-FORMATS = [
-    VideoFormat(**table)
-    for table in tomllib.loads((TEMPLATE_DIRECTORY / "formats.toml").read_text("utf-8"))["formats"]
-]
+FORMAT_TABLES = tomllib.loads((TEMPLATE_DIRECTORY / "formats.toml").read_text("utf-8"))
+FORMATS = [VideoFormat(**table) for table in FORMAT_TABLES["formats"]]
+TOPIC_FORMATS = [VideoFormat(**table) for table in FORMAT_TABLES["topic_formats"]]
+ALL_FORMATS = [*TOPIC_FORMATS, *FORMATS]
 SECTORS = {
     path.stem: Sector(**tomllib.loads(path.read_text("utf-8")))
     for path in sorted((TEMPLATE_DIRECTORY / "sectors").glob("*.toml"))

@@ -32,7 +32,22 @@ BUSINESS_PATTERN = re.compile(
     r"|fast|honest|insured|licensed|registered|affordable|independent|simple|small|fresh)$",
     re.IGNORECASE,
 )
-CLAUSE_PATTERN = re.compile(r"\b(?:we|i|you|your|our|it|they|is|are|has|have|helps?|no)\b", re.I)
+CLAUSE_PATTERN = re.compile(
+    r"\b(?:we|i|us|you|your|our|it|they|is|are|has|have|helps?|no)\b"
+    r"|^(?:call|open|visit|order|book|come|get|try) ",
+    re.IGNORECASE,
+)
+# Turns "we fix leaks and service boilers" into a list of noun phrases.
+GERUNDS = {
+    "clean": "cleaning",
+    "fit": "fitting",
+    "fix": "fixing",
+    "install": "installing",
+    "repair": "repairing",
+    "service": "servicing",
+    "unblock": "unblocking",
+}
+SERVICE_VERB_PATTERN = re.compile(rf"(?:^[Ww]e |^I |(?<=, )|(?<= and ))({'|'.join(GERUNDS)})(?= )")
 
 
 @dataclass(frozen=True)
@@ -63,6 +78,7 @@ def extract_offerings(description: str) -> list[str]:
     offerings = []
     for sentence in re.split(r"[.!?;:](?:\s+|$)|\n| [-–—] ", description):
         listing = QUALIFIER_PATTERN.sub("", LEAD_IN_PATTERN.sub("", sentence))
+        listing = SERVICE_VERB_PATTERN.sub(lambda match: GERUNDS[match[1]], listing)
         if CLAUSE_PATTERN.search(listing):
             continue
         for item in re.split(r",|&|\band\b|\bplus\b", listing):
