@@ -7,7 +7,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from itertools import islice
 
 from dev.writer.own_ideas import write_own_idea
-from dev.writer.templates import FORMATS, VideoFormat, fill_template, lowercase_start
+from dev.writer.templates import ALL_FORMATS, FORMATS, VideoFormat, fill_template, lowercase_start
 from dev.writer.vocabulary import Vocabulary, build_vocabulary
 from takelark.integrations.publishers.interface import Platform
 from takelark.integrations.writing.interface import (

@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from takelark.database import OwnedRecord
@@ -57,10 +57,9 @@ class CreditEntry(OwnedRecord):
     __tablename__ = "credit_entries"
     __table_args__ = (
         UniqueConstraint("user_id", "idempotency_key", "kind"),
-        Index(None, "user_id", "sequence_number"),
+        Index(None, "user_id", "created_at", "id"),
     )
 
-    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     delta: Mapped[int]
     kind: Mapped[ProductKind]
     reason: Mapped[CreditReason]

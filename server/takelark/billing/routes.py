@@ -17,9 +17,9 @@ from takelark.billing.schemas import (
 from takelark.billing.tasks import check_purchase
 from takelark.database import db
 from takelark.events import publish_change
+from takelark.paging import PageQuery, fetch_page
 from takelark.queues import enqueue_task
 from takelark.rate_limits import limiter
-from takelark.sequence_pages import SequencePage, SequencePageQuery, load_sequence_page
 from takelark.services import get_services, get_settings
 
 blueprint = APIBlueprint("billing", __name__, cli_group="credits")
@@ -44,13 +44,14 @@ def get_credits() -> dict[str, object]:
 
 @blueprint.get("/credits/history")
 @blueprint.auth_required(session_auth)
-@blueprint.input(SequencePageQuery, location="query", arg_name="query")
+@blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(CreditHistoryResponse)
-def list_credit_entries(query: SequencePageQuery) -> SequencePage[CreditEntry]:
+def list_credit_entries(query: PageQuery) -> dict[str, object]:
     statement = select(CreditEntry).where(
         CreditEntry.user_id == get_current_user_id(), CreditEntry.delta != 0
     )
-    return load_sequence_page(statement, CreditEntry.sequence_number, query.cursor)
+    entries, next_cursor = fetch_page(statement, CreditEntry.created_at, query)
+    return {"items": entries, "next_cursor": next_cursor}
 
 
 @blueprint.get("/products")

@@ -55,7 +55,7 @@ class CreditEntryResponse(Schema):
 
 class CreditHistoryResponse(Schema):
     items: list[CreditEntryResponse]
-    next_cursor: int | None
+    next_cursor: str | None
 
 
 class PurchaseRequest(Schema):

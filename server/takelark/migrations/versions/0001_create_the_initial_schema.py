@@ -43,7 +43,6 @@ def upgrade() -> None:
         "ideas",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("summary", sa.Text(), nullable=False),
         sa.Column("category", sa.Text(), nullable=False),
@@ -62,13 +61,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ideas_user_id"), "ideas", ["user_id"], unique=False)
     op.create_index(
-        op.f("ix_ideas_user_id_planned_date"), "ideas", ["user_id", "planned_date"], unique=False
+        op.f("ix_ideas_user_id_created_at_id"),
+        "ideas",
+        ["user_id", "created_at", "id"],
+        unique=False,
     )
     op.create_index(
-        op.f("ix_ideas_user_id_sequence_number"),
-        "ideas",
-        ["user_id", "sequence_number"],
-        unique=False,
+        op.f("ix_ideas_user_id_planned_date"), "ideas", ["user_id", "planned_date"], unique=False
     )
     op.create_table(
         "plan_periods",
@@ -144,7 +143,6 @@ def upgrade() -> None:
         "credit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("delta", sa.Integer(), nullable=False),
         sa.Column(
             "kind",
@@ -196,9 +194,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_credit_entries_user_id"), "credit_entries", ["user_id"], unique=False)
     op.create_index(
-        op.f("ix_credit_entries_user_id_sequence_number"),
+        op.f("ix_credit_entries_user_id_created_at_id"),
         "credit_entries",
-        ["user_id", "sequence_number"],
+        ["user_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -411,6 +409,49 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_transcripts_user_id"), "transcripts", ["user_id"], unique=False)
     op.create_table(
+        "writing_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "ideas",
+                "script",
+                "rewrite",
+                "captions",
+                name="writingkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("shoot_id", sa.Uuid(), nullable=True),
+        sa.Column("parameters", sa.JSON(), nullable=False),
+        sa.Column("rewrite", sa.JSON(), nullable=True),
+        sa.Column("captions", sa.JSON(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued", "running", "done", "failed", name="jobstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_writing_jobs_shoot_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_writing_jobs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_writing_jobs")),
+    )
+    op.create_index(op.f("ix_writing_jobs_shoot_id"), "writing_jobs", ["shoot_id"], unique=False)
+    op.create_index(op.f("ix_writing_jobs_state"), "writing_jobs", ["state"], unique=False)
+    op.create_index(op.f("ix_writing_jobs_user_id"), "writing_jobs", ["user_id"], unique=False)
+    op.create_table(
         "brands",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -511,6 +552,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_brands_user_id"), table_name="brands")
     op.drop_index(op.f("ix_brands_logo_asset_id"), table_name="brands")
     op.drop_table("brands")
+    op.drop_index(op.f("ix_writing_jobs_user_id"), table_name="writing_jobs")
+    op.drop_index(op.f("ix_writing_jobs_state"), table_name="writing_jobs")
+    op.drop_index(op.f("ix_writing_jobs_shoot_id"), table_name="writing_jobs")
+    op.drop_table("writing_jobs")
     op.drop_index(op.f("ix_transcripts_user_id"), table_name="transcripts")
     op.drop_table("transcripts")
     op.drop_index(op.f("ix_renders_user_id"), table_name="renders")
@@ -536,7 +581,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shoots_idea_id"), table_name="shoots")
     op.drop_index(op.f("ix_shoots_chunks_used_at"), table_name="shoots")
     op.drop_table("shoots")
-    op.drop_index(op.f("ix_credit_entries_user_id_sequence_number"), table_name="credit_entries")
+    op.drop_index(op.f("ix_credit_entries_user_id_created_at_id"), table_name="credit_entries")
     op.drop_index(op.f("ix_credit_entries_user_id"), table_name="credit_entries")
     op.drop_index(op.f("ix_credit_entries_plan_period_id"), table_name="credit_entries")
     op.drop_table("credit_entries")
@@ -547,8 +592,8 @@ def downgrade() -> None:
     op.drop_table("purchases")
     op.drop_index(op.f("ix_plan_periods_user_id"), table_name="plan_periods")
     op.drop_table("plan_periods")
-    op.drop_index(op.f("ix_ideas_user_id_sequence_number"), table_name="ideas")
     op.drop_index(op.f("ix_ideas_user_id_planned_date"), table_name="ideas")
+    op.drop_index(op.f("ix_ideas_user_id_created_at_id"), table_name="ideas")
     op.drop_index(op.f("ix_ideas_user_id"), table_name="ideas")
     op.drop_table("ideas")
     op.drop_table("users")
