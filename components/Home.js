@@ -1,5 +1,109 @@
-import Screen from './common/Screen';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
-const Home = () => <Screen />;
+import {colors, radii, spacing} from '../constants/theme';
+import {usePreference} from '../tools/usePreference';
+import BrandBar from './common/BrandBar';
+import Button from './common/Button';
+import IconButton from './common/IconButton';
+import Screen from './common/Screen';
+import UnderlineTabs from './common/UnderlineTabs';
+import ShootList from './Home/ShootList';
+import {useShootStarter} from './Home/useShootStarter';
+
+const FILTER_TABS = [
+  {key: 'all', title: 'All'},
+  {key: 'in_progress', title: 'In progress'},
+  {key: 'ready', title: 'Ready'},
+];
+
+const EMPTY_STATES = {
+  all: {
+    icon: 'film-outline',
+    title: 'No shoots yet',
+    message: 'Pick an idea and Takelark writes the script and the shot list.',
+  },
+  in_progress: {
+    icon: 'checkmark-done-outline',
+    title: 'Nothing in progress',
+    message: 'Pick an idea to start your next video.',
+  },
+  ready: {
+    icon: 'play-outline',
+    title: 'No finished videos yet',
+    message: 'A shoot appears here once you have exported it.',
+  },
+};
+
+const Home = () => {
+  const [filter, setFilter] = useState('all');
+  const [layout, setLayout] = usePreference('shootLayout', 'grid');
+  const {startShoot, startRecap, isImporting, importSheet} = useShootStarter();
+  const otherLayout = layout === 'grid' ? 'list' : 'grid';
+
+  const header = (
+    <>
+      <UnderlineTabs
+        tabs={FILTER_TABS}
+        selectedKey={filter}
+        onSelect={setFilter}>
+        <IconButton
+          icon={`${otherLayout}-outline`}
+          label={`Show as a ${otherLayout}`}
+          size={20}
+          color="textSecondary"
+          onPress={() => setLayout(otherLayout)}
+          style={styles.layoutButton}
+        />
+      </UnderlineTabs>
+    </>
+  );
+
+  return (
+    <Screen isTab>
+      <BrandBar />
+      <ShootList
+        filter={filter}
+        layout={layout}
+        header={header}
+        emptyState={EMPTY_STATES[filter]}
+      />
+      <View style={styles.floatingRow}>
+        <Button
+          title="Recap"
+          label="Photo recap"
+          icon="images-outline"
+          variant="tonal"
+          isLoading={isImporting}
+          onPress={startRecap}
+          style={styles.floatingButton}
+        />
+        <Button
+          title="New shoot"
+          icon="add"
+          onPress={startShoot}
+          style={styles.floatingButton}
+        />
+      </View>
+      {importSheet}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  layoutButton: {marginRight: spacing.xs},
+  floatingRow: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+  floatingButton: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.full,
+    boxShadow: `0 6px 20px ${colors.scrim}`,
+  },
+});
 
 export default Home;

@@ -9,29 +9,49 @@ export const getShootKey = shootId => ['shoot', shootId];
 
 export const getShootListKey = filter => [...SHOOT_LISTS_KEY, filter];
 
-const getShootParams = shootId => ({path: {shootId}});
+const getShootParams = shootId => ({path: {shoot_id: shootId}});
 
 export const putShoot = (api, shootId, body) =>
-  api.PUT('/shoots/{shootId}', {params: getShootParams(shootId), body});
+  api.PUT('/shoots/{shoot_id}', {params: getShootParams(shootId), body});
 
 export const deleteShoot = (api, shootId) =>
-  api.DELETE('/shoots/{shootId}', {params: getShootParams(shootId)});
+  api.DELETE('/shoots/{shoot_id}', {params: getShootParams(shootId)});
 
-/** An id that the server does not have resolves with a draft. */
-export const getShootQueryOptions = (api, shootId) => ({
-  queryKey: getShootKey(shootId),
-  queryFn: async ({client, queryKey}) => {
-    try {
-      const params = getShootParams(shootId);
-      return (await api.GET('/shoots/{shootId}', {params})).data;
-    } catch (error) {
-      if (error.status !== 404) {
-        throw error;
-      }
-      const cachedShoot = client.getQueryData(queryKey);
+const findListedShoot = (queryClient, shootId) =>
+  queryClient
+    .getQueriesData({queryKey: SHOOT_LISTS_KEY})
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(shoot => shoot.id === shootId);
+
+/**
+ * An id that the server does not have resolves with a draft. Offline, a shoot that was
+ * never opened resolves with its list item, marked `isPartial` because that has no assets.
+ */
+const fetchShoot = async (api, queryClient, shootId) => {
+  try {
+    const params = getShootParams(shootId);
+    return (await api.GET('/shoots/{shoot_id}', {params})).data;
+  } catch (error) {
+    const cachedShoot = queryClient.getQueryData(getShootKey(shootId));
+    if (error.status === 404) {
       return cachedShoot?.isDraft ? cachedShoot : createDraftShoot(shootId);
     }
-  },
+    const listedShoot = findListedShoot(queryClient, shootId);
+    if (error.code === 'offline' && !cachedShoot && listedShoot) {
+      return createDraftShoot(shootId, {
+        ...listedShoot,
+        isDraft: false,
+        isPartial: true,
+      });
+    }
+    throw error;
+  }
+};
+
+export const getShootQueryOptions = (api, shootId) => ({
+  queryKey: getShootKey(shootId),
+  queryFn: ({client}) => fetchShoot(api, client, shootId),
   refetchInterval: ({state}) =>
     state.data && isShootBusy(state.data) ? BUSY_REFETCH_INTERVAL_MS : false,
   meta: {shouldPersist: true},

@@ -6,7 +6,7 @@ const SEND_DEBOUNCE_MS = 500;
 
 /**
  * Stores changes to shoots and their assets, then sends them in order.
- * `store` holds one record a shoot: {id, operations, isNew, updatedAt}.
+ * `store` holds one record a shoot: {id, operations, isNew, isDeleted, updatedAt}.
  */
 export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
   const flushesByShootId = new Map();
@@ -44,6 +44,9 @@ export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
   const removeSentRecord = async shootId => {
     await refetchShoot(queryClient, shootId);
     if (isRunning && !getNextOperation(shootId)) {
+      if (store.getRecord(shootId)?.isDeleted) {
+        queryClient.removeQueries({queryKey: getShootKey(shootId)});
+      }
       store.removeRecord(shootId);
     }
   };
@@ -106,6 +109,7 @@ export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
     return store.saveRecord({
       ...record,
       operations: appendOperation(record.operations, operation),
+      isDeleted: operation.type === 'deleteShoot',
       updatedAt: new Date().toISOString(),
     });
   };

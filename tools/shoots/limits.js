@@ -1,5 +1,4 @@
-export const SHOOT_LIMITS = {
-  title: {maxLength: 80},
-  script: {maxLength: 20_000},
-  paceWpm: {minimum: 80, maximum: 220},
-};
+import constraints from '../api/generated/constraints.json';
+
+export const SHOOT_LIMITS = constraints.ShootRequest;
+export const SHOT_LIMITS = constraints['ShootRequest.Shot'];

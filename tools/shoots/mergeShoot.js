@@ -9,6 +9,7 @@ const mergeAsset = (asset, upload) => {
     status: isSending ? upload.state : asset.state,
     progress: isSending ? upload.progress : Number(asset.state !== 'uploading'),
     error: (isSending ? upload.error : asset.error) ?? null,
+    isRetryable: isSending ? upload.localUri !== null : asset.isRetryable,
     localUri: upload?.localUri ?? null,
     durationMs: asset.durationMs ?? upload?.durationMs ?? null,
     audioPeakDb: asset.audioPeakDb ?? upload?.audioPeakDb ?? null,
@@ -20,10 +21,10 @@ const getStatus = ({status, script, assets}) => {
   if (status !== 'empty' && status !== 'planned') {
     return status;
   }
-  if (assets.some(asset => asset.kind === 'take')) {
+  if (assets.some(asset => asset.role === 'main')) {
     return 'recording';
   }
-  return script ? 'planned' : status;
+  return script || assets.length > 0 ? 'planned' : status;
 };
 
 /** Returns `shoot` with this phone's unsent `operations` and `uploads` applied. */
@@ -37,6 +38,7 @@ export const mergeShoot = (shoot, operations, uploads) => {
   return {
     ...merged,
     status: getStatus(merged),
+    assetCount: merged.assets.filter(asset => !asset.isArchived).length,
     assets: merged.assets.map(asset =>
       mergeAsset(asset, uploadsById.get(asset.id)),
     ),

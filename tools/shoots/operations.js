@@ -19,7 +19,7 @@ const OPERATION_TYPES = {
   },
   deleteShoot: {
     send: (api, shootId) => deleteShoot(api, shootId),
-    apply: shoot => ({...shoot, isDeleted: true}),
+    apply: shoot => shoot,
   },
   createAsset: {
     send: (api, shootId, {body}) => createAsset(api, body),

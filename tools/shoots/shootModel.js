@@ -1,5 +1,7 @@
-export const DEFAULT_PACE_WPM = 140;
-const SILENCE_THRESHOLD_DB = -50;
+import {isSilentPeak} from '../recording/audioLevel';
+import {SHOOT_LIMITS} from './limits';
+
+export const DEFAULT_PACE_WPM = SHOOT_LIMITS.paceWpm.default;
 
 /** A shoot that exists only on this phone, in the shape of the server's. */
 export const createDraftShoot = (id, fields) => ({
@@ -23,6 +25,7 @@ export const createDraftShoot = (id, fields) => ({
 export const createPendingAsset = request => ({
   state: 'uploading',
   error: null,
+  isRetryable: false,
   speechState: null,
   isUsable: false,
   isArchived: false,
@@ -40,10 +43,16 @@ export const createPendingAsset = request => ({
 export const isUnreviewedTake = asset => !asset.isKept && !asset.isArchived;
 
 export const isSilentAsset = ({hasAudio, audioPeakDb}) =>
-  hasAudio === false ||
-  (audioPeakDb !== null && audioPeakDb < SILENCE_THRESHOLD_DB);
+  hasAudio === false || isSilentPeak(audioPeakDb);
 
 /** Whether the server is working on `shoot`. A list item has no `assets`. */
 export const isShootBusy = ({status, assets = []}) =>
   ['processing', 'rendering'].includes(status) ||
   assets.some(asset => asset.state === 'processing');
+
+/** Whether the shoot has footage that the editor can show. */
+export const hasCut = ({assets, isRecap}) =>
+  assets.some(
+    asset =>
+      asset.isUsable && !asset.isArchived && (isRecap || asset.role === 'main'),
+  );

@@ -1,0 +1,23 @@
+import {getShootTitle} from '../../tools/shoots/labels';
+import {useUploads} from '../../tools/uploads/UploadsContext';
+import ConfirmSheet from '../common/ConfirmSheet';
+
+const DeleteShootSheet = ({shoot, onDeleted, onClose}) => {
+  const {removeShoot} = useUploads();
+  const confirmDeletion = () => {
+    removeShoot(shoot.id);
+    onClose();
+    onDeleted?.();
+  };
+  return (
+    <ConfirmSheet
+      title={`Delete “${getShootTitle(shoot)}”?`}
+      message="Its script, footage and exported videos will be deleted for good. Your photo library stays as it is."
+      confirmTitle="Delete"
+      onConfirm={confirmDeletion}
+      onClose={onClose}
+    />
+  );
+};
+
+export default DeleteShootSheet;

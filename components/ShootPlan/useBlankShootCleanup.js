@@ -1,0 +1,32 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect, useEffectEvent, useState} from 'react';
+
+import {getShootKey} from '../../tools/api/shoots';
+import {useUploads} from '../../tools/uploads/UploadsContext';
+
+const isShootBlank = ({title, script, assets, latestRender, isPartial}) =>
+  !title && !script && assets.length === 0 && !latestRender && !isPartial;
+
+/** When the plan closes, forgets an untouched draft, and deletes a new shoot that the owner emptied again. */
+export const useBlankShootCleanup = shoot => {
+  const queryClient = useQueryClient();
+  const {removeShoot} = useUploads();
+  const [wasDraft] = useState(shoot.isDraft);
+  const [hadContent, setHadContent] = useState(false);
+  const isBlank = isShootBlank(shoot);
+  if (!isBlank && !hadContent) {
+    setHadContent(true);
+  }
+
+  const discardBlankShoot = useEffectEvent(() => {
+    if (!wasDraft || !isBlank) {
+      return;
+    }
+    if (hadContent) {
+      removeShoot(shoot.id);
+    } else {
+      queryClient.removeQueries({queryKey: getShootKey(shoot.id)});
+    }
+  });
+  useEffect(() => () => discardBlankShoot(), []);
+};
