@@ -97,6 +97,7 @@ const FrameGraphics = ({
         <Image
           key={element.assetId}
           source={imageUris[element.assetId]}
+          alt=""
           contentFit="fill"
           style={[
             getStyle(element),

@@ -31,6 +31,14 @@ export const compareStartFrames = (first, second) =>
 export const findRangeAt = (ranges, frame) =>
   ranges.findLast(range => containsFrame(range, frame));
 
+/** Returns the latest frame, up to `frame`, on which one of `ranges` starts or ends. */
+export const getLastBoundary = (ranges, frame) =>
+  ranges.reduce((latest, range) => {
+    const boundary =
+      getEndFrame(range) <= frame ? getEndFrame(range) : range.startFrame;
+    return boundary <= frame ? Math.max(latest, boundary) : latest;
+  }, 0);
+
 export const isPhoto = asset => asset.kind === 'photo';
 
 export const getAssetFrameCount = asset =>

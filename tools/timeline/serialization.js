@@ -13,6 +13,8 @@ import {getClipRect, getFootageRect} from './framing';
 
 const SCHEMA_VERSION = 1;
 const ZOOM_EASE_FRAME_COUNT = 9;
+// The renderer accepts eight b-roll entries on one frame, and one of them may be opaque.
+const MAX_OVERLAY_COUNT = 7;
 // A speaker's face is above the middle of a filled frame.
 const FACE_Y = 760;
 
@@ -68,13 +70,24 @@ const removeCoveredFrames = placements =>
 
 const isTransparent = ({asset}) => isPhoto(asset) && asset.hasAlpha;
 
+/** Leaves out each placement that would start on top of MAX_OVERLAY_COUNT others. */
+const limitOverlays = placements =>
+  placements.reduce(
+    (visible, placement) =>
+      visible.filter(other => hasOverlap(other, placement)).length <
+      MAX_OVERLAY_COUNT
+        ? [...visible, placement]
+        : visible,
+    [],
+  );
+
 /** Opaque entries never overlap, so one decoder can play them. Transparent photos lie on top. */
 const serializeBroll = (placements, backgroundColor) =>
   [
     ...removeCoveredFrames(
       placements.filter(placement => !isTransparent(placement)),
     ),
-    ...placements.filter(isTransparent),
+    ...limitOverlays(placements.filter(isTransparent)),
   ].map(placement => ({
     ...serializeFootage(
       placement,

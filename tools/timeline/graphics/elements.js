@@ -1,5 +1,5 @@
 // Builds the Timeline's graphic elements, which have whole-pixel geometry.
-import {containsFrame} from '../frames';
+import {containsFrame, getLastBoundary} from '../frames';
 import {measureText} from './text';
 
 const EMOJI_SIZE_EM = 1.08;
@@ -76,6 +76,8 @@ export const createTextElements = (
   return elements;
 };
 
+const isTimed = element => element.frameCount !== undefined;
+
 /** Returns the graphics at `frame`, each with only the elements that show then. */
 export const getVisibleGraphics = (graphics, frame) =>
   graphics
@@ -83,7 +85,20 @@ export const getVisibleGraphics = (graphics, frame) =>
     .map(graphic => ({
       elements: graphic.elements.filter(
         element =>
-          element.frameCount === undefined ||
+          !isTimed(element) ||
           containsFrame(element, frame - graphic.startFrame),
       ),
     }));
+
+/** Returns the latest frame, up to `frame`, on which a graphic or an element appeared or disappeared. */
+export const getLastChangeFrame = (graphics, frame) =>
+  Math.max(
+    getLastBoundary(graphics, frame),
+    ...graphics
+      .filter(graphic => containsFrame(graphic, frame))
+      .map(
+        ({startFrame, elements}) =>
+          startFrame +
+          getLastBoundary(elements.filter(isTimed), frame - startFrame),
+      ),
+  );

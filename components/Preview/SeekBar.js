@@ -1,0 +1,93 @@
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+
+import {colors, radii, sizes, spacing} from '../../constants/theme';
+import {FRAME_RATE} from '../../constants/video';
+import {usePlaybackState} from './usePreviewPlayback';
+
+const THUMB_SIZE = 14;
+const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+const SeekBar = ({playback, frameCount}) => {
+  const [width, setWidth] = useState(0);
+  const second = usePlaybackState(playback, ({frame}) =>
+    Math.round(frame / FRAME_RATE),
+  );
+  const {frameValue} = playback;
+  const lastFrame = Math.max(1, frameCount - 1);
+
+  const gesture = useMemo(() => {
+    const seekToTouch = ({x}) => playback.seek((x / width) * lastFrame);
+    return Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(0)
+      .onBegin(event => {
+        playback.setScrubbing(true);
+        seekToTouch(event);
+      })
+      .onUpdate(event => seekToTouch(event))
+      .onFinalize(() => playback.setScrubbing(false));
+  }, [playback, width, lastFrame]);
+
+  const progressStyle = useAnimatedStyle(() => ({
+    width: (frameValue.get() / lastFrame) * width,
+  }));
+
+  const stepOneSecond = ({nativeEvent: {actionName}}) =>
+    playback.seek(
+      (second + (actionName === 'increment' ? 1 : -1)) * FRAME_RATE,
+    );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label="Position in the video"
+        aria-valuemin={0}
+        aria-valuemax={Math.round(frameCount / FRAME_RATE)}
+        aria-valuenow={second}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={stepOneSecond}
+        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+        style={styles.container}>
+        <View style={styles.track}>
+          <Animated.View style={[styles.progress, progressStyle]}>
+            <View style={styles.thumb} />
+          </Animated.View>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    marginHorizontal: spacing.xl,
+  },
+  track: {
+    height: 4,
+    borderRadius: radii.full,
+    backgroundColor: colors.borderStrong,
+  },
+  progress: {
+    height: '100%',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
+  thumb: {
+    position: 'absolute',
+    right: -THUMB_SIZE / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.text,
+  },
+});
+
+export default SeekBar;

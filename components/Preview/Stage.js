@@ -1,0 +1,139 @@
+import {useMemo, useState} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+
+import {FRAME_WIDTH} from '../../constants/video';
+import {useIsOnline} from '../../tools/connectivity';
+import {listSegments} from '../../tools/playback/segments';
+import {useProxies} from '../../tools/playback/useProxies';
+import {containsFrame} from '../../tools/timeline/frames';
+import {
+  getLastChangeFrame,
+  getVisibleGraphics,
+} from '../../tools/timeline/graphics/elements';
+import FootageLayer from './FootageLayer';
+import FrameGraphics from './FrameGraphics';
+import StageMessage from './StageMessage';
+import {usePlaybackState} from './usePreviewPlayback';
+import ZoomView from './ZoomView';
+
+const GraphicsLayer = ({playback, graphics, logo, width}) => {
+  const frame = usePlaybackState(playback, state =>
+    getLastChangeFrame(graphics, state.frame),
+  );
+  return (
+    <FrameGraphics
+      graphics={getVisibleGraphics(graphics, frame)}
+      imageUris={
+        logo ? {[logo.assetId]: {uri: logo.url, cacheKey: logo.assetId}} : {}
+      }
+      width={width}
+    />
+  );
+};
+
+const LoadingMessage = ({hasFailed, onRetry}) => {
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <StageMessage
+        icon="cloud-offline-outline"
+        message="Connect to load the preview"
+      />
+    );
+  }
+  return hasFailed ? (
+    <StageMessage
+      icon="alert-circle-outline"
+      message="The preview didn't load"
+      onRetry={onRetry}
+    />
+  ) : (
+    <StageMessage message="Preparing preview" />
+  );
+};
+
+/** Draws `timeline` at the playhead, filling a 9:16 parent. */
+const Stage = ({playback, timeline, assets, logo}) => {
+  const [width, setWidth] = useState(0);
+  const [hasPlayerFailed, setHasPlayerFailed] = useState(false);
+  const segments = useMemo(
+    () => listSegments(timeline, assets),
+    [timeline, assets],
+  );
+  const allSegments = [...segments.main, ...segments.broll];
+  const {uris, hasFailed, retryDownloads} = useProxies([
+    ...new Set(allSegments.map(segment => segment.asset)),
+  ]);
+  const uncachedSegments = allSegments.filter(
+    segment => !uris[segment.assetId],
+  );
+  const isLoading = usePlaybackState(playback, ({frame}) =>
+    uncachedSegments.some(segment => containsFrame(segment, frame)),
+  );
+
+  if (hasPlayerFailed) {
+    const retryPlayers = () => {
+      retryDownloads();
+      setHasPlayerFailed(false);
+    };
+    return (
+      <StageMessage
+        icon="alert-circle-outline"
+        message="The preview couldn't play"
+        onRetry={retryPlayers}
+      />
+    );
+  }
+
+  const scale = width / FRAME_WIDTH;
+  const onError = () => {
+    playback.pause();
+    setHasPlayerFailed(true);
+  };
+  const layerProps = {playback, uris, scale, onError};
+  return (
+    <>
+      {/* Screen readers use the Play button instead. */}
+      <Pressable
+        aria-hidden
+        testID="preview-stage"
+        onPress={playback.togglePlaying}
+        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+        style={[
+          StyleSheet.absoluteFill,
+          {backgroundColor: timeline.backgroundColor},
+        ]}>
+        <View style={[StyleSheet.absoluteFill, styles.layers]}>
+          <ZoomView playback={playback} zooms={timeline.zooms} scale={scale}>
+            <FootageLayer
+              track={playback.mainTrack}
+              segments={segments.main}
+              {...layerProps}
+            />
+          </ZoomView>
+          <FootageLayer
+            track={playback.brollTrack}
+            segments={segments.broll}
+            isBroll
+            {...layerProps}
+          />
+          <GraphicsLayer
+            playback={playback}
+            graphics={timeline.graphics}
+            logo={logo}
+            width={width}
+          />
+        </View>
+      </Pressable>
+      {isLoading && (
+        <LoadingMessage hasFailed={hasFailed} onRetry={retryDownloads} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  layers: {pointerEvents: 'none'},
+});
+
+export default Stage;
