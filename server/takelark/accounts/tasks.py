@@ -1,5 +1,4 @@
 import uuid
-from datetime import timedelta
 
 from celery import shared_task
 from celery.exceptions import SoftTimeLimitExceeded
@@ -66,4 +65,4 @@ def sweep_sign_in_codes() -> None:
         enqueue_task(send_sign_in_code, sign_in_code_id)
 
 
-SCHEDULE: dict[str, timedelta] = {f"{__name__}.sweep_sign_in_codes": SWEEP_INTERVAL}
+SCHEDULE = {sweep_sign_in_codes.name: SWEEP_INTERVAL}

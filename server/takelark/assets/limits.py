@@ -1,7 +1,5 @@
-"""Limits of uploads. The media package checks the duration and dimensions of each file."""
+"""Limits of a shoot. media.limits holds those of a single file."""
 
-MAX_VIDEO_SIZE_BYTES = 4 * 1024**3
-MAX_PHOTO_SIZE_BYTES = 100 * 1024**2
 MAX_ASSET_COUNT = 200
 MAX_MAIN_DURATION_MS = 60 * 60 * 1000
 

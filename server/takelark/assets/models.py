@@ -91,7 +91,7 @@ class Asset(OwnedRecord):
     filmstrip_key: Mapped[str | None]
     filmstrip_layout: Mapped[dict[str, int] | None] = mapped_column(JSON(none_as_null=True))
 
-    # Set by the transcribe step, or by the probe step for a file without sound.
+    # Set by the transcribe step, or by the probe step for a photo.
     words: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list, deferred=True)
     word_count: Mapped[int | None]
 

@@ -11,6 +11,7 @@ from takelark.assets.schemas import (
     UpdateAssetRequest,
     UploadResponse,
 )
+from takelark.assets.tasks import enqueue_ingest_jobs
 from takelark.database import db, get_owned_record
 
 blueprint = APIBlueprint("assets", __name__)
@@ -81,4 +82,5 @@ def delete_asset(asset_id: uuid.UUID) -> str:
 
 def _commit_change(asset: Asset) -> None:
     db.session.commit()
+    enqueue_ingest_jobs(asset)
     service.publish_asset_change(asset.user_id, asset.shoot_id)

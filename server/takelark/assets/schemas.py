@@ -5,6 +5,7 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, StrictBool, model_validator
 
 from takelark.assets.models import AssetKind, AssetRole, AssetState, SpeechState
+from takelark.media.previews import Filmstrip
 from takelark.media.timeline import ColorLayer
 from takelark.schemas import Int32, Schema, Text
 
@@ -46,15 +47,8 @@ class UpdateAssetRequest(Schema):
     shot_index: ListIndex | None = None
 
 
-class Filmstrip(Schema):
-    """A sprite image. Frame n shows the video at n * intervalMs, in rows of columnCount."""
-
+class StoredFilmstrip(Filmstrip):
     url: str
-    frame_count: int
-    column_count: int
-    frame_width: int
-    frame_height: int
-    interval_ms: int
 
 
 class AssetResponse(Schema):
@@ -86,7 +80,7 @@ class AssetResponse(Schema):
     source_url: str | None
     proxy_url: str | None
     thumbnail_url: str | None
-    filmstrip: Filmstrip | None
+    filmstrip: StoredFilmstrip | None
     created_at: datetime
 
 

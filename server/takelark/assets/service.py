@@ -32,7 +32,7 @@ def update_asset(asset: Asset, changes: UpdateAssetRequest) -> None:
     for name, value in changes.model_dump(include=changes.model_fields_set).items():
         setattr(asset, name, value)
     sync_ingest_jobs(asset)
-    if asset.is_usable and asset.role == AssetRole.MAIN and exceeds_main_duration(asset):
+    if asset.is_usable and exceeds_main_duration(asset):
         raise ApiError(422, "too_much_footage", MAIN_DURATION_MESSAGE)
     db.session.get_one(Shoot, asset.shoot_id).updated_at = get_current_time()
 
@@ -63,6 +63,8 @@ def sync_ingest_jobs(asset: Asset) -> None:
 
 def exceeds_main_duration(asset: Asset) -> bool:
     """Whether `asset` and the rest of its shoot's transcript are longer than the limit."""
+    if asset.role != AssetRole.MAIN:
+        return False
     other_duration_ms = db.session.scalar(
         select(func.sum(Asset.duration_ms)).where(
             Asset.shoot_id == asset.shoot_id, Asset.id != asset.id, IS_IN_TRANSCRIPT

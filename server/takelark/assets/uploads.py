@@ -19,13 +19,19 @@ from takelark.integrations.storage import (
     StoredPart,
 )
 from takelark.locks import lock_key
+from takelark.media.limits import MAX_PHOTO_SIZE_BYTES, MAX_VIDEO_SIZE_BYTES
 from takelark.services import get_current_time, get_services
 from takelark.shoots.models import Shoot
 
 # The smallest size loses least on a dropped connection, and gives the finest progress.
 PART_SIZE_BYTES = MIN_PART_SIZE_BYTES
 # The suffix sets the served content type, so it never comes from the phone's file name.
-SUFFIXES_BY_MIME = {"video/mp4": ".mp4", "video/quicktime": ".mov", "video/webm": ".webm"}
+SUFFIXES_BY_MIME = {
+    "image/gif": ".gif",
+    "video/mp4": ".mp4",
+    "video/quicktime": ".mov",
+    "video/webm": ".webm",
+}
 
 
 class UploadIncompleteError(ApiError):
@@ -122,9 +128,9 @@ def _is_file_stored(asset: Asset) -> bool:
 def _check_file_size(body: CreateAssetRequest) -> None:
     if body.size_bytes == 0:
         raise ApiError(422, "empty_file", limits.EMPTY_FILE_MESSAGE)
-    if body.kind == AssetKind.PHOTO and body.size_bytes > limits.MAX_PHOTO_SIZE_BYTES:
+    if body.kind == AssetKind.PHOTO and body.size_bytes > MAX_PHOTO_SIZE_BYTES:
         raise ApiError(422, "file_too_large", limits.PHOTO_SIZE_MESSAGE)
-    if body.size_bytes > limits.MAX_VIDEO_SIZE_BYTES:
+    if body.size_bytes > MAX_VIDEO_SIZE_BYTES:
         raise ApiError(422, "file_too_large", limits.VIDEO_SIZE_MESSAGE)
 
 

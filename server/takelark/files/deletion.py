@@ -2,12 +2,11 @@
 
 from datetime import timedelta
 
-from celery import shared_task
 from sqlalchemy import select
 
 from takelark.database import db
 from takelark.files.models import FileDeletion
-from takelark.queues import MEDIA_QUEUE, TASK_TIME_LIMIT_SECONDS
+from takelark.queues import TASK_TIME_LIMIT_SECONDS
 from takelark.services import get_current_time, get_services
 
 # A job that was running at the deletion can store files until its time limit, so each prefix is
@@ -21,7 +20,6 @@ def schedule_file_deletion(prefix: str) -> None:
     db.session.add(FileDeletion(prefix=prefix))
 
 
-@shared_task(queue=MEDIA_QUEUE)
 def delete_due_files() -> None:
     while deletion := _lock_due_deletion():
         now = get_current_time()

@@ -9,9 +9,6 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
 
-from celery import shared_task
-
-from takelark.queues import MEDIA_QUEUE
 from takelark.services import get_settings
 
 DIRECTORY_PREFIX = "job-"
@@ -23,7 +20,7 @@ MIN_ORPHAN_AGE_SECONDS = 10
 def open_scratch_directory() -> Iterator[Path]:
     """Yield an empty directory that is deleted afterwards, or by a later job after a crash."""
     # The periodic task reaches one worker only, so each job also cleans its own host.
-    _delete_unlocked_directories()
+    delete_orphaned_directories()
     root_directory = get_settings().scratch_directory
     root_directory.mkdir(parents=True, exist_ok=True)
     with (
@@ -33,12 +30,7 @@ def open_scratch_directory() -> Iterator[Path]:
         yield Path(name)
 
 
-@shared_task(queue=MEDIA_QUEUE)
-def delete_orphaned_scratch_directories() -> None:
-    _delete_unlocked_directories()
-
-
-def _delete_unlocked_directories() -> None:
+def delete_orphaned_directories() -> None:
     for directory in get_settings().scratch_directory.glob(f"{DIRECTORY_PREFIX}*"):
         with suppress(BlockingIOError, FileNotFoundError):
             if time.time() - directory.stat().st_mtime > MIN_ORPHAN_AGE_SECONDS:

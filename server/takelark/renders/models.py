@@ -38,7 +38,9 @@ class Render(Job):
     size_bytes: Mapped[int | None] = mapped_column(BigInteger)
 
     shoot: Mapped[Shoot] = relationship()
-    cover_jobs: Mapped[list["CoverJob"]] = relationship(cascade="all", passive_deletes=True)
+    cover_jobs: Mapped[list["CoverJob"]] = relationship(
+        back_populates="render", cascade="all", passive_deletes=True
+    )
 
     @property
     def title(self) -> str:
@@ -73,6 +75,8 @@ class CoverJob(Job):
     render_id: Mapped[uuid.UUID] = mapped_column(
         ForeignKey("renders.id", ondelete="CASCADE"), index=True
     )
+
+    render: Mapped[Render] = relationship(back_populates="cover_jobs")
 
 
 class Prerender(Job):

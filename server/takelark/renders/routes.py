@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 
 from takelark.accounts.sessions import get_current_user_id, session_auth
 from takelark.database import db, get_owned_record
+from takelark.queues import enqueue_task
 from takelark.rate_limits import limiter
 from takelark.renders import service
 from takelark.renders.models import Render
@@ -13,6 +14,7 @@ from takelark.renders.schemas import (
     RenderResponse,
     UpdateRenderRequest,
 )
+from takelark.renders.tasks import enqueue_render_jobs, run_prerender
 from takelark.shoots.models import Shoot
 
 PRERENDER_RATE_LIMIT = "120 per hour; 500 per day"
@@ -59,11 +61,14 @@ def update_render(render_id: uuid.UUID, body: UpdateRenderRequest) -> Render:
 def create_prerender(shoot_id: uuid.UUID, body: PrerenderRequest) -> str:
     """Render the chunks of a timeline ahead of its export, free of charge."""
     shoot = get_owned_record(Shoot, shoot_id, get_current_user_id(), for_update=True)
-    service.request_prerender(shoot, body.timeline)
+    prerender_id = service.request_prerender(shoot, body.timeline)
     db.session.commit()
+    if prerender_id is not None:
+        enqueue_task(run_prerender, prerender_id)
     return ""
 
 
 def _commit_change(render: Render) -> None:
     db.session.commit()
+    enqueue_render_jobs(render)
     service.publish_render_change(render)

@@ -5,10 +5,16 @@ from apiflask import APIBlueprint
 from takelark.accounts.sessions import get_current_user_id, session_auth
 from takelark.database import db, get_owned_record
 from takelark.events import publish_change
-from takelark.shoots import service, summaries
+from takelark.shoots import service, summaries, transcripts
 from takelark.shoots.events import publish_shoot_change
 from takelark.shoots.models import Shoot
-from takelark.shoots.schemas import ShootListQuery, ShootListResponse, ShootRequest, ShootResponse
+from takelark.shoots.schemas import (
+    ShootListQuery,
+    ShootListResponse,
+    ShootRequest,
+    ShootResponse,
+    TranscriptResponse,
+)
 
 blueprint = APIBlueprint("shoots", __name__)
 
@@ -40,6 +46,17 @@ def save_shoot(shoot_id: uuid.UUID, body: ShootRequest) -> ShootResponse:
     db.session.commit()
     publish_shoot_change(user_id, shoot_id)
     return summaries.describe_shoot(shoot_id, user_id)
+
+
+@blueprint.get("/shoots/<uuid:shoot_id>/transcript")
+@blueprint.auth_required(session_auth)
+@blueprint.output(TranscriptResponse)
+def get_transcript(shoot_id: uuid.UUID) -> TranscriptResponse:
+    """Get the auto-cut words of all kept main footage."""
+    shoot = get_owned_record(Shoot, shoot_id, get_current_user_id())
+    transcript = transcripts.get_transcript(shoot)
+    db.session.commit()
+    return transcript
 
 
 @blueprint.delete("/shoots/<uuid:shoot_id>")

@@ -10,6 +10,7 @@ from takelark.paging import PageQuery
 from takelark.renders.schemas import RenderResponse
 from takelark.schemas import Schema, Text, TrimmedText
 from takelark.shoots.models import DEFAULT_PACE_WPM, ShootSource, ShootStatus
+from takelark.speech.words import TranscriptWord
 
 
 def _normalize_line_breaks(text: str) -> str:
@@ -85,3 +86,11 @@ class ShootResponse(ShootSummary):
     idea: ShootIdea | None
     assets: list[AssetResponse]
     latest_render: RenderResponse | None
+
+
+class TranscriptResponse(Schema):
+    """`assetIds` lists the usable main footage in order, including footage without words."""
+
+    version: str
+    asset_ids: list[uuid.UUID]
+    words: list[TranscriptWord]
