@@ -1,9 +1,17 @@
 """Where encoded chunks are kept between renders."""
 
+import hashlib
 import shutil
+from functools import cache
 from pathlib import Path
 from typing import Protocol
 from uuid import uuid4
+
+import PIL
+
+from takelark.media.ffmpeg import run_ffmpeg
+
+VERSION_TIMEOUT_SECONDS = 60
 
 
 class ChunkCache(Protocol):
@@ -42,3 +50,18 @@ class DirectoryChunkCache:
             partial_path.replace(self.directory / key)
         finally:
             partial_path.unlink(missing_ok=True)
+
+
+def build_cache_key(*inputs: object) -> str:
+    """Hash `inputs`, whose `repr` must be complete and the same in every process."""
+    return hashlib.sha256(f"{hash_renderer()}{inputs!r}".encode()).hexdigest()
+
+
+@cache
+def hash_renderer() -> str:
+    """Identify this package's code and its tools, so that an upgrade never reuses an old chunk."""
+    digest = hashlib.sha256(PIL.__version__.encode())
+    digest.update(run_ffmpeg(["-version"], timeout_seconds=VERSION_TIMEOUT_SECONDS).stdout)
+    for path in sorted(Path(__file__).parent.glob("*.py")):
+        digest.update(path.read_bytes())
+    return digest.hexdigest()

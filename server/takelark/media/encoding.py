@@ -1,7 +1,10 @@
 """Encoder settings shared by the proxy and the export."""
 
 from takelark.media.color import BT709_TAG_ARGUMENTS
+from takelark.media.timeline import FRAME_RATE
 
+# Defines source frames, also for a variable frame rate or a track that starts late.
+CONSTANT_RATE_FILTER = f"fps={FRAME_RATE}:start_time=0:eof_action=pass"
 # These four tools give `ultrafast` the quality of `medium` for about a fifth of its CPU time.
 # `stitchable` keeps the parameter sets independent of the content, so that chunks can be joined.
 X264_PARAMETERS = "deblock=0,0:subme=1:8x8dct=1:cabac=1:stitchable=1"

@@ -8,7 +8,12 @@ from pathlib import Path
 from PIL import Image
 
 from takelark.media.color import build_scale_filter
-from takelark.media.encoding import AAC_ARGUMENTS, NO_METADATA_ARGUMENTS, build_h264_arguments
+from takelark.media.encoding import (
+    AAC_ARGUMENTS,
+    CONSTANT_RATE_FILTER,
+    NO_METADATA_ARGUMENTS,
+    build_h264_arguments,
+)
 from takelark.media.errors import MediaError
 from takelark.media.ffmpeg import (
     DAMAGED_VIDEO_MESSAGE,
@@ -54,7 +59,7 @@ def create_proxy(source_path: Path, info: MediaInfo, output_path: Path) -> None:
     arguments = [
         *("-threads", "4", *build_input_arguments(source_path)),
         *("-map", f"0:{info.video_stream_index}"),
-        *("-vf", f"fps={FRAME_RATE}:start_time=0:eof_action=pass,{scale_filter},setsar=1"),
+        *("-vf", f"{CONSTANT_RATE_FILTER},{scale_filter},setsar=1"),
         *build_h264_arguments(PROXY_CRF, PROXY_GOP_FRAME_COUNT),
     ]
     if info.has_audio:

@@ -4,9 +4,11 @@ Times are whole frames at 30 fps, and ranges exclude their end. Positions are pi
 1080x1920 frame. Layers from bottom to top: background, clips (zoomed), b-roll, graphics.
 """
 
-from typing import Annotated, Literal
+from collections.abc import Iterable, Sequence
+from itertools import accumulate
+from typing import Annotated, Literal, Self
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from takelark.schemas import Schema, Text
 
@@ -15,6 +17,8 @@ FRAME_WIDTH = 1080
 FRAME_HEIGHT = 1920
 MAX_FRAME_COUNT = 10 * 60 * FRAME_RATE
 MAX_SOURCE_FRAME_COUNT = 20 * 60 * FRAME_RATE
+MAX_CONCURRENT_BROLL_COUNT = 8
+MAX_CONCURRENT_ELEMENT_COUNT = 300
 
 FrameIndex = Annotated[int, Field(strict=True, ge=0, le=MAX_FRAME_COUNT)]
 SourceFrameIndex = Annotated[int, Field(strict=True, ge=0, le=MAX_SOURCE_FRAME_COUNT)]
@@ -43,7 +47,7 @@ class ColorLayer(Schema):
 
 
 class Footage(Schema):
-    """A range of a video, or a photo. An animated photo loops."""
+    """A range of a video, or a photo. Past its end, a video holds its last frame."""
 
     asset_id: AssetId
     source_start_frame: SourceFrameIndex = 0
@@ -56,12 +60,13 @@ class Footage(Schema):
 class Clip(Footage):
     """Main footage. Clips play in sequence from frame 0, with their sound.
 
-    After the last clip, its final frame is held in silence until the Timeline ends.
+    After the last clip, its final frame is held in silence until the Timeline ends. A GIF shows
+    its first frame.
     """
 
 
 class Broll(Footage):
-    """Muted footage over the clips. A later entry covers an earlier one."""
+    """Muted footage over the clips. A later entry covers an earlier one. A GIF loops."""
 
     start_frame: FrameIndex
     # Covers the whole frame behind the footage. Without it, the layers below show through.
@@ -144,18 +149,66 @@ class Graphic(Schema):
     frame_count: FrameCount
     elements: list[AnyElement] = Field(max_length=200)
 
+    @model_validator(mode="after")
+    def check_element_ranges(self) -> Self:
+        for index, element in enumerate(self.elements):
+            if element.start_frame + (element.frame_count or 1) > self.frame_count:
+                raise ValueError(f"elements[{index}] ends after frameCount={self.frame_count}")
+        return self
+
+    def get_element_frames(self, element: Element) -> range:
+        """Return the frames of the Timeline that show `element`."""
+        start_frame = self.start_frame + element.start_frame
+        frame_count = element.frame_count or self.frame_count - element.start_frame
+        return range(start_frame, start_frame + frame_count)
+
 
 class Timeline(Schema):
     schema_version: Literal[1]
     frame_count: FrameCount
     # Shows where a clip does not fill the frame.
     background_color: Color = "#1A2D45"
-    clips: list[Clip] = Field(min_length=1, max_length=5000)
+    clips: list[Clip] = Field(max_length=5000)
     zooms: list[Zoom] = Field(default=[], max_length=2000)
     broll: list[Broll] = Field(default=[], max_length=500)
     graphics: list[Graphic] = Field(default=[], max_length=5000)
+
+    @model_validator(mode="after")
+    def check_ranges(self) -> Self:
+        if sum(clip.frame_count for clip in self.clips) > self.frame_count:
+            raise ValueError(f"clips end after frameCount={self.frame_count}")
+        check_ends("zooms", self.zooms, self.frame_count)
+        check_ends("broll", self.broll, self.frame_count)
+        check_ends("graphics", self.graphics, self.frame_count)
+        check_overlap("zooms", map(get_frames, self.zooms), 1)
+        check_overlap("broll", map(get_frames, self.broll), MAX_CONCURRENT_BROLL_COUNT)
+        element_ranges = (
+            graphic.get_element_frames(element)
+            for graphic in self.graphics
+            for element in graphic.elements
+        )
+        check_overlap("elements", element_ranges, MAX_CONCURRENT_ELEMENT_COUNT)
+        return self
 
     def get_asset_ids(self) -> set[str]:
         elements = (element for graphic in self.graphics for element in graphic.elements)
         image_ids = {element.asset_id for element in elements if element.type == "image"}
         return image_ids | {footage.asset_id for footage in (*self.clips, *self.broll)}
+
+
+def get_frames(item: Zoom | Broll | Graphic) -> range:
+    return range(item.start_frame, item.start_frame + item.frame_count)
+
+
+def check_ends(name: str, items: Sequence[Zoom | Broll | Graphic], frame_count: int) -> None:
+    for index, item in enumerate(items):
+        if get_frames(item).stop > frame_count:
+            raise ValueError(f"{name}[{index}] ends after frameCount={frame_count}")
+
+
+def check_overlap(name: str, ranges: Iterable[range], limit: int) -> None:
+    # At the same frame, an end sorts before a start.
+    events = sorted(event for frames in ranges for event in ((frames.start, 1), (frames.stop, -1)))
+    concurrent_count = max(accumulate(change for _, change in events), default=0)
+    if concurrent_count > limit:
+        raise ValueError(f"{concurrent_count} {name} overlap, which exceeds limit={limit}")
