@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {LOGO_POSITIONS, LOGO_SIZE_PX} from '../../constants/brandMark';
+import {formatPercent} from '../../tools/editing/labels';
+import {
+  createDefaultEdit,
+  updateCaptions,
+  updateLogo,
+} from '../../tools/timeline/edit';
+import Button from '../common/Button';
+import {useEditor} from './EditorContext';
+import EditSlider from './EditSlider';
+import Hint from './Hint';
+import SamplePicker from './SamplePicker';
+import TabBody from './TabBody';
+
+const POSITION_OPTIONS = Object.entries(LOGO_POSITIONS).map(([id, {name}]) => ({
+  id,
+  name,
+  edit: updateLogo(updateCaptions(createDefaultEdit(), {isOn: false}), {
+    position: id,
+    sizePx: LOGO_SIZE_PX.max,
+  }),
+}));
+
+const BrandTab = ({brand, composition}) => {
+  const navigation = useNavigation();
+  const {applyChange} = useEditor();
+  const {position, sizePx} = composition.edit.logo;
+  return (
+    <TabBody>
+      <SamplePicker
+        label="Logo position"
+        options={POSITION_OPTIONS}
+        selectedId={position}
+        brand={brand}
+        composition={composition}
+        onSelect={id =>
+          applyChange(({edit}) => updateLogo(edit, {position: id}))
+        }
+      />
+      <Hint
+        text={
+          brand.logo
+            ? 'Your logo is on every frame.'
+            : 'Without a logo, your name is on every frame.'
+        }
+      />
+      <EditSlider
+        label="Logo size"
+        title="Size"
+        value={sizePx}
+        valueText={formatPercent(sizePx / LOGO_SIZE_PX.default)}
+        limits={LOGO_SIZE_PX}
+        step={5}
+        operation={({edit}, value) => updateLogo(edit, {sizePx: value})}
+      />
+      <Button
+        title="Edit logo, colours and fonts"
+        icon="color-palette-outline"
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.navigate('BrandSetup')}
+      />
+    </TabBody>
+  );
+};
+
+export default BrandTab;

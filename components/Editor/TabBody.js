@@ -1,0 +1,14 @@
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import ScrollBody from '../common/ScrollBody';
+
+const TabBody = ({children}) => (
+  <ScrollBody contentStyle={styles.content}>{children}</ScrollBody>
+);
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm, paddingVertical: spacing.sm},
+});
+
+export default TabBody;

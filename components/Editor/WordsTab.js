@@ -1,0 +1,71 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../constants/theme';
+import CorrectionSheet from './WordsTab/CorrectionSheet';
+import NoSpeech from './WordsTab/NoSpeech';
+import SentenceMenu from './WordsTab/SentenceMenu';
+import SentenceRow from './WordsTab/SentenceRow';
+import TranscriptSummary from './WordsTab/TranscriptSummary';
+import {useSpokenWord} from './WordsTab/useSpokenWord';
+
+const getSentenceKey = sentence => sentence.id;
+
+const WordsTab = ({shoot, composition}) => {
+  const {spokenWordId, spokenIndex, listProps} = useSpokenWord(composition);
+  const [menuSentence, setMenuSentence] = useState(null);
+  const [correctedWordId, setCorrectedWordId] = useState(null);
+
+  if (composition.words.length === 0) {
+    return <NoSpeech shoot={shoot} composition={composition} />;
+  }
+  const renderSentence = ({item, index}) => (
+    <SentenceRow
+      sentence={item}
+      spokenWordId={index === spokenIndex ? spokenWordId : null}
+      onOpenMenu={setMenuSentence}
+      onCorrectWord={setCorrectedWordId}
+    />
+  );
+  return (
+    <>
+      <FlashList
+        data={composition.sentences}
+        keyExtractor={getSentenceKey}
+        renderItem={renderSentence}
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={
+          <TranscriptSummary
+            shoot={shoot}
+            composition={composition}
+            onCorrectWord={setCorrectedWordId}
+          />
+        }
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+      {menuSentence && (
+        <SentenceMenu
+          composition={composition}
+          sentence={menuSentence}
+          onCorrectWord={setCorrectedWordId}
+          onClose={() => setMenuSentence(null)}
+        />
+      )}
+      {correctedWordId && (
+        <CorrectionSheet
+          composition={composition}
+          wordId={correctedWordId}
+          onSelectWord={setCorrectedWordId}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: spacing.lg},
+});
+
+export default WordsTab;

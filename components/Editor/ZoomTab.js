@@ -1,0 +1,100 @@
+import {StyleSheet, View} from 'react-native';
+
+import {colors, spacing} from '../../constants/theme';
+import {removeZoom, updateZoom, ZOOM_SCALE} from '../../tools/timeline/zooms';
+import AppText from '../common/AppText';
+import {useEditor} from './EditorContext';
+import EditSlider from './EditSlider';
+import Filmstrip from './Filmstrip';
+import {useRangeSelection} from './Filmstrip/useRangeSelection';
+import FramingControls from './FramingControls';
+import RangeSteppers from './RangeSteppers';
+import SelectionRow from './SelectionRow';
+import TabBody from './TabBody';
+import {usePlayheadClipIndex} from './usePlayheadClipIndex';
+import AddZoomButtons from './ZoomTab/AddZoomButtons';
+
+const SCALE_PERCENT_LIMITS = {
+  min: ZOOM_SCALE.min * 100,
+  max: ZOOM_SCALE.max * 100,
+};
+
+const formatScale = scale => `${scale}×`;
+
+const renderZoom = zoom => (
+  <View style={styles.zoom}>
+    <AppText variant="detailStrong" numberOfLines={1} ellipsizeMode="clip">
+      {formatScale(zoom.scale)}
+    </AppText>
+  </View>
+);
+
+const ZoomTab = ({composition}) => {
+  const {applyChange} = useEditor();
+  const selection = useRangeSelection(composition.zooms);
+  const clipIndex = usePlayheadClipIndex(composition);
+  const zoom = selection.selectedRange;
+
+  const changeRange = changes => {
+    selection.selectRange(zoom.id);
+    applyChange(current => updateZoom(current, zoom.id, changes));
+  };
+
+  return (
+    <>
+      <Filmstrip
+        composition={composition}
+        rangeTrack={{
+          name: 'Zoom',
+          ranges: composition.zooms,
+          selection,
+          renderContent: renderZoom,
+          onDrop: (_part, range) => changeRange(range),
+        }}
+      />
+      <TabBody>
+        {zoom && (
+          <View>
+            <SelectionRow
+              removeLabel="Remove zoom"
+              onRemove={() =>
+                applyChange(({edit}) => removeZoom(edit, zoom.id))
+              }>
+              <EditSlider
+                label="Zoom scale"
+                title="Scale"
+                value={Math.round(zoom.scale * 100)}
+                valueText={formatScale(zoom.scale)}
+                limits={SCALE_PERCENT_LIMITS}
+                step={5}
+                operation={(current, percent) =>
+                  updateZoom(current, zoom.id, {scale: percent / 100})
+                }
+                onSlidingStart={() => selection.revealRange(zoom)}
+                style={styles.slider}
+              />
+            </SelectionRow>
+            <RangeSteppers range={zoom} onChange={changeRange} />
+          </View>
+        )}
+        <AddZoomButtons
+          composition={composition}
+          onAdd={selection.selectRange}
+        />
+        <FramingControls clip={composition.clips[clipIndex]} />
+      </TabBody>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  zoom: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+    backgroundColor: colors.accentBorder,
+  },
+  slider: {flex: 1},
+});
+
+export default ZoomTab;

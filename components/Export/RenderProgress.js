@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {Image} from 'expo-image';
+import {StyleSheet, View} from 'react-native';
+
+import {colors, spacing} from '../../constants/theme';
+import {useIsOnline} from '../../tools/connectivity';
+import {formatPercent} from '../../tools/editing/labels';
+import ActionBar from '../common/ActionBar';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import PortraitFrame from '../common/PortraitFrame';
+import ProgressBar from '../common/ProgressBar';
+import TopBar from '../common/TopBar';
+import {getThumbnailSource} from '../Editor/assetSources';
+import ExportStatus from './ExportStatus';
+
+const RenderProgress = ({render, composition}) => {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      <TopBar title="Export" />
+      <PortraitFrame>
+        <Image
+          alt=""
+          source={getThumbnailSource(composition.clips[0]?.asset)}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          <AppText variant="display" isCentered isTabular>
+            {formatPercent(render.progress)}
+          </AppText>
+          <ProgressBar label="Export progress" progress={render.progress} />
+        </View>
+      </PortraitFrame>
+      <ExportStatus
+        title={
+          render.state === 'queued' ? 'Waiting to start' : 'Making your video'
+        }
+        detail={
+          isOnline
+            ? "You can leave. We'll tell you when it's ready."
+            : "You're offline. The export carries on without you."
+        }
+      />
+      <ActionBar>
+        <Button
+          title="Back to Home"
+          variant="secondary"
+          onPress={() => navigation.popTo('Tabs', {screen: 'Home'})}
+        />
+      </ActionBar>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: {
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xxl,
+    backgroundColor: colors.scrim,
+  },
+});
+
+export default RenderProgress;
