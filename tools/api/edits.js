@@ -2,9 +2,9 @@ import {useQuery} from '@tanstack/react-query';
 
 import {useApi} from '../SessionContext';
 
-const EDIT_PATH = '/shoots/{shootId}/edit';
+const EDIT_PATH = '/shoots/{shoot_id}/edit';
 
-const createParams = shootId => ({path: {shootId}});
+const createParams = shootId => ({path: {shoot_id: shootId}});
 
 export const createEditsApi = api => ({
   /** Resolves with {version, content}. `content` is null before the first save. */

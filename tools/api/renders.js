@@ -13,18 +13,18 @@ export const isRenderUnfinished = render =>
 /** Resolves with the Render, which is an existing one when the timeline is unchanged. */
 export const createRender = async (api, shootId, body) =>
   (
-    await api.POST('/shoots/{shootId}/renders', {
-      params: {path: {shootId}},
+    await api.POST('/shoots/{shoot_id}/renders', {
+      params: {path: {shoot_id: shootId}},
       body,
     })
   ).data;
 
 export const fetchRender = async (api, renderId) =>
-  (await api.GET('/renders/{renderId}', {params: {path: {renderId}}})).data;
+  (await api.GET('/renders/{render_id}', {params: {path: {render_id: renderId}}})).data;
 
 export const requestPrerender = (api, shootId, timeline) =>
-  api.POST('/shoots/{shootId}/prerender', {
-    params: {path: {shootId}},
+  api.POST('/shoots/{shoot_id}/prerender', {
+    params: {path: {shoot_id: shootId}},
     body: {timeline},
   });
 
@@ -48,8 +48,8 @@ export const useSetRenderCover = renderId => {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: coverFrame =>
-      api.PATCH('/renders/{renderId}', {
-        params: {path: {renderId}},
+      api.PATCH('/renders/{render_id}', {
+        params: {path: {render_id: renderId}},
         body: {coverFrame},
       }),
     onSuccess: ({data}) =>

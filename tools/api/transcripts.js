@@ -12,8 +12,8 @@ export const useTranscript = shootId => {
   const query = useQuery({
     queryKey: ['transcript', shootId],
     queryFn: async () => {
-      const {data} = await api.GET('/shoots/{shootId}/transcript', {
-        params: {path: {shootId}},
+      const {data} = await api.GET('/shoots/{shoot_id}/transcript', {
+        params: {path: {shoot_id: shootId}},
       });
       // A full disk must not fail the query: it only costs offline access.
       fileCache
