@@ -75,8 +75,9 @@ def create_idea_shoot(idea_id: uuid.UUID) -> IdeaShootResponse:
     shoot, job = writing_jobs.create_idea_shoot(user_id, idea_id)
     if job:
         _submit_job(job)
-        service.publish_idea_change(user_id)
-        publish_status_change(user_id, shoot.id)
+    db.session.commit()
+    service.publish_idea_change(user_id)
+    publish_status_change(user_id, shoot.id)
     return IdeaShootResponse(shoot_id=shoot.id)
 
 

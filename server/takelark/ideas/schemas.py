@@ -14,7 +14,6 @@ from takelark.integrations.writing.interface import (
 )
 from takelark.jobs import JobState
 from takelark.schemas import Schema, TrimmedText
-from takelark.shoots.schemas import Shot
 
 IdeaTitle = Annotated[TrimmedText, Field(min_length=1, max_length=MAX_TITLE_LENGTH), SingleLine]
 IdeaSummary = Annotated[TrimmedText, Field(max_length=MAX_SUMMARY_LENGTH)]
@@ -81,8 +80,8 @@ class Rewrite(Schema):
     # The script that was rewritten.
     base_script: str
     script: str
-    # The shoot's shots in their order, with line indexes for `script`.
-    shot_list: list[Shot]
+    # For each line of `base_script`, the index of the line of `script` that takes its shots.
+    line_indexes: list[int]
 
 
 class WritingJobResponse(Schema):

@@ -131,19 +131,12 @@ def _write_rewrite(job: WritingJob, writer: ScriptWriter, brand: BrandProfile) -
     job.rewrite = Rewrite(
         base_script=parameters["script"],
         script="\n".join(line.text for line in lines),
-        shot_list=[_move_shot(Shot(**shot), base_indexes) for shot in parameters["shot_list"]],
+        line_indexes=[_find_nearest_index(base_indexes, index) for index in range(len(base_lines))],
     ).model_dump()
 
 
-def _move_shot(shot: Shot, base_indexes: Sequence[int]) -> Shot:
-    """Point `shot` at the new line whose index in the base script is nearest to its own.
-
-    No shot is dropped, because footage refers to its shot by list index.
-    """
-    if shot.script_line_index is None:
-        return shot
-    distances = [abs(base_index - shot.script_line_index) for base_index in base_indexes]
-    return shot.model_copy(update={"script_line_index": distances.index(min(distances))})
+def _find_nearest_index(values: Sequence[int], target: int) -> int:
+    return min(range(len(values)), key=lambda index: abs(values[index] - target))
 
 
 def _write_captions(job: WritingJob, writer: ScriptWriter, brand: BrandProfile) -> None:

@@ -64,7 +64,7 @@ def create_rewrite_job(shoot: Shoot, job_id: uuid.UUID, goal: RewriteGoal) -> Wr
         raise ApiError(409, "script_required", "Write a script first.")
     if goal is RewriteGoal.SHORTER and word_count < MIN_SHORTENED_WORD_COUNT:
         raise ApiError(409, "script_too_short", "This script is already very short.")
-    parameters = {"goal": goal, "script": shoot.script, "shot_list": shoot.shot_list}
+    parameters = {"goal": goal, "script": shoot.script}
     return create_writing_job(shoot.user_id, job_id, WritingKind.REWRITE, parameters, shoot.id)
 
 
@@ -74,11 +74,13 @@ def create_captions_job(shoot: Shoot, job_id: uuid.UUID, platforms: list[Platfor
 
 
 def create_idea_shoot(user_id: uuid.UUID, idea_id: uuid.UUID) -> tuple[Shoot, WritingJob | None]:
-    """Add a shoot for the idea and the job for its script. An existing shoot comes with no job."""
+    """Return the idea's shoot. A new one comes with a script job, if the server has a writer."""
     idea = get_owned_record(Idea, idea_id, user_id, for_update=True)
     if shoot := db.session.scalar(select(Shoot).where(Shoot.idea_id == idea_id)):
         return shoot, None
     fields = ShootRequest(title=idea.title)
+    if get_services().script_writer is None:
+        return create_shoot(user_id, fields, idea_id=idea_id), None
     shoot = create_shoot(user_id, fields, source=ShootSource.AI, idea_id=idea_id)
     return shoot, create_script_job(shoot, uuid.uuid4(), idea.title, idea.summary)
 

@@ -3,7 +3,7 @@
 import json
 import re
 from collections.abc import Callable, Mapping
-from typing import TypeVar
+from typing import Any, TypeVar
 
 import requests
 from pydantic import BaseModel, Field, SecretStr, ValidationError
@@ -84,7 +84,7 @@ class ChatClient:
 
     def _fetch_completion(self, messages: list[dict[str, str]], reply_type: type[BaseModel]) -> str:
         schema = reply_type.model_json_schema()
-        body = {
+        body: dict[str, Any] = {
             "model": self._model,
             "messages": messages,
             "response_format": {

@@ -1,0 +1,16 @@
+const flattenPages = data => data.pages.flatMap(page => page.items);
+
+/** Options of an infinite query on the paged list at `path`. Its data is one flat list. */
+export const getListQueryOptions = (api, path) => ({
+  queryFn: async ({pageParam}) =>
+    (await api.GET(path, {params: {query: {cursor: pageParam}}})).data,
+  initialPageParam: null,
+  getNextPageParam: page => page.nextCursor,
+  select: flattenPages,
+});
+
+export const loadNextPage = query => {
+  if (query.hasNextPage && !query.isFetching) {
+    query.fetchNextPage();
+  }
+};

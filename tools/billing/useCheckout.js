@@ -1,0 +1,31 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+
+import {CREDITS_KEY} from '../api/credits';
+import {useIsOnline} from '../connectivity';
+import {useServices} from '../ServicesContext';
+import {useSession} from '../SessionContext';
+import {createCheckout} from './checkout';
+
+/** `mutate(checkout => …)` runs one operation of createCheckout, then reloads the balance. */
+export const useCheckout = () => {
+  const {api, session} = useSession();
+  const {billing} = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: runOperation =>
+      runOperation(createCheckout({api, billing, userId: session.userId})),
+    onSuccess: () => queryClient.invalidateQueries({queryKey: CREDITS_KEY}),
+  });
+};
+
+/** Delivers purchases that the server may lack, at launch and whenever the connection returns. */
+export const usePurchaseSync = () => {
+  const isOnline = useIsOnline();
+  const {mutate} = useCheckout();
+  useEffect(() => {
+    if (isOnline) {
+      mutate(checkout => checkout.syncPurchases());
+    }
+  }, [isOnline, mutate]);
+};

@@ -1,0 +1,30 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+
+import {getErrorMessage} from '../api/errors';
+import {createIdeaShoot, refetchIdeas} from '../api/ideas';
+import {refetchShoot} from '../api/shoots';
+import {usePaidAction} from '../billing/usePaidAction';
+import {useApi} from '../SessionContext';
+import {useToast} from '../ToastContext';
+
+/** `mutate(idea)` pays for the idea's script and opens its shoot plan. A failure shows a toast. */
+export const useMakeShoot = () => {
+  const api = useApi();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const {showToast} = useToast();
+  const {appendCost, runPaidAction} = usePaidAction('script');
+  const mutation = useMutation({
+    mutationFn: idea => runPaidAction(() => createIdeaShoot(api, idea.id)),
+    onSuccess: shootId => {
+      if (shootId) {
+        refetchIdeas(queryClient);
+        refetchShoot(queryClient, shootId);
+        navigation.navigate('ShootPlan', {shootId});
+      }
+    },
+    onError: error => showToast(getErrorMessage(error)),
+  });
+  return {...mutation, appendCost};
+};
