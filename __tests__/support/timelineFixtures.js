@@ -1,6 +1,8 @@
 import {composeEdit} from '../../tools/timeline/composition';
 import {createDefaultEdit} from '../../tools/timeline/edit';
 import {getVisibleGraphics} from '../../tools/timeline/graphics/elements';
+import {createMemoizer} from '../../tools/timeline/memo';
+import {setWordsDeleted} from '../../tools/timeline/wordOperations';
 
 const WORD_MS = 400;
 const SPEECH_MARGIN_MS = 40;
@@ -89,12 +91,23 @@ export const createInputs = ({
 });
 
 /** Each operation takes the latest composition and returns an Edit. Returns the final composition. */
-export const applyOperations = (inputs, ...operations) =>
-  operations.reduce(
+export const applyOperations = (inputs, ...operations) => {
+  const memoize = createMemoizer();
+  return operations.reduce(
     (composition, operation) =>
-      composeEdit({...inputs, edit: operation(composition)}),
-    composeEdit(inputs),
+      composeEdit({...inputs, edit: operation(composition)}, memoize),
+    composeEdit(inputs, memoize),
   );
+};
+
+export const deleteWords =
+  (...wordIds) =>
+  ({edit}) =>
+    setWordsDeleted(edit, wordIds, true);
+
+/** Returns each range as [startFrame, endFrame]. */
+export const listRanges = ranges =>
+  ranges.map(range => [range.startFrame, range.startFrame + range.frameCount]);
 
 export const listElementsAt = ({timeline}, frame) =>
   getVisibleGraphics(timeline.graphics, frame).flatMap(

@@ -15,14 +15,10 @@ import {
   createAsset,
   createInputs,
   createWords,
+  deleteWords,
   getTextAt,
   listSourceRanges,
 } from '../support/timelineFixtures';
-
-const deleteWords =
-  (...wordIds) =>
-  ({edit}) =>
-    setWordsDeleted(edit, wordIds, true);
 
 const createInputsWithGap = pauseBeforeMs =>
   createInputs({sentences: ['Hello.', {text: 'Welcome.', pauseBeforeMs}]});

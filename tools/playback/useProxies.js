@@ -17,8 +17,10 @@ export const useProxies = assets => {
   const downloadProxy = async asset => {
     // iOS recognises a video by its extension, and a picture by its content.
     const name = `proxy-${asset.id}.${isPhoto(asset) ? 'image' : 'mp4'}`;
+    // The proxy of an animated photo is only its first frame.
+    const url = asset.isAnimated ? asset.sourceUrl : asset.proxyUrl;
     return {
-      [asset.id]: await fileCache.downloadFile(userId, name, asset.proxyUrl),
+      [asset.id]: await fileCache.downloadFile(userId, name, url),
     };
   };
   return useQueries({

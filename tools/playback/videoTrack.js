@@ -64,6 +64,9 @@ export const createVideoTrack = onChange => {
     }
   };
 
+  const isInIdleSlot = segment =>
+    idle.isLoaded && idle.segment === segment && active.segment !== segment;
+
   const findNextSegment = frame =>
     segments.find(segment => segment.startFrame > frame);
 
@@ -72,11 +75,13 @@ export const createVideoTrack = onChange => {
 
     isSlotVisible: (slotIndex, frame) => {
       const segment = findRangeAt(segments, frame);
+      // While the clock waits at a cut, the slot that has just finished keeps showing.
+      const slot = isInIdleSlot(segment) ? idle : active;
       return (
-        slots[slotIndex] === active &&
-        active.isLoaded &&
+        slot === slots[slotIndex] &&
+        slot.isLoaded &&
         Boolean(segment) &&
-        hasAsset(active, segment)
+        hasAsset(slot, segment)
       );
     },
 
@@ -142,9 +147,7 @@ export const createVideoTrack = onChange => {
         return true;
       }
       stopPlayer();
-      const shouldSwap =
-        !hasAsset(active, segment) ||
-        (isCued(idle, segment, frame) && !isCued(active, segment, frame));
+      const shouldSwap = !hasAsset(active, segment) || isInIdleSlot(segment);
       const slot = shouldSwap ? idle : active;
       cueSlot(slot, segment, frame, nowMs);
       if (shouldSwap && slot.isLoaded) {

@@ -91,6 +91,19 @@ const placePlannedShots = (mainTrack, brollAssets, shotList) => {
   });
 };
 
+/** Past the main footage, moves each placement back to where the previous one ends. */
+const closeGaps = (placements, mainFrameCount) => {
+  let coveredFrameCount = mainFrameCount;
+  return placements.map(placement => {
+    const startFrame = Math.min(placement.startFrame, coveredFrameCount);
+    coveredFrameCount = Math.max(
+      coveredFrameCount,
+      startFrame + placement.frameCount,
+    );
+    return {...placement, startFrame};
+  });
+};
+
 /** Returns the b-roll that plays, in order of start. */
 export const placeBroll = (mainTrack, edit, brollAssets, shotList) => {
   const stored = edit.broll
@@ -108,22 +121,23 @@ export const placeBroll = (mainTrack, edit, brollAssets, shotList) => {
   const planned = placePlannedShots(mainTrack, brollAssets, shotList).filter(
     shot => !overriddenIds.has(shot.id),
   );
-  return [...planned, ...stored].filter(hasFrames).sort(compareStartFrames);
+  return closeGaps(
+    [...planned, ...stored].filter(hasFrames).sort(compareStartFrames),
+    mainTrack.mainFrameCount,
+  );
 };
 
 const omitEntry = (entries, brollId) =>
   entries.filter(entry => entry.id !== brollId);
 
-/** B-roll may start where the rest of the video ends, but no later, which would leave a gap. */
 const storePlacement = (composition, requested) => {
-  const {edit, broll, mainFrameCount} = composition;
+  const {edit} = composition;
   const {id, asset, startFrame, frameCount, sourceStartFrame, scale} =
     createPlacement(requested);
-  const maxStartFrame = Math.max(
-    mainFrameCount,
-    ...omitEntry(broll, id).map(getEndFrame),
+  const anchor = createAnchor(
+    composition,
+    clamp(startFrame, 0, composition.frameCount),
   );
-  const anchor = createAnchor(composition, clamp(startFrame, 0, maxStartFrame));
   return {
     ...edit,
     broll: [

@@ -4,6 +4,7 @@ import {clamp, getEndFrame, isPhoto} from './frames';
 import {createBrandKit} from './graphics/brandKit';
 import {buildGraphics} from './graphics/buildGraphics';
 import {buildMainTrack} from './mainTrack';
+import {createMemoizer} from './memo';
 import {deriveSentences} from './sentences';
 import {serializeTimeline} from './serialization';
 import {resolveAnchor} from './timeMapping';
@@ -21,14 +22,9 @@ const selectFootage = ({transcript, assets, shoot}) => {
       ? isPhoto(asset)
       : asset.role === 'main' &&
         (isPhoto(asset) || transcript?.assetIds.includes(asset.id));
-  const mainAssets = usableAssets.filter(isMain);
-  const mainAssetIds = new Set(mainAssets.map(asset => asset.id));
   return {
-    mainAssets,
+    mainAssets: usableAssets.filter(isMain),
     brollAssets: usableAssets.filter(asset => asset.role === 'broll'),
-    transcriptWords: (transcript?.words ?? []).filter(word =>
-      mainAssetIds.has(word.assetId),
-    ),
   };
 };
 
@@ -47,22 +43,18 @@ const getExportDisabledReason = (frameCount, words) => {
 /**
  * Applies `edit` to the shoot. The composition holds the Timeline, which is null when nothing
  * plays, and the same content with ids and output frames for the editor's controls.
+ * Passing the same `memoize` to each call skips the sentences that have not changed.
  */
-export const composeEdit = ({
-  transcript,
-  edit,
-  assets,
-  shoot,
-  brand,
-  fontMetrics,
-}) => {
-  const {mainAssets, brollAssets, transcriptWords} = selectFootage({
-    transcript,
-    assets,
-    shoot,
-  });
-  const sentences = deriveSentences(transcriptWords, edit);
-  const words = sentences.flatMap(sentence => sentence.words);
+export const composeEdit = (
+  {transcript, edit, assets, shoot, brand, fontMetrics},
+  memoize = createMemoizer(),
+) => {
+  const {mainAssets, brollAssets} = selectFootage({transcript, assets, shoot});
+  const sentences = deriveSentences(
+    {transcriptWords: transcript?.words ?? [], mainAssets, edit},
+    memoize,
+  );
+  const words = [].concat(...sentences.map(sentence => sentence.words));
   const mainTrack = buildMainTrack(words, mainAssets, edit);
   const zooms = placeZooms(mainTrack, edit.zooms);
   const broll = placeBroll(mainTrack, edit, brollAssets, shoot.shotList);
@@ -70,12 +62,15 @@ export const composeEdit = ({
     mainTrack.mainFrameCount,
     ...broll.map(getEndFrame),
   );
-  const kit = createBrandKit(brand, fontMetrics);
+  const kit = memoize(brand, [fontMetrics], () =>
+    createBrandKit(brand, fontMetrics),
+  );
   const {graphics, textCard} = buildGraphics({
     spans: mainTrack.spans,
     frameCount,
     edit,
     kit,
+    memoize,
   });
   const coverFrame =
     edit.coverAnchor && resolveAnchor(mainTrack, edit.coverAnchor);

@@ -5,6 +5,7 @@ import {convertFramesToMs} from './frames';
 import {createBrandKit} from './graphics/brandKit';
 import {buildGraphics} from './graphics/buildGraphics';
 import {getVisibleGraphics} from './graphics/elements';
+import {createMemoizer} from './memo';
 
 const WORD_FRAME_COUNT = FRAME_RATE / 3;
 
@@ -43,6 +44,7 @@ export const buildSampleGraphics = ({
     frameCount,
     edit,
     kit: createBrandKit(brand),
+    memoize: createMemoizer(),
   });
   return getVisibleGraphics(
     graphics,

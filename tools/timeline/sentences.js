@@ -2,7 +2,7 @@
 const MIN_PAUSE_MS = 80;
 
 /** Groups consecutive `items` for which `getKey` returns the same value. */
-const groupConsecutive = (items, getKey) => {
+export const groupConsecutive = (items, getKey) => {
   const groups = [];
   items.forEach((item, index) => {
     if (index > 0 && getKey(item) === getKey(items[index - 1])) {
@@ -51,7 +51,7 @@ const deriveWord = (word, {previous, next}, override) => {
     cutEndMs: word.cutEndMs,
     cutReason: word.cutReason,
     isFiller: word.isFiller,
-    isUncertain: word.isUncertain,
+    isUncertain: word.isUncertain && override?.text === undefined,
     scriptLineIndex: word.scriptLineIndex,
     isDeleted,
     pause:
@@ -83,26 +83,40 @@ const sortSentences = (sentences, sentenceOrder) => {
     .flatMap(({group}) => group);
 };
 
-/** Applies the Edit's overrides to the transcript, and returns its sentences in play order. */
-export const deriveSentences = (transcriptWords, edit) => {
-  const neighbors = findSourceNeighbors(transcriptWords);
-  const sentences = groupConsecutive(
-    transcriptWords,
-    word => word.sentenceId,
-  ).map(group => {
-    const words = group.map(word =>
-      deriveWord(word, neighbors.get(word), edit.words[word.id]),
-    );
-    return {
-      id: group[0].sentenceId,
-      attemptGroupId: group[0].attemptGroupId,
-      cutReason: words.every(word => word.cutReason)
-        ? words[0].cutReason
-        : null,
-      isDeleted: words.every(word => word.isDeleted),
-      words,
-    };
-  });
+const deriveSentence = (transcriptWords, overrides, neighbors, memoize) => {
+  const words = transcriptWords.map((word, index) =>
+    memoize(word, [neighbors, overrides[index]], () =>
+      deriveWord(word, neighbors.get(word), overrides[index]),
+    ),
+  );
+  const {sentenceId, attemptGroupId, cutReason} = transcriptWords[0];
+  return {
+    id: sentenceId,
+    attemptGroupId,
+    cutReason: words.every(word => word.cutReason) ? cutReason : null,
+    isDeleted: words.every(word => word.isDeleted),
+    words,
+  };
+};
+
+/** Applies the Edit's overrides to the transcript, and returns the sentences of `mainAssets` in play order. */
+export const deriveSentences = (
+  {transcriptWords, mainAssets, edit},
+  memoize,
+) => {
+  const {wordGroups, neighbors} = memoize(transcriptWords, [], () => ({
+    wordGroups: groupConsecutive(transcriptWords, word => word.sentenceId),
+    neighbors: findSourceNeighbors(transcriptWords),
+  }));
+  const mainAssetIds = new Set(mainAssets.map(asset => asset.id));
+  const sentences = wordGroups
+    .filter(words => mainAssetIds.has(words[0].assetId))
+    .map(words => {
+      const overrides = words.map(word => edit.words[word.id]);
+      return memoize(words, overrides, () =>
+        deriveSentence(words, overrides, neighbors, memoize),
+      );
+    });
   return edit.sentenceOrder.length > 0
     ? sortSentences(sentences, edit.sentenceOrder)
     : sentences;

@@ -1,17 +1,13 @@
-import {replaceEqualDeep} from '@tanstack/react-query';
-import {useMemo, useRef} from 'react';
+import {useMemo, useState} from 'react';
 
 import {composeEdit} from './composition';
+import {createMemoizer} from './memo';
 
-/** Memoises `composeEdit`. Unchanged sentences keep their identity, so their rows skip rendering. */
+/** Unchanged sentences and words keep their identity between edits, so their rows skip rendering. */
 export const useComposition = ({transcript, edit, assets, shoot, brand}) => {
-  const sentencesRef = useRef([]);
-  return useMemo(() => {
-    const composition = composeEdit({transcript, edit, assets, shoot, brand});
-    sentencesRef.current = replaceEqualDeep(
-      sentencesRef.current,
-      composition.sentences,
-    );
-    return {...composition, sentences: sentencesRef.current};
-  }, [transcript, edit, assets, shoot, brand]);
+  const [memoize] = useState(createMemoizer);
+  return useMemo(
+    () => composeEdit({transcript, edit, assets, shoot, brand}, memoize),
+    [transcript, edit, assets, shoot, brand, memoize],
+  );
 };

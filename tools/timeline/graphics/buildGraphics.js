@@ -3,7 +3,7 @@ import {buildCaptions} from './captions';
 import {layOutTextCard} from './textCard';
 
 /** Lays out the brand mark, then the text card, then captions, so that none covers another. */
-export const buildGraphics = ({spans, frameCount, edit, kit}) => {
+export const buildGraphics = ({spans, frameCount, edit, kit, memoize}) => {
   const {elements: markElements, freeArea} = layOutBrandMark(kit, edit.logo);
   const card = layOutTextCard({
     edit,
@@ -21,7 +21,14 @@ export const buildGraphics = ({spans, frameCount, edit, kit}) => {
     graphics: [
       ...(card ? [{...cardRange, elements: card.elements}] : []),
       ...(captions.isOn
-        ? buildCaptions({spans, captions, kit, freeArea, textCard: card})
+        ? buildCaptions({
+            spans,
+            captions,
+            kit,
+            freeArea,
+            textCard: card,
+            memoize,
+          })
         : []),
       {startFrame: 0, frameCount, elements: markElements},
     ],

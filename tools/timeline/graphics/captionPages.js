@@ -33,22 +33,18 @@ const createTokens = (span, {font, style, wrapping}) => {
 
 const isPhraseEnd = (word, nextWord) =>
   !nextWord ||
-  nextWord.sentenceId !== word.sentenceId ||
   nextWord.startMs - word.endMs >= PHRASE_PAUSE_MS ||
   PHRASE_END_PATTERN.test(word.text);
 
 /**
- * Returns each page as its list of tokens. Deleted words take part in choosing the page
- * breaks and are dropped afterwards, so that a deletion changes only its own page.
+ * Returns the pages of one sentence, each as its list of tokens. Deleted words take part in
+ * choosing the breaks and are dropped afterwards, so that a deletion changes only its own page.
  */
 export const paginateCaptions = (spans, format) => {
   const {maxLineCount} = format.style;
   const pages = [];
   let phrase = [];
   spans.forEach((span, index) => {
-    if (!span.word) {
-      return;
-    }
     phrase.push(...createTokens(span, format));
     if (isPhraseEnd(span.word, spans[index + 1]?.word)) {
       const lines = wrapWords(phrase, format.wrapping);

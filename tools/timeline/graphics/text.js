@@ -5,6 +5,9 @@ const METRIC_UNITS_PER_EM = 100;
 const FALLBACK_ADVANCE = METRIC_UNITS_PER_EM;
 const EMOJI_WIDTH_EM = 1.2;
 const ASCII_PATTERN = /^[ -~]*$/;
+// Soft hyphens, zero-width spaces and direction marks, which come with pasted text.
+const INVISIBLE_PATTERN =
+  /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g;
 const EMOJI_PATTERN =
   /(\p{Regional_Indicator}{2}|[#*0-9]\uFE0F?\u20E3|(?![©®™](?!\uFE0F))\p{Extended_Pictographic}(?:\uFE0F|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D\p{Extended_Pictographic})*)/u;
 
@@ -12,6 +15,7 @@ const EMOJI_PATTERN =
 export const normalizeText = text =>
   text
     .normalize('NFC')
+    .replace(INVISIBLE_PATTERN, '')
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 

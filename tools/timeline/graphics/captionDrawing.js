@@ -1,0 +1,201 @@
+import {CAPTION_STYLES} from '../../../constants/captionStyles';
+import {FRAME_WIDTH, SAFE_CENTERED_WIDTH} from '../../../constants/video';
+import {clamp, createRange, hasFrames} from '../frames';
+import {createBox, createTextElements} from './elements';
+import {getLineMetrics, getLineWidthEm, wrapWords} from './text';
+
+const PX_PER_PT = 3;
+const MAX_LINE_WIDTH_EM = 13;
+// Room around the text for its plate, pill or outline.
+const PADDING_EM = {x: 0.38, y: 0.14};
+// Covers the plate's padding, and the thickest outline with its shadow.
+const VERTICAL_CLEARANCE_EM = 0.24;
+const PILL_PADDING_EM = 0.17;
+const CORNER_RADIUS_EM = 0.24;
+const UNDERLINE_EM = {offset: 0.2, height: 0.09};
+
+/** Resolves the Edit's caption settings to what pages are measured and drawn with. */
+export const createFormat = ({style: styleId, sizePt}, {fonts, palette}) => {
+  const style = CAPTION_STYLES[styleId];
+  const font = fonts[style.font];
+  const maxSizePx = Math.round(sizePt * PX_PER_PT * style.sizeRatio);
+  const {heightEm, baselineEm} = getLineMetrics(font);
+  return {
+    style,
+    font,
+    palette,
+    maxSizePx,
+    lineHeightEm: heightEm + 2 * style.linePaddingEm,
+    baselineEm: baselineEm + style.linePaddingEm,
+    wrapping: {
+      maxWidthEm: Math.min(
+        SAFE_CENTERED_WIDTH / maxSizePx - 2 * PADDING_EM.x,
+        MAX_LINE_WIDTH_EM,
+      ),
+      gapEm: style.wordGapEm,
+      maxWordsPerLine: style.maxWordsPerLine,
+    },
+  };
+};
+
+const padRect = ({x, y, width, height}, paddingX, paddingY) => ({
+  x: x - paddingX,
+  y: y - paddingY,
+  width: width + 2 * paddingX,
+  height: height + 2 * paddingY,
+});
+
+const createCenteredRect = (y, width, height) => ({
+  x: (FRAME_WIDTH - width) / 2,
+  y,
+  width,
+  height,
+});
+
+const createPlates = (lineRects, sizePx, {style: {plate}, palette}) => {
+  const pageRect = createCenteredRect(
+    lineRects[0].y,
+    Math.max(...lineRects.map(rect => rect.width)),
+    lineRects.length * lineRects[0].height,
+  );
+  return (plate.isPerLine ? lineRects : [pageRect]).map(rect =>
+    createBox({
+      rect: padRect(rect, PADDING_EM.x * sizePx, PADDING_EM.y * sizePx),
+      color: palette[plate.color],
+      opacity: plate.opacity,
+      cornerRadius: CORNER_RADIUS_EM * sizePx,
+    }),
+  );
+};
+
+const createMarker = (
+  wordRect,
+  {sizePx, baselineY},
+  range,
+  {style, palette},
+) => {
+  const isPill = style.marker === 'pill';
+  return createBox({
+    rect: isPill
+      ? padRect(wordRect, PILL_PADDING_EM * sizePx, 0)
+      : {
+          ...wordRect,
+          y: baselineY + UNDERLINE_EM.offset * sizePx,
+          height: UNDERLINE_EM.height * sizePx,
+        },
+    color: isPill ? palette.accent : palette[style.colors.active],
+    cornerRadius: CORNER_RADIUS_EM * sizePx,
+    range,
+  });
+};
+
+/** `phases` holds the word's upcoming, active and spoken ranges within its page. */
+const drawWord = ({token, rect, sizePx, phases}, format) => {
+  const {style, font, palette} = format;
+  const position = {
+    font,
+    sizePx,
+    left: rect.x,
+    baselineY: rect.y + format.baselineEm * sizePx,
+  };
+  const outlineColor = palette.dark;
+  const outlineWidth = Math.round(style.outlineEm * sizePx);
+  const elements = [];
+  if (style.shadowEm > 0) {
+    const shadowPosition = {
+      ...position,
+      baselineY: position.baselineY + style.shadowEm * sizePx,
+    };
+    elements.push(
+      ...createTextElements(token, shadowPosition, {
+        color: outlineColor,
+        outlineColor,
+        outlineWidth,
+      }).filter(element => element.type === 'text'),
+    );
+  }
+  for (const phase in phases) {
+    const range = phases[phase];
+    if (!hasFrames(range)) {
+      continue;
+    }
+    const hasMarker = phase === 'active' && style.marker !== null;
+    if (hasMarker) {
+      elements.push(createMarker(rect, position, range, format));
+    }
+    elements.push(
+      ...createTextElements(token, position, {
+        color: palette[style.colors[phase]],
+        outlineColor,
+        outlineWidth: hasMarker ? 0 : outlineWidth,
+        range,
+      }),
+    );
+  }
+  return elements;
+};
+
+/** A word stays active until the next one is spoken, so the highlight never blinks off. */
+const getPhases = (tokens, index, {startFrame, frameCount}) => {
+  const activeStart = index === 0 ? 0 : tokens[index].spokenFrame - startFrame;
+  const activeEnd =
+    index === tokens.length - 1
+      ? frameCount
+      : tokens[index + 1].spokenFrame - startFrame;
+  return {
+    upcoming: createRange(0, activeStart),
+    active: createRange(activeStart, activeEnd),
+    spoken: createRange(activeEnd, frameCount),
+  };
+};
+
+/** Centres the lines on `centerY`, then moves and shrinks them as needed to stay inside `area`. */
+const layOutLines = (lines, centerY, area, format) => {
+  const widthsEm = lines.map(line =>
+    getLineWidthEm(line, format.wrapping.gapEm),
+  );
+  const heightEm =
+    lines.length * format.lineHeightEm + 2 * VERTICAL_CLEARANCE_EM;
+  const sizePx = Math.floor(
+    Math.min(
+      format.maxSizePx,
+      SAFE_CENTERED_WIDTH / (Math.max(...widthsEm) + 2 * PADDING_EM.x),
+      (area.bottom - area.top) / heightEm,
+    ),
+  );
+  const height = heightEm * sizePx;
+  const top =
+    clamp(centerY - height / 2, area.top, area.bottom - height) +
+    VERTICAL_CLEARANCE_EM * sizePx;
+  const lineHeight = format.lineHeightEm * sizePx;
+  return {
+    sizePx,
+    lineRects: widthsEm.map((widthEm, index) =>
+      createCenteredRect(
+        top + index * lineHeight,
+        widthEm * sizePx,
+        lineHeight,
+      ),
+    ),
+  };
+};
+
+/** Returns the elements of one caption page. */
+export const drawPage = ({tokens, range, centerY, area}, format) => {
+  const lines = wrapWords(tokens, format.wrapping);
+  const {sizePx, lineRects} = layOutLines(lines, centerY, area, format);
+  const elements = format.style.plate
+    ? createPlates(lineRects, sizePx, format)
+    : [];
+  lines.forEach((line, lineIndex) => {
+    const {y, height} = lineRects[lineIndex];
+    let {x} = lineRects[lineIndex];
+    for (const token of line) {
+      const rect = {x, y, width: token.widthEm * sizePx, height};
+      const phases = getPhases(tokens, tokens.indexOf(token), range);
+      elements.push(...drawWord({token, rect, sizePx, phases}, format));
+      x += rect.width + format.wrapping.gapEm * sizePx;
+    }
+  });
+  return elements;
+};
