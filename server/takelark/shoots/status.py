@@ -2,8 +2,8 @@
 
 from sqlalchemy import ColumnElement, case, exists, select
 
-from takelark.assets.models import Asset, AssetRole
-from takelark.assets.queries import IS_FAILED, IS_IN_TRANSCRIPT, IS_MAIN_FOOTAGE
+from takelark.assets.models import Asset, AssetKind, AssetRole
+from takelark.assets.queries import IS_FAILED
 from takelark.jobs import UNFINISHED_STATES, JobState
 from takelark.renders.models import Render
 from takelark.shoots.models import Shoot, ShootStatus
@@ -19,15 +19,16 @@ def build_status_expression() -> ColumnElement[str]:
         .correlate(Shoot)
         .scalar_subquery()
     )
-    is_being_transcribed = Asset.upload_id.is_(None) & Asset.word_count.is_(None) & ~IS_FAILED
+    is_footage = (Asset.role == AssetRole.MAIN) | (Shoot.is_recap & (Asset.kind == AssetKind.PHOTO))
+    is_received = is_footage & Asset.is_kept & Asset.upload_id.is_(None) & ~IS_FAILED
     return case(
         (render_state.in_(UNFINISHED_STATES), ShootStatus.RENDERING),
-        (_has_asset(IS_MAIN_FOOTAGE, is_being_transcribed), ShootStatus.PROCESSING),
+        (_has_asset(is_received, Asset.word_count.is_(None)), ShootStatus.PROCESSING),
         (render_state == JobState.DONE, ShootStatus.READY),
         (render_state == JobState.FAILED, ShootStatus.FAILED),
-        (_has_asset(IS_IN_TRANSCRIPT), ShootStatus.EDITABLE),
-        (_has_asset(Asset.role == AssetRole.MAIN, ~IS_FAILED), ShootStatus.RECORDING),
-        (_has_asset(IS_MAIN_FOOTAGE, IS_FAILED), ShootStatus.FAILED),
+        (_has_asset(is_received), ShootStatus.EDITABLE),
+        (_has_asset(is_footage, ~IS_FAILED), ShootStatus.RECORDING),
+        (_has_asset(is_footage), ShootStatus.FAILED),
         (Shoot.script.regexp_match(r"\S") | _has_asset(), ShootStatus.PLANNED),
         else_=ShootStatus.EMPTY,
     )
