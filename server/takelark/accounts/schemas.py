@@ -8,8 +8,7 @@ from takelark.schemas import Schema
 
 CODE_LENGTH = 6
 
-# EmailStr removes surrounding whitespace.
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, StringConstraints(strip_whitespace=True), AfterValidator(str.lower)]
 Code = Annotated[
     str,
     StringConstraints(

@@ -119,6 +119,8 @@ def _lock_equal_render(shoot_id: uuid.UUID, timeline_hash: str) -> Render | None
 
 
 def _add_render(shoot: Shoot, body: CreateRenderRequest, timeline_hash: str) -> Render:
+    if not body.timeline.clips and not body.timeline.broll:
+        raise ApiError(422, "empty_timeline", "Restore some words or add b-roll to export.")
     load_timeline_assets(body.timeline, shoot.user_id, shoot.id)
     frame_count = body.timeline.frame_count
     render = Render(

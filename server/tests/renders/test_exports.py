@@ -204,7 +204,7 @@ def test_unknown_schema_version_has_its_own_code(request_export):
     assert (response.status_code, response.json["code"]) == (422, "unsupported_schema_version")
 
 
-def test_timeline_without_clips_is_not_charged(owner, request_export, exportable_timeline):
+def test_timeline_without_footage_is_not_charged(owner, request_export, exportable_timeline):
     assert request_export({**exportable_timeline, "clips": []}).status_code == 422
     assert count_spent_credits(owner) == 0
 
