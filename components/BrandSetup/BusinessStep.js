@@ -2,7 +2,6 @@ import {useController, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
 import {TONES} from '../../constants/brandOptions';
-import {spacing} from '../../constants/theme';
 import constraints from '../../tools/api/generated/constraints.json';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
