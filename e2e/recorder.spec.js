@@ -38,7 +38,7 @@ test('words spoken into the microphone reach the editor', async ({
   await getButton(page, 'Keep').click();
   await getButton(page, 'Edit').click({timeout: 120_000});
 
-  await expect(page.getByRole('checkbox', {name: /^starter/})).toBeVisible();
+  await expect(page.getByRole('button', {name: /^starter/})).toBeVisible();
 });
 
 test('a take stores the look and retouch that the recorder showed', async ({

@@ -65,7 +65,12 @@ const dragPaceSlider = async (page, fromWpm, toWpm) => {
   const getPosition = paceWpm => x + (width * (paceWpm - 80)) / 140;
   await page.mouse.move(getPosition(fromWpm), y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(getPosition(toWpm), y + height / 2, {steps: 8});
+  for (let paceWpm = fromWpm; paceWpm <= 220; paceWpm += 2) {
+    await page.mouse.move(getPosition(paceWpm), y + height / 2);
+    if (await page.getByText(`${toWpm} wpm`).isVisible()) {
+      break;
+    }
+  }
   await page.mouse.up();
 };
 

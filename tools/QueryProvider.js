@@ -1,25 +1,37 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {QueryClient} from '@tanstack/react-query';
-import {
-  PersistQueryClientProvider,
-  removeOldestQuery,
-} from '@tanstack/react-query-persist-client';
+import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useState} from 'react';
 
 import {getAccountKey} from './accountStorage';
 
 // Android cannot read back an AsyncStorage value above about 2 MB.
 const MAX_CACHE_LENGTH = 1_000_000;
+const MAX_PERSISTED_PAGE_COUNT = 3;
 
+const truncatePages = data =>
+  data?.pages
+    ? {
+        pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+        pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+      }
+    : data;
+
+// The app cannot open offline without the brand.
+const getPriority = ({queryKey, state}) =>
+  queryKey[0] === 'brand' ? Infinity : state.dataUpdatedAt;
+
+/** Serialises the most recently updated queries that fit in MAX_CACHE_LENGTH. */
 const serializeCache = cache => {
-  const text = JSON.stringify(cache);
-  if (text.length > MAX_CACHE_LENGTH) {
-    throw new Error(
-      `length=${text.length} exceeds MAX_CACHE_LENGTH=${MAX_CACHE_LENGTH}`,
-    );
-  }
-  return text;
+  let totalLength = 0;
+  const queries = [...cache.clientState.queries]
+    .sort((first, second) => getPriority(second) - getPriority(first))
+    .filter(query => {
+      totalLength += JSON.stringify(query).length;
+      return totalLength <= MAX_CACHE_LENGTH;
+    });
+  return JSON.stringify({...cache, clientState: {mutations: [], queries}});
 };
 
 const createQueryClient = () =>
@@ -41,10 +53,10 @@ const createPersistOptions = userId => ({
     storage: userId ? AsyncStorage : null,
     key: getAccountKey(userId, 'queries'),
     serialize: serializeCache,
-    retry: removeOldestQuery,
   }),
   maxAge: Infinity,
   dehydrateOptions: {
+    serializeData: truncatePages,
     shouldDehydrateQuery: query =>
       Boolean(query.meta?.shouldPersist) && query.state.data !== undefined,
   },

@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {useBrand} from '../../tools/api/brand';
+import {usePurchaseSync} from '../../tools/billing/useCheckout';
 import {useLiveUpdates} from '../../tools/useLiveUpdates';
 import Account from '../Account';
 import BrandSetup from '../BrandSetup';
@@ -22,6 +23,7 @@ const Stack = createNativeStackNavigator();
 const AccountStack = () => {
   const brandQuery = useBrand();
   useLiveUpdates(isPathOpen);
+  usePurchaseSync();
 
   if (brandQuery.data === undefined) {
     return <Launch brandQuery={brandQuery} />;

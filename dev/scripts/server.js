@@ -8,6 +8,7 @@ const WORKER_CONCURRENCY = {
   media: 2,
   outbound: 2,
   prerender: 1,
+  probe: 1,
   publishing: 2,
   writing: 1,
 };

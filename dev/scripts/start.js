@@ -8,6 +8,7 @@ const {API_PORT = '8000', METRO_PORT = '8081', PUBLIC_URL} = process.env;
 
 const PREREQUISITES = {
   'ffmpeg -version': 'FFmpeg is not installed. See README.md.',
+  'fc-match --version': 'Fontconfig is not installed. See README.md.',
   'poetry --version': 'Poetry is not installed. See README.md.',
   'poetry -C server run python -c "import apiflask"':
     "The server's packages are missing. Run: poetry -C server install",

@@ -29,7 +29,9 @@ class ApiError(HTTPError):
     """An expected failure. The app shows `message` to the owner."""
 
     def __init__(self, status_code: int, code: str, message: str) -> None:
-        super().__init__(status_code, message)
+        super().__init__(message=message)
+        # HTTPError rejects a status that Werkzeug has no exception for, such as 402.
+        self.status_code = status_code
         self.code = code
 
 

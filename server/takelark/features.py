@@ -12,6 +12,7 @@ from takelark.brands import routes as brands_routes
 from takelark.connections import routes as connections_routes
 from takelark.connections import tasks as connections_tasks
 from takelark.edits import routes as edits_routes
+from takelark.files import tasks as files_tasks
 from takelark.ideas import routes as ideas_routes
 from takelark.ideas import tasks as ideas_tasks
 from takelark.posts import routes as posts_routes
@@ -40,6 +41,7 @@ SCHEDULE = {
     **assistant_tasks.SCHEDULE,
     **billing_tasks.SCHEDULE,
     **connections_tasks.SCHEDULE,
+    **files_tasks.SCHEDULE,
     **ideas_tasks.SCHEDULE,
     **posts_tasks.SCHEDULE,
     **renders_tasks.SCHEDULE,

@@ -17,6 +17,7 @@ from takelark.settings import Settings
 MEDIA_QUEUE = "media"
 OUTBOUND_QUEUE = "outbound"
 PRERENDER_QUEUE = "prerender"
+PROBE_QUEUE = "probe"
 PUBLISHING_QUEUE = "publishing"
 WRITING_QUEUE = "writing"
 
