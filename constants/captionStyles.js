@@ -2,6 +2,9 @@
 export const CAPTION_SIZE_PT = {min: 16, max: 36, default: 24};
 export const CAPTION_CENTER_Y = {min: 480, max: 1380, default: 1290};
 
+/** Joined-up faces, which are never set in capitals. */
+export const SCRIPT_FONT_FACES = ['Pacifico_400Regular'];
+
 const OUTLINED = {
   font: 'heading',
   sizeRatio: 1,
@@ -12,8 +15,8 @@ const OUTLINED = {
   linePaddingEm: 0.14,
   outlineEm: 0.09,
   shadowEm: 0,
-  // Drawn behind the spoken word: 'pill', 'underline' or null.
-  marker: null,
+  // A pill in the brand colour behind the spoken word.
+  hasPill: false,
   // Drawn behind the text: {color, opacity, isPerLine} or null.
   plate: null,
   // Palette keys for a word before, while and after it is spoken.
@@ -24,9 +27,9 @@ export const CAPTION_STYLES = {
   pill: {
     ...OUTLINED,
     name: 'Highlight',
-    wordGapEm: 0.34,
+    wordGapEm: 0.37,
     outlineEm: 0.08,
-    marker: 'pill',
+    hasPill: true,
     colors: {upcoming: 'light', active: 'onAccent', spoken: 'light'},
   },
   karaoke: {
@@ -69,11 +72,10 @@ export const CAPTION_STYLES = {
     ...OUTLINED,
     name: 'Label',
     sizeRatio: 0.86,
-    wordGapEm: 0.26,
-    linePaddingEm: 0.18,
+    wordGapEm: 0.33,
     outlineEm: 0,
-    marker: 'underline',
+    hasPill: true,
     plate: {color: 'light', opacity: 1, isPerLine: true},
-    colors: {upcoming: 'dark', active: 'deep', spoken: 'dark'},
+    colors: {upcoming: 'dark', active: 'onAccent', spoken: 'dark'},
   },
 };

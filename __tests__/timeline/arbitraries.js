@@ -16,6 +16,7 @@ import {
 } from '../../tools/timeline/broll';
 import {
   setTextLayout,
+  setTextPosition,
   setTextSlot,
   updateCaptions,
   updateLogo,
@@ -236,17 +237,19 @@ const designArbitrary = fc.record({
     sizePx: fc.integer(LOGO_SIZE_PX),
   }),
   layout: createKeyArbitrary(TEXT_LAYOUTS),
+  textPosition: fc.nat(10).map(tenths => tenths / 10),
   texts: fc.tuple(textArbitrary, textArbitrary, textArbitrary),
 });
 
 /** A composition with a random brand, caption style, logo placement, text card and correction. */
 export const styledCompositionArbitrary = designArbitrary.map(
-  ({brand, captions, logo, layout, texts}) =>
+  ({brand, captions, logo, layout, textPosition, texts}) =>
     applyOperations(
       createInputs({brand, sentences: ['We bake every morning.']}),
       ({edit}) =>
         setTextLayout(updateLogo(updateCaptions(edit, captions), logo), layout),
       ({edit}) => setTextSlot(setTextSlot(edit, 0, texts[0]), 1, texts[1]),
+      ({edit}) => setTextPosition(edit, textPosition),
       ({edit}) => correctWord(edit, 'take:1', texts[2]),
     ),
 );

@@ -41,6 +41,14 @@ describe('captions', () => {
     ]);
   });
 
+  test('a linking word goes to the page of the word that it leads into', () => {
+    const sentences = ['It is a great opportunity to meet people.'];
+
+    expect(getTextAt(composeEdit(createInputs({sentences})), 60)).toBe(
+      'to meet people.',
+    );
+  });
+
   test('the spoken word has a pill in the brand colour', () => {
     const elements = listElementsAt(composeEdit(createInputs()), 15);
     const {rect, color} = elements.find(element => element.type === 'box');
@@ -194,7 +202,7 @@ describe('text cards', () => {
       fillSlot(0, 'Visit us'),
     );
 
-    expect(textCard).toEqual({startFrame: 6, frameCount: 90});
+    expect(textCard).toMatchObject({startFrame: 6, frameCount: 90});
   });
 });
 

@@ -8,6 +8,7 @@ import {
   getLastBoundary,
   isPhoto,
 } from '../../tools/timeline/frames';
+import {getThumbnailSource} from '../Editor/assetSources';
 import FootageView from './FootageView';
 import {usePlaybackState} from './usePreviewPlayback';
 import VideoSlot from './VideoSlot';
@@ -16,12 +17,7 @@ const SLOT_INDEXES = [0, 1];
 
 /** A video's picture is its thumbnail, which lies under the players until one is ready. */
 const getPictureSource = (asset, uris) =>
-  isPhoto(asset)
-    ? uris[asset.id]
-    : asset.thumbnailUrl && {
-        uri: asset.thumbnailUrl,
-        cacheKey: `thumbnail-${asset.id}`,
-      };
+  isPhoto(asset) ? uris[asset.id] : getThumbnailSource(asset);
 
 /** Draws the main footage or the b-roll at the playhead. */
 const FootageLayer = ({

@@ -1,14 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
-import {formatDuration} from '../../tools/format';
-import {convertFramesToMs} from '../../tools/timeline/frames';
+import {formatFrames} from '../../tools/editing/labels';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import {usePlaybackState} from './usePreviewPlayback';
-
-const formatFrames = frameCount =>
-  formatDuration(convertFramesToMs(frameCount));
 
 const TimeLabel = ({playback, frameCount}) => {
   // The last frame starts just before the end, which could round to an earlier second.

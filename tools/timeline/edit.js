@@ -33,6 +33,8 @@ export const createDefaultEdit = previousEdit => {
     removedBrollIds: [],
     layout: 'none',
     textSlots: ['', ''],
+    // Layout id to its card's vertical position.
+    textPositions: {},
     logo: {
       position: 'topLeft',
       sizePx: LOGO_SIZE_PX.default,
@@ -59,6 +61,12 @@ export const setTextSlot = (edit, slotIndex, text) => ({
   textSlots: edit.textSlots.map((slotText, index) =>
     index === slotIndex ? truncateText(text, MAX_SLOT_LENGTH) : slotText,
   ),
+});
+
+/** Moves the current layout's card. `position` runs from 0 (top) to 1 (bottom). */
+export const setTextPosition = (edit, position) => ({
+  ...edit,
+  textPositions: {...edit.textPositions, [edit.layout]: position},
 });
 
 /** `changes.mode` is 'fit' or 'fill'. `changes.position` runs from 0 (left edge) to 1 (right edge). */

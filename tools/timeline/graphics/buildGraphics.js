@@ -17,7 +17,7 @@ export const buildGraphics = ({spans, frameCount, edit, kit, memoize}) => {
   };
   const {captions} = edit;
   return {
-    textCard: cardRange,
+    textCard: card && {...cardRange, position: card.position},
     graphics: [
       ...(card ? [{...cardRange, elements: card.elements}] : []),
       ...(captions.isOn

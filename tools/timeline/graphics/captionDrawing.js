@@ -1,4 +1,7 @@
-import {CAPTION_STYLES} from '../../../constants/captionStyles';
+import {
+  CAPTION_STYLES,
+  SCRIPT_FONT_FACES,
+} from '../../../constants/captionStyles';
 import {FRAME_WIDTH, SAFE_CENTERED_WIDTH} from '../../../constants/video';
 import {clamp, createRange, hasFrames} from '../frames';
 import {createBox, createTextElements} from './elements';
@@ -12,7 +15,6 @@ const PADDING_EM = {x: 0.38, y: 0.14};
 const VERTICAL_CLEARANCE_EM = 0.24;
 const PILL_PADDING_EM = 0.17;
 const CORNER_RADIUS_EM = 0.24;
-const UNDERLINE_EM = {offset: 0.2, height: 0.09};
 
 /** Resolves the Edit's caption settings to what pages are measured and drawn with. */
 export const createFormat = ({style: styleId, sizePt}, {fonts, palette}) => {
@@ -25,6 +27,7 @@ export const createFormat = ({style: styleId, sizePt}, {fonts, palette}) => {
     font,
     palette,
     maxSizePx,
+    isUppercase: style.isUppercase && !SCRIPT_FONT_FACES.includes(font.face),
     lineHeightEm: heightEm + 2 * style.linePaddingEm,
     baselineEm: baselineEm + style.linePaddingEm,
     wrapping: {
@@ -68,26 +71,13 @@ const createPlates = (lineRects, sizePx, {style: {plate}, palette}) => {
   );
 };
 
-const createMarker = (
-  wordRect,
-  {sizePx, baselineY},
-  range,
-  {style, palette},
-) => {
-  const isPill = style.marker === 'pill';
-  return createBox({
-    rect: isPill
-      ? padRect(wordRect, PILL_PADDING_EM * sizePx, 0)
-      : {
-          ...wordRect,
-          y: baselineY + UNDERLINE_EM.offset * sizePx,
-          height: UNDERLINE_EM.height * sizePx,
-        },
-    color: isPill ? palette.accent : palette[style.colors.active],
+const createPill = (wordRect, sizePx, range, palette) =>
+  createBox({
+    rect: padRect(wordRect, PILL_PADDING_EM * sizePx, 0),
+    color: palette.accent,
     cornerRadius: CORNER_RADIUS_EM * sizePx,
     range,
   });
-};
 
 /** `phases` holds the word's upcoming, active and spoken ranges within its page. */
 const drawWord = ({token, rect, sizePx, phases}, format) => {
@@ -119,15 +109,15 @@ const drawWord = ({token, rect, sizePx, phases}, format) => {
     if (!hasFrames(range)) {
       continue;
     }
-    const hasMarker = phase === 'active' && style.marker !== null;
-    if (hasMarker) {
-      elements.push(createMarker(rect, position, range, format));
+    const hasPill = phase === 'active' && style.hasPill;
+    if (hasPill) {
+      elements.push(createPill(rect, sizePx, range, palette));
     }
     elements.push(
       ...createTextElements(token, position, {
         color: palette[style.colors[phase]],
         outlineColor,
-        outlineWidth: hasMarker ? 0 : outlineWidth,
+        outlineWidth: hasPill ? 0 : outlineWidth,
         range,
       }),
     );

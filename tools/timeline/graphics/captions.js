@@ -3,11 +3,21 @@ import {groupConsecutive} from '../sentences';
 import {createFormat, drawPage} from './captionDrawing';
 import {paginateCaptions} from './captionPages';
 
-/** Returns the larger of the two parts that `textCard` leaves of `area`. */
-const getAreaBesideCard = (area, textCard) =>
-  textCard.top - area.top > area.bottom - textCard.bottom
-    ? {top: area.top, bottom: textCard.top}
-    : {top: textCard.bottom, bottom: area.bottom};
+const MIN_AREA_HEIGHT = 190;
+
+/** Returns the part of `area` on the same side of `textCard` as `centerY`, if a page fits there. */
+const getAreaBesideCard = (area, textCard, centerY) => {
+  const above = {top: area.top, bottom: textCard.top};
+  const below = {top: textCard.bottom, bottom: area.bottom};
+  const [near, far] =
+    centerY < (textCard.top + textCard.bottom) / 2
+      ? [above, below]
+      : [below, above];
+  return near.bottom - near.top >=
+    Math.min(MIN_AREA_HEIGHT, far.bottom - far.top)
+    ? near
+    : far;
+};
 
 /** Returns one graphic for each caption page. Pages keep clear of the text card while it shows. */
 export const buildCaptions = ({
@@ -29,7 +39,7 @@ export const buildCaptions = ({
         tokens[tokens.length - 1].endFrame,
       );
       const area = isDuringCard(range)
-        ? getAreaBesideCard(freeArea, textCard)
+        ? getAreaBesideCard(freeArea, textCard, captions.centerY)
         : freeArea;
       return {
         offsetFrames: range.startFrame - sentenceSpans[0].startFrame,

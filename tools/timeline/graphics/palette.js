@@ -3,7 +3,8 @@ const DARK = '#111318';
 const DEFAULT_BRAND_COLOR = '#FFD23F';
 const DEFAULT_BACKGROUND = '#1A2D45';
 const DIMMED_LIGHT = '#B4B9C2';
-const MIN_TEXT_CONTRAST = 4.5;
+// Text in a video is large, for which WCAG asks for a contrast of 3.
+const MIN_TEXT_CONTRAST = 3.5;
 // Higher, because footage shows through a translucent dark plate.
 const MIN_HIGHLIGHT_CONTRAST = 7;
 const MIN_CHROMA = 60;
@@ -38,13 +39,13 @@ export const getContrast = (first, second) => {
 const isColorful = color =>
   Math.max(...parseColor(color)) - Math.min(...parseColor(color)) >= MIN_CHROMA;
 
-/** Mixes `color` with `target` until it has `minContrast` against `surface`. */
-const mixUntilReadable = (color, target, surface, minContrast) => {
+/** Mixes `color` with as little of `target` as makes it readable on DARK. */
+const mixUntilReadable = (color, target) => {
   const targetChannels = parseColor(target);
   let mixed = color;
   for (
     let ratio = MIX_STEP;
-    ratio <= 1 && getContrast(mixed, surface) < minContrast;
+    ratio <= 1 && getContrast(mixed, DARK) < MIN_HIGHLIGHT_CONTRAST;
     ratio += MIX_STEP
   ) {
     mixed = mapChannels(
@@ -55,22 +56,14 @@ const mixUntilReadable = (color, target, surface, minContrast) => {
   return mixed;
 };
 
-const darkenFor = (color, surface) =>
-  mixUntilReadable(color, '#000000', surface, MIN_TEXT_CONTRAST);
-
 const getTextColor = surface =>
-  getContrast(LIGHT, surface) >= MIN_TEXT_CONTRAST
-    ? LIGHT
-    : darkenFor(DARK, surface);
+  getContrast(LIGHT, surface) >= MIN_TEXT_CONTRAST ? LIGHT : DARK;
 
 /** Raises the brightness first, which keeps the hue vivid, and adds white only if that is not enough. */
 const brightenForDark = color => {
   const gain = 255 / Math.max(1, ...parseColor(color));
-  return [mapChannels(color, channel => channel * gain), LIGHT].reduce(
-    (result, target) =>
-      mixUntilReadable(result, target, DARK, MIN_HIGHLIGHT_CONTRAST),
-    color,
-  );
+  const vividColor = mapChannels(color, channel => channel * gain);
+  return mixUntilReadable(mixUntilReadable(color, vividColor), LIGHT);
 };
 
 /** Derives colours that are readable together from any list of brand colours. */
@@ -93,7 +86,6 @@ export const createPalette = brandColors => {
     onAccent: getTextColor(accent),
     bright: hasHighlightHue ? brightAccent : LIGHT,
     resting: hasHighlightHue ? LIGHT : DIMMED_LIGHT,
-    deep: darkenFor(accent, LIGHT),
     background,
     onBackground: getTextColor(background),
   };

@@ -9,14 +9,21 @@ import {createBox} from './elements';
 import {createTextBlock} from './textBlock';
 
 const MARGIN = 24;
-const BACKDROP_OPACITY = 0.94;
+// Just above captions at their default height, which keeps a card off the speaker's eyes.
+const CHEST_POSITION = 0.7;
+const PANEL = {
+  paddingX: 56,
+  paddingY: 84,
+  cornerRadius: 56,
+  scrimOpacity: 0.45,
+};
 
 // `verticalPosition` runs from 0, the top of the free area, to 1, its bottom. Slots name
 // a font and palette colours of the brand kit.
 const CARD_DESIGNS = {
   hook: {
     durationSeconds: 3,
-    verticalPosition: 0,
+    verticalPosition: CHEST_POSITION,
     gap: 0,
     slots: [
       {
@@ -31,7 +38,7 @@ const CARD_DESIGNS = {
   },
   title: {
     durationSeconds: 4,
-    verticalPosition: 0,
+    verticalPosition: CHEST_POSITION,
     gap: 10,
     slots: [
       {
@@ -75,19 +82,19 @@ const CARD_DESIGNS = {
   endCard: {
     durationSeconds: 3,
     isAtEnd: true,
-    hasBackdrop: true,
-    verticalPosition: 0.4,
+    hasPanel: true,
+    verticalPosition: 0.35,
     gap: 44,
     slots: [
       {
         font: 'heading',
-        maxSizePx: 104,
+        maxSizePx: 92,
         maxLineCount: 2.6,
         color: 'onBackground',
       },
       {
         font: 'heading',
-        maxSizePx: 54,
+        maxSizePx: 50,
         maxLineCount: 1.8,
         color: 'background',
         plate: 'onBackground',
@@ -95,6 +102,25 @@ const CARD_DESIGNS = {
     ],
   },
 };
+
+/** A panel in the brand colour, over dimmed footage. */
+const createPanel = (y, height, palette) => [
+  createBox({
+    rect: FULL_FRAME,
+    color: palette.dark,
+    opacity: PANEL.scrimOpacity,
+  }),
+  createBox({
+    rect: {
+      x: (FRAME_WIDTH - SAFE_CENTERED_WIDTH) / 2,
+      y,
+      width: SAFE_CENTERED_WIDTH,
+      height,
+    },
+    color: palette.background,
+    cornerRadius: PANEL.cornerRadius,
+  }),
+];
 
 /** Returns the card's range, rows and elements, or null when its layout has no text to show. */
 export const layOutTextCard = ({edit, kit, freeArea, videoFrameCount}) => {
@@ -107,7 +133,8 @@ export const layOutTextCard = ({edit, kit, freeArea, videoFrameCount}) => {
         font: kit.fonts[slot.font],
         color: kit.palette[slot.color],
         plateColor: kit.palette[slot.plate],
-        maxWidth: SAFE_CENTERED_WIDTH,
+        maxWidth:
+          SAFE_CENTERED_WIDTH - (design.hasPanel ? 2 * PANEL.paddingX : 0),
         isCentered: !design.isLeftAligned,
       }),
     )
@@ -116,23 +143,18 @@ export const layOutTextCard = ({edit, kit, freeArea, videoFrameCount}) => {
     return null;
   }
 
+  const inset = MARGIN + (design.hasPanel ? PANEL.paddingY : 0);
   const height = blocks.reduce(
     (sum, block) => sum + block.height + design.gap,
-    2 * MARGIN - design.gap,
+    2 * inset - design.gap,
   );
+  const position = edit.textPositions[edit.layout] ?? design.verticalPosition;
   const top =
-    freeArea.top +
-    (freeArea.bottom - freeArea.top - height) * design.verticalPosition;
-  const elements = design.hasBackdrop
-    ? [
-        createBox({
-          rect: FULL_FRAME,
-          color: kit.palette.background,
-          opacity: BACKDROP_OPACITY,
-        }),
-      ]
+    freeArea.top + (freeArea.bottom - freeArea.top - height) * position;
+  const elements = design.hasPanel
+    ? createPanel(top + MARGIN, height - 2 * MARGIN, kit.palette)
     : [];
-  let y = top + MARGIN;
+  let y = top + inset;
   for (const block of blocks) {
     const x = design.isLeftAligned
       ? SAFE_AREA.left
@@ -147,6 +169,7 @@ export const layOutTextCard = ({edit, kit, freeArea, videoFrameCount}) => {
   return {
     startFrame: design.isAtEnd ? videoFrameCount - frameCount : 0,
     frameCount,
+    position,
     top,
     bottom: top + height,
     elements,
