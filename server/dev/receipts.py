@@ -25,6 +25,7 @@ from takelark.integrations.receipts.interface import (
     ReceiptVerifier,
     Store,
     StorePurchase,
+    VoidedPayment,
 )
 from takelark.schemas import Schema
 from takelark.services import get_current_time, get_services
@@ -68,6 +69,9 @@ class FakeStore:
 
     def acknowledge_purchase(self, purchase: StorePurchase) -> None:
         """Do nothing: the fake store needs no acknowledgement."""
+
+    def list_voided_payments(self) -> list[VoidedPayment]:
+        return []
 
     def _get_order_path(self, receipt: str) -> Path:
         return self._order_directory / f"{hashlib.sha256(receipt.encode()).hexdigest()}.json"

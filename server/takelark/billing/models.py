@@ -19,6 +19,7 @@ class Purchase(OwnedRecord):
     reference: Mapped[str]
     product_id: Mapped[str]
     kind: Mapped[ProductKind]
+    quantity: Mapped[int]
     state: Mapped[PurchaseState]
     expires_at: Mapped[datetime | None]
     will_renew: Mapped[bool]

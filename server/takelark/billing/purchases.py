@@ -58,9 +58,7 @@ def redeem_receipt(user_id: uuid.UUID, store: Store, product_id: str, receipt: s
     """Verify `receipt` with its store and credit `user_id`. The caller commits."""
     report = _verify_receipt(store, product_id, receipt)
     ledger.lock_ledger(user_id)
-    purchase = db.session.scalar(
-        select(Purchase).filter_by(store=store, reference=report.reference)
-    )
+    purchase = _find_purchase(store, report.reference)
     owner_id = str(purchase.user_id if purchase else report.account_id)
     if owner_id.lower() != str(user_id):
         raise ApiError(
@@ -91,6 +89,31 @@ def reconcile_purchase(purchase: Purchase) -> None:
         verifier.acknowledge_purchase(report)
 
 
+def revoke_voided_payments(store: Store) -> None:
+    """Take back the unspent credits of each payment that `store` has voided, and commit."""
+    for payment in get_services().receipt_verifiers[store].list_voided_payments():
+        purchase = _find_purchase(store, payment.reference)
+        if purchase is None:
+            continue
+        if purchase.kind is ProductKind.PLAN:
+            payment_key = f"{store}:{payment.payment_id}"
+            ledger.end_plan_period(purchase.user_id, payment_key, CreditReason.STORE_REFUND)
+        else:
+            for unit_key in _list_unit_keys(purchase):
+                ledger.revoke_pack_credits(purchase.user_id, unit_key)
+        db.session.commit()
+        publish_change(purchase.user_id, "credits")
+
+
+def _find_purchase(store: Store, reference: str) -> Purchase | None:
+    return db.session.scalar(select(Purchase).filter_by(store=store, reference=reference))
+
+
+def _list_unit_keys(pack: Purchase) -> list[str]:
+    """Give each unit its own ledger key, since a store can refund part of the quantity."""
+    return [f"{pack.store}:{pack.reference}:{index}" for index in range(pack.quantity)]
+
+
 def _verify_receipt(store: Store, product_id: str, receipt: str) -> StorePurchase:
     verifier = get_services().receipt_verifiers.get(store)
     if verifier is None:
@@ -114,6 +137,7 @@ def _apply_report(purchase: Purchase, report: StorePurchase) -> None:
     purchase.reference = report.reference
     purchase.product_id = report.product_id
     purchase.kind = report.kind
+    purchase.quantity = report.quantity
     purchase.state = report.state
     purchase.expires_at = report.expires_at
     purchase.will_renew = report.will_renew
@@ -124,30 +148,28 @@ def _apply_report(purchase: Purchase, report: StorePurchase) -> None:
         else _get_routine_check_time(purchase)
     )
     db.session.add(purchase)
-    payment_key = f"{purchase.store}:{report.payment_id}"
     if report.kind is ProductKind.PACK:
-        _update_pack_credits(purchase.user_id, payment_key, report)
+        _update_pack_credits(purchase, report.refunded_quantity)
     else:
-        _update_plan_credits(purchase.user_id, payment_key, report)
+        _update_plan_credits(purchase.user_id, f"{purchase.store}:{report.payment_id}", report)
 
 
-def _update_pack_credits(user_id: uuid.UUID, payment_key: str, report: StorePurchase) -> None:
-    """Grant or revoke each unit separately, since a store can refund part of the quantity."""
-    if report.state is PurchaseState.PENDING:
+def _update_pack_credits(pack: Purchase, refunded_quantity: int) -> None:
+    if pack.state is PurchaseState.PENDING:
         return
-    credit_count = PRODUCTS[report.product_id].credit_count
-    for unit_index in range(report.quantity):
-        unit_key = f"{payment_key}:{unit_index}"
-        if unit_index < report.refunded_quantity:
-            ledger.revoke_pack_credits(user_id, unit_key)
-        else:
-            ledger.grant_pack_credits(user_id, credit_count, CreditReason.PACK_PURCHASE, unit_key)
+    credit_count = PRODUCTS[pack.product_id].credit_count
+    unit_keys = _list_unit_keys(pack)
+    for unit_key in unit_keys[:refunded_quantity]:
+        ledger.revoke_pack_credits(pack.user_id, unit_key)
+    for unit_key in unit_keys[refunded_quantity:]:
+        ledger.grant_pack_credits(pack.user_id, credit_count, CreditReason.PACK_PURCHASE, unit_key)
 
 
 def _update_plan_credits(user_id: uuid.UUID, payment_key: str, report: StorePurchase) -> None:
     if report.state is PurchaseState.REFUNDED:
         ledger.end_plan_period(user_id, payment_key, CreditReason.STORE_REFUND)
-    elif report.state is PurchaseState.EXPIRED:
+    # A resubscription on Google Play expires the old token and continues its period.
+    elif report.state is PurchaseState.EXPIRED and find_active_plan(user_id) is None:
         ledger.end_plan_period(user_id, payment_key, CreditReason.PLAN_EXPIRY)
     elif report.state in ENTITLED_STATES and report.expires_at:
         # A grace period extends the last paid period and adds no credits.

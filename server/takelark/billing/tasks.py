@@ -8,7 +8,7 @@ from celery import shared_task
 from sqlalchemy import select
 
 from takelark.billing.models import Purchase
-from takelark.billing.purchases import RETRY_INTERVAL, reconcile_purchase
+from takelark.billing.purchases import RETRY_INTERVAL, reconcile_purchase, revoke_voided_payments
 from takelark.database import db
 from takelark.integrations.receipts.interface import InvalidReceiptError, StoreUnavailableError
 from takelark.queues import enqueue_task
@@ -53,4 +53,13 @@ def sweep_purchases() -> None:
         enqueue_task(check_purchase, purchase_id)
 
 
-SCHEDULE = {sweep_purchases.name: timedelta(minutes=1)}
+@shared_task
+def sweep_voided_payments() -> None:
+    for store in get_services().receipt_verifiers:
+        revoke_voided_payments(store)
+
+
+SCHEDULE = {
+    sweep_purchases.name: timedelta(minutes=1),
+    sweep_voided_payments.name: timedelta(hours=1),
+}

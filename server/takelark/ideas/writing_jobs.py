@@ -1,6 +1,7 @@
 """Creates writing jobs and charges for them. The caller commits, then enqueues the job."""
 
 import uuid
+from itertools import groupby
 from typing import Any
 
 from sqlalchemy import select
@@ -19,9 +20,11 @@ from takelark.services import get_services
 from takelark.shoots.models import Shoot, ShootSource
 from takelark.shoots.schemas import ShootRequest
 from takelark.shoots.service import create_shoot
+from takelark.shoots.transcripts import get_transcript
 
 UNAVAILABLE_MESSAGE = "AI writing isn't available right now. You can still write your own."
 MIN_SHORTENED_WORD_COUNT = 20
+MAX_CAPTION_SOURCE_LENGTH = 4000
 
 
 def create_writing_job(
@@ -69,7 +72,12 @@ def create_rewrite_job(shoot: Shoot, job_id: uuid.UUID, goal: RewriteGoal) -> Wr
 
 
 def create_captions_job(shoot: Shoot, job_id: uuid.UUID, platforms: list[Platform]) -> WritingJob:
-    parameters = {"title": shoot.title, "script": shoot.script, "platforms": platforms}
+    script = shoot.script.strip() or _get_spoken_text(shoot)
+    parameters = {
+        "title": shoot.title,
+        "script": script[:MAX_CAPTION_SOURCE_LENGTH],
+        "platforms": platforms,
+    }
     return create_writing_job(shoot.user_id, job_id, WritingKind.CAPTIONS, parameters, shoot.id)
 
 
@@ -94,3 +102,10 @@ def find_latest_job(
         .order_by(WritingJob.created_at.desc())
         .limit(1)
     )
+
+
+def _get_spoken_text(shoot: Shoot) -> str:
+    """Return the words that the auto-cut keeps, one sentence to a line."""
+    words = [word for word in get_transcript(shoot).words if word.text and not word.cut_reason]
+    sentences = groupby(words, key=lambda word: word.sentence_id)
+    return "\n".join(" ".join(word.text for word in sentence) for _, sentence in sentences)

@@ -6,6 +6,9 @@ from takelark.billing.catalog import PaidAction
 from takelark.billing.ledger import charge_credits, get_credit_balance, grant_pack_credits
 from takelark.services import get_current_time
 
+# Apple's library passes PyJWT a key type that it has deprecated.
+pytestmark = pytest.mark.filterwarnings("ignore:Passing a key that is not a jwt.Key")
+
 STATUS_EXPIRED, STATUS_GRACE_PERIOD, STATUS_REVOKED = 2, 4, 5
 
 

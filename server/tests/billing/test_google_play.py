@@ -6,6 +6,7 @@ from sqlalchemy import select
 from takelark.billing.catalog import PaidAction
 from takelark.billing.ledger import charge_credits, get_credit_balance
 from takelark.billing.models import Purchase
+from takelark.billing.tasks import sweep_voided_payments
 from takelark.database import db
 from takelark.services import get_current_time
 
@@ -200,3 +201,22 @@ def test_forgotten_token_is_no_longer_checked(client, google_play, plan, reconci
     reconcile_after(days=121)
 
     assert db.session.scalars(select(Purchase)).one().next_check_at is None
+
+
+@pytest.mark.parametrize(
+    ("product_id", "order_id", "expected_credits"),
+    [(PACK_ID, "GPA.9", 0), (PLAN_ID, "GPA.1", 0), (PLAN_ID, "GPA.earlier", 60)],
+)
+def test_voided_order_loses_its_own_credits(
+    client, owner, google_play, pack, plan, reconcile_after, product_id, order_id, expected_credits
+):
+    redeem_token(client, product_id)
+    google_play.resources |= {
+        "voidedpurchases": {"tokenPagination": {"nextPageToken": "page-2"}},
+        "page-2": {"voidedPurchases": [{"purchaseToken": TOKEN, "orderId": order_id}]},
+    }
+
+    sweep_voided_payments()
+    reconcile_after(days=1)
+
+    assert get_credit_balance(owner.id).total_credits == expected_credits

@@ -3,6 +3,7 @@ import uuid
 import pytest
 
 from takelark.billing.ledger import get_credit_balance
+from tests.fixtures.shoots import record_statements
 
 pytestmark = pytest.mark.usefixtures("writing_owner")
 
@@ -144,3 +145,15 @@ def test_records_of_another_account_are_not_found(client, other_client):
     ]
 
     assert [response.status_code for response in responses] == [404] * 4
+
+
+def test_list_takes_the_same_number_of_queries_for_any_size(client):
+    statement_counts = []
+    for idea_count in (1, 10):
+        for _ in range(idea_count):
+            add_idea(client)
+        with record_statements() as statements:
+            client.get("/ideas")
+        statement_counts.append(len(statements))
+
+    assert statement_counts[0] == statement_counts[1]

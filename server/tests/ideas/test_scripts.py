@@ -6,6 +6,7 @@ from werkzeug import Response
 from takelark.billing.ledger import get_credit_balance
 from takelark.ideas.tasks import sweep_writing_jobs
 from takelark.jobs import SWEEP_INTERVAL
+from tests.fixtures.shoots import create_shoot
 
 pytestmark = pytest.mark.usefixtures("writing_owner")
 
@@ -20,10 +21,6 @@ Come by before ten and try a slice."""
 def make_shoot_path(client):
     idea = client.post("/ideas", json={"id": str(uuid.uuid4()), "title": "Slow bread"}).json
     return f"/ideas/{idea['id']}/shoot"
-
-
-def save_shoot(client, **fields):
-    return client.put(f"/shoots/{uuid.uuid4()}", json=fields).json["id"]
 
 
 @pytest.fixture
@@ -90,7 +87,7 @@ def test_lost_message_is_swept(client, services, make_shoot_path, queued_tasks, 
 def test_failed_script_is_refunded(client, owner, server_model, finish_job):
     server_model.responses.append(Response(status=400))
 
-    job = finish_job(f"/shoots/{save_shoot(client)}/script", title="Slow bread")
+    job = finish_job(f"/shoots/{create_shoot(client)}/script", title="Slow bread")
 
     assert (job["state"], job["error"]) == ("failed", "We couldn't write that. Please try again.")
     assert get_credit_balance(owner.id).total_credits == 5
@@ -115,7 +112,7 @@ def test_shoot_deleted_during_the_job_is_refunded(client, owner, make_shoot_path
 
 
 def test_write_script_titles_an_empty_shoot(client, finish_job):
-    shoot_id = save_shoot(client)
+    shoot_id = create_shoot(client)
 
     finish_job(f"/shoots/{shoot_id}/script", title="Slow bread")
 
@@ -134,7 +131,7 @@ def test_write_script_titles_an_empty_shoot(client, finish_job):
 def test_request_that_does_not_suit_the_script_is_free(
     client, owner, script, resource, fields, expected_code
 ):
-    path = f"/shoots/{save_shoot(client, script=script)}/{resource}"
+    path = f"/shoots/{create_shoot(client, script=script)}/{resource}"
 
     response = client.post(path, json={"id": str(uuid.uuid4()), **fields})
 
@@ -143,7 +140,7 @@ def test_request_that_does_not_suit_the_script_is_free(
 
 
 def test_rewrite_costs_one_credit_and_leaves_the_shoot(client, owner, finish_job):
-    shoot_id = save_shoot(client, script=SCRIPT)
+    shoot_id = create_shoot(client, script=SCRIPT)
 
     job = finish_job(f"/shoots/{shoot_id}/rewrites", goal="shorter")
 
@@ -156,15 +153,23 @@ def test_rewrite_maps_each_old_line_to_the_nearest_new_one(client, server_model,
     lines = [{"text": "Short.", "source_index": index} for index in (0, 2, 3)]
     server_model.add_reply({"lines": lines})
 
-    job = finish_job(f"/shoots/{save_shoot(client, script=SCRIPT)}/rewrites", goal="shorter")
+    job = finish_job(f"/shoots/{create_shoot(client, script=SCRIPT)}/rewrites", goal="shorter")
 
     assert job["rewrite"]["lineIndexes"] == [0, 0, 1, 1, 2]
 
 
 def test_captions_are_free_and_differ_by_platform(client, owner, finish_job):
-    path = f"/shoots/{save_shoot(client, script=SCRIPT)}/captions"
+    path = f"/shoots/{create_shoot(client, script=SCRIPT)}/captions"
 
     captions = finish_job(path, platforms=["tiktok", "linkedin"])["captions"]
 
     assert captions["tiktok"] != captions["linkedin"]
     assert get_credit_balance(owner.id).total_credits == 5
+
+
+def test_captions_use_the_transcript_without_a_script(shoot_id, ingest_asset, finish_job):
+    ingest_asset(isKept=True)
+
+    job = finish_job(f"/shoots/{shoot_id}/captions", platforms=["tiktok"])
+
+    assert job["captions"]["tiktok"].startswith("Fresh bread every morning.")

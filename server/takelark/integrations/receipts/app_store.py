@@ -26,6 +26,7 @@ from takelark.integrations.receipts.interface import (
     PurchaseState,
     StorePurchase,
     StoreUnavailableError,
+    VoidedPayment,
 )
 from takelark.settings import EnvironmentSettings
 
@@ -101,6 +102,10 @@ class AppStoreVerifier:
 
     def acknowledge_purchase(self, purchase: StorePurchase) -> None:
         """Do nothing: the App Store needs no acknowledgement from the server."""
+
+    def list_voided_payments(self) -> list[VoidedPayment]:
+        """Return nothing: each transaction shows its own refund."""
+        return []
 
     def _decode_receipt(self, receipt: str) -> JWSTransactionDecodedPayload:
         production, sandbox = self._verifiers.values()

@@ -1,17 +1,20 @@
 """Verifies purchase tokens with the Google Play Developer API."""
 
 import re
-from urllib.parse import quote
+from typing import TypeVar
+from urllib.parse import quote, urlencode
 
 import requests
 from authlib.common.errors import AuthlibBaseError
 from authlib.integrations.requests_client import AssertionSession
-from pydantic import FilePath, ValidationError
+from joserfc.jwk import RSAKey
+from pydantic import BaseModel, FilePath, ValidationError
 
 from takelark.integrations.receipts.google_play_schemas import (
     ProductPurchase,
     ServiceAccountKey,
     SubscriptionPurchase,
+    VoidedPurchasePage,
 )
 from takelark.integrations.receipts.interface import (
     InvalidReceiptError,
@@ -19,6 +22,7 @@ from takelark.integrations.receipts.interface import (
     PurchaseState,
     StorePurchase,
     StoreUnavailableError,
+    VoidedPayment,
 )
 from takelark.settings import EnvironmentSettings
 
@@ -38,6 +42,8 @@ SUBSCRIPTION_STATES = {
     "SUBSCRIPTION_STATE_CANCELED": PurchaseState.PAID,
     "SUBSCRIPTION_STATE_IN_GRACE_PERIOD": PurchaseState.GRACE_PERIOD,
 }
+
+ResourceT = TypeVar("ResourceT", bound=BaseModel)
 
 
 class GooglePlaySettings(EnvironmentSettings):
@@ -59,7 +65,7 @@ class GooglePlayVerifier:
             audience=key.token_uri,
             claims={"scope": OAUTH_SCOPE},
             default_timeout=TIMEOUT_SECONDS,
-            key=key.private_key,
+            key=RSAKey.import_key(key.private_key),
             alg="RS256",
         )
         self._base_url = (
@@ -70,14 +76,11 @@ class GooglePlayVerifier:
     def verify_receipt(self, receipt: str, kind: ProductKind) -> StorePurchase:
         if not TOKEN_PATTERN.fullmatch(receipt):
             raise InvalidReceiptError("receipt does not match TOKEN_PATTERN")
-        try:
-            if kind is ProductKind.PACK:
-                body = self._send_request("GET", f"productsv2/tokens/{receipt}")
-                return _convert_pack(receipt, ProductPurchase.model_validate_json(body))
-            body = self._send_request("GET", f"subscriptionsv2/tokens/{receipt}")
-            return _convert_subscription(receipt, SubscriptionPurchase.model_validate_json(body))
-        except ValidationError as error:
-            raise StoreUnavailableError(f"Google Play returned an invalid {error.title}") from error
+        if kind is ProductKind.PACK:
+            pack = self._fetch_resource(ProductPurchase, f"productsv2/tokens/{receipt}")
+            return _convert_pack(receipt, pack)
+        plan = self._fetch_resource(SubscriptionPurchase, f"subscriptionsv2/tokens/{receipt}")
+        return _convert_subscription(receipt, plan)
 
     def fetch_purchase(self, reference: str, kind: ProductKind, is_sandbox: bool) -> StorePurchase:
         return self.verify_receipt(reference, kind)
@@ -88,6 +91,25 @@ class GooglePlayVerifier:
             self._send_request("POST", f"products/{resource}:consume")
         else:
             self._send_request("POST", f"subscriptions/{resource}:acknowledge")
+
+    def list_voided_payments(self) -> list[VoidedPayment]:
+        payments: list[VoidedPayment] = []
+        # Type 1 includes subscriptions. The list covers the last 30 days.
+        query = {"type": "1"}
+        while True:
+            page = self._fetch_resource(VoidedPurchasePage, f"voidedpurchases?{urlencode(query)}")
+            payments += [
+                VoidedPayment(item.purchase_token, item.order_id) for item in page.voided_purchases
+            ]
+            if not page.token_pagination.next_page_token:
+                return payments
+            query["token"] = page.token_pagination.next_page_token
+
+    def _fetch_resource(self, resource_type: type[ResourceT], path: str) -> ResourceT:
+        try:
+            return resource_type.model_validate_json(self._send_request("GET", path))
+        except ValidationError as error:
+            raise StoreUnavailableError(f"Google Play returned an invalid {error.title}") from error
 
     def _send_request(self, method: str, path: str) -> bytes:
         try:

@@ -65,3 +65,17 @@ class SubscriptionPurchase(Schema):
     # Names the owner after a resubscription in the Play Store, until it is acknowledged.
     out_of_app_purchase_context: OutOfAppPurchaseContext = OutOfAppPurchaseContext()
     test_purchase: dict[str, object] | None = None
+
+
+class VoidedPurchase(Schema):
+    purchase_token: str
+    order_id: str = ""
+
+
+class TokenPagination(Schema):
+    next_page_token: str | None = None
+
+
+class VoidedPurchasePage(Schema):
+    voided_purchases: list[VoidedPurchase] = Field(default=[])
+    token_pagination: TokenPagination = TokenPagination()

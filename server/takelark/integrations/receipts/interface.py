@@ -47,6 +47,12 @@ class StorePurchase:
     needs_acknowledgement: bool = False
 
 
+@dataclass(frozen=True)
+class VoidedPayment:
+    reference: str
+    payment_id: str
+
+
 class InvalidReceiptError(Exception):
     """The store does not recognise the receipt as a purchase in this app."""
 
@@ -66,3 +72,6 @@ class ReceiptVerifier(Protocol):
 
     def acknowledge_purchase(self, purchase: StorePurchase) -> None:
         """Tell the store that the credits were delivered."""
+
+    def list_voided_payments(self) -> list[VoidedPayment]:
+        """Return recent refunds and chargebacks that fetch_purchase may not show."""

@@ -1,0 +1,133 @@
+const {
+  getButton,
+  getTotalCredits,
+  setCredits,
+  setPurchaseOutcome,
+} = require('./support/credits');
+const {API_URL} = require('./support/environment');
+const {expect, test} = require('./support/fixtures');
+const {createShootWithFootage, getDemoPath} = require('./support/footage');
+const {captureScreen} = require('./support/screens');
+
+const buyPack = async page => {
+  await page.getByRole('radio', {name: /^20 credits/}).click();
+  await getButton(page, 'Buy 20 credits for $9.99').click();
+};
+
+test.beforeEach(({owner}) => setCredits(owner, 5));
+
+test('acceptance check 11: zero credits', async ({page, owner}) => {
+  const shoot = await createShootWithFootage(owner, {
+    takePath: getDemoPath('loaf.mp4'),
+  });
+  await setCredits(owner, 0);
+  await page.goto(`/shoots/${shoot.id}/editor`);
+
+  await getButton(page, 'Export · 2 credits').click();
+
+  await expect(
+    page.getByRole('heading', {name: 'Keep the videos coming'}),
+  ).toBeVisible();
+  await expect(
+    page.getByText('Export needs 2 credits · You have 0'),
+  ).toBeVisible();
+  await captureScreen(page, 'plans');
+
+  await test.step('a purchase resumes the export', async () => {
+    await buyPack(page);
+    await expect(
+      page.getByRole('heading', {name: 'Your video is ready'}),
+    ).toBeVisible({timeout: 180_000});
+    expect(await getTotalCredits(owner)).toBe(18);
+  });
+});
+
+test('subscribing shows the plan, both balances and the history', async ({
+  page,
+}) => {
+  await page.goto('/plans');
+
+  await getButton(page, 'Subscribe for $19.99 a month').click();
+
+  await expect(page.getByText('Renews on')).toBeVisible();
+  await expect(
+    page.getByText('60 plan credits · 5 pack credits'),
+  ).toBeVisible();
+  await captureScreen(page, 'plans-subscribed');
+  await getButton(page, 'History').click();
+  await expect(page.getByTestId('credit-entry')).toContainText(['+60', '+5']);
+  await captureScreen(page, 'credit-history');
+});
+
+for (const [outcome, expectedText] of [
+  ['cancelled', 'Purchase cancelled'],
+  ['failed', "The purchase didn't go through"],
+  ['pending', 'Waiting for your payment'],
+]) {
+  test(`a ${outcome} purchase says so and adds no credits`, async ({
+    page,
+    owner,
+  }) => {
+    await page.goto('/plans');
+    await setPurchaseOutcome(page, outcome);
+
+    await buyPack(page);
+
+    await expect(page.getByRole('alert')).toContainText(expectedText);
+    expect(await getTotalCredits(owner)).toBe(5);
+    await captureScreen(page, `plans-${outcome}`);
+  });
+}
+
+test('a receipt that missed the server is delivered at the next launch', async ({
+  page,
+  owner,
+}) => {
+  await page.route(`${API_URL}/purchases`, route => route.abort());
+  await page.goto('/plans');
+  await buyPack(page);
+  await expect(getButton(page, 'Add my credits')).toBeVisible();
+  await captureScreen(page, 'plans-undelivered');
+  await page.unrouteAll();
+
+  await page.goto('/settings');
+
+  await expect.poll(() => getTotalCredits(owner)).toBe(25);
+});
+
+test('Restore finds the plan and adds nothing twice', async ({page, owner}) => {
+  await page.goto('/plans');
+  await getButton(page, 'Restore').click();
+  await expect(page.getByText('Nothing to restore')).toBeVisible();
+  await getButton(page, 'Subscribe').click();
+  await expect(page.getByText('Renews on')).toBeVisible();
+
+  await getButton(page, 'Restore').click();
+
+  await expect(page.getByText('Your purchases are restored.')).toBeVisible();
+  expect(await getTotalCredits(owner)).toBe(65);
+});
+
+test('a store with nothing on sale shows as unavailable', async ({page}) => {
+  await page.goto('/settings');
+  await page.evaluate(() => {
+    globalThis.devServices.billing.getProducts = async () => [];
+  });
+
+  await getButton(page, 'Plan and credits').click();
+
+  await expect(page.getByText("Purchases aren't available")).toBeVisible();
+  await expect(getButton(page, 'Subscribe')).toBeHidden();
+  await captureScreen(page, 'plans-unavailable');
+});
+
+test('buying is disabled offline, with the reason', async ({page, context}) => {
+  await page.goto('/plans');
+  await expect(getButton(page, 'Subscribe')).toBeEnabled();
+
+  await context.setOffline(true);
+
+  await expect(getButton(page, 'Subscribe')).toBeDisabled();
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await captureScreen(page, 'plans-offline');
+});

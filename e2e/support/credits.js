@@ -1,0 +1,15 @@
+const setCredits = (owner, count) =>
+  owner.callApi('POST', '/dev/store/credits', {userId: owner.userId, count});
+
+const getTotalCredits = async owner =>
+  (await owner.callApi('GET', '/credits')).totalCredits;
+
+const setPurchaseOutcome = (page, outcome) =>
+  page.evaluate(
+    value => globalThis.devServices.billing.setOutcome(value),
+    outcome,
+  );
+
+const getButton = (scope, name) => scope.getByRole('button', {name});
+
+module.exports = {getButton, getTotalCredits, setCredits, setPurchaseOutcome};
