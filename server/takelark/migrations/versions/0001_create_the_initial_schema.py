@@ -99,6 +99,7 @@ def upgrade() -> None:
             sa.Enum("plan", "pack", name="productkind", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("quantity", sa.Integer(), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
