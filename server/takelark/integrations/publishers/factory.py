@@ -33,7 +33,9 @@ class PublisherSettings(EnvironmentSettings):
         for platform in Platform:
             id_name, secret_name = f"{platform}_client_id", f"{platform}_client_secret"
             if (getattr(self, id_name) is None) != (getattr(self, secret_name) is None):
-                raise ValueError(f"set both {id_name.upper()} and {secret_name.upper()}, or neither")
+                raise ValueError(
+                    f"set both {id_name.upper()} and {secret_name.upper()}, or neither"
+                )
         return self
 
     def get_credentials(self, platform: Platform) -> ClientCredentials | None:
