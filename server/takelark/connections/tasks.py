@@ -1,3 +1,84 @@
+"""A daily check of each account, which refreshes its tokens and warns before they expire."""
+
+import logging
+import uuid
 from datetime import timedelta
 
-SCHEDULE: dict[str, timedelta] = {}
+from celery import shared_task
+from sqlalchemy import delete, update
+
+from takelark.accounts.models import User
+from takelark.connections.models import AccountStatus, ConnectionAttempt, SocialAccount
+from takelark.connections.oauth import ATTEMPT_LIFETIME
+from takelark.connections.tokens import (
+    call_with_tokens,
+    get_publisher,
+    get_valid_tokens,
+    load_tokens,
+)
+from takelark.database import db
+from takelark.integrations.publishers.errors import PlatformError
+from takelark.integrations.publishers.limits import PLATFORM_NAMES
+from takelark.queues import PUBLISHING_QUEUE, enqueue_task
+from takelark.services import get_current_time, get_services
+
+# Instagram refuses to refresh a token that is less than 24 hours old.
+CHECK_INTERVAL = timedelta(hours=25)
+
+logger = logging.getLogger(__name__)
+
+
+@shared_task(name="connections.dispatch_checks")
+def dispatch_account_checks() -> None:
+    now = get_current_time()
+    db.session.execute(
+        delete(ConnectionAttempt).where(ConnectionAttempt.created_at <= now - ATTEMPT_LIFETIME)
+    )
+    account_ids = db.session.scalars(
+        update(SocialAccount)
+        .where(SocialAccount.checked_at <= now - CHECK_INTERVAL, ~SocialAccount.is_rejected)
+        .values(checked_at=now)
+        .returning(SocialAccount.id)
+    ).all()
+    db.session.commit()
+    for account_id in account_ids:
+        enqueue_task(check_account, account_id)
+
+
+@shared_task(name="connections.check_account", queue=PUBLISHING_QUEUE)
+def check_account(account_id: uuid.UUID) -> None:
+    account = db.session.get(SocialAccount, account_id)
+    if account is None:
+        return
+    try:
+        _refresh_account(account)
+    except PlatformError as error:
+        logger.warning("Check failed for account_id=%s: %s", account_id, error)
+    needs_reconnect = account.is_expiring or account.status is AccountStatus.EXPIRED
+    if needs_reconnect and not account.is_expiry_mailed:
+        _send_expiry_mail(account)
+    account.is_expiry_mailed = needs_reconnect
+    db.session.commit()
+
+
+def _refresh_account(account: SocialAccount) -> None:
+    stored_tokens = load_tokens(account)
+    if stored_tokens and stored_tokens.refresh_token:
+        get_valid_tokens(account.id, stale_tokens=stored_tokens)
+    fetch_handle = get_publisher(account.platform).fetch_handle
+    account.handle = call_with_tokens(account, lambda tokens: fetch_handle(tokens.access_token))
+
+
+def _send_expiry_mail(account: SocialAccount) -> None:
+    name = PLATFORM_NAMES[account.platform]
+    expiry = "ends within a week" if account.is_expiring else "has ended"
+    get_services().mailer.send_message(
+        db.session.get_one(User, account.user_id).email,
+        f"Reconnect {name} to keep posting",
+        f"Takelark's access to {account.handle} on {name} {expiry}.\n\n"
+        "Open Takelark, go to Settings, then Connections, and tap Reconnect, "
+        "so that your scheduled posts go out.",
+    )
+
+
+SCHEDULE = {"connections.dispatch_checks": timedelta(minutes=5)}
