@@ -86,7 +86,8 @@ def get_tiktok_creator(account_id: uuid.UUID) -> TikTokCreator:
 @blueprint.delete("/<uuid:account_id>")
 @blueprint.auth_required(session_auth)
 @blueprint.output({}, status_code=204)
-def disconnect_account(account_id: uuid.UUID) -> None:
+def disconnect_account(account_id: uuid.UUID) -> str:
     account = get_owned_record(SocialAccount, account_id, get_current_user_id())
     cancel_account_deliveries(account)
     service.disconnect_account(account)
+    return ""

@@ -8,6 +8,7 @@ from celery import shared_task
 from sqlalchemy import delete, update
 
 from takelark.accounts.models import User
+from takelark.accounts.tasks import send_mail
 from takelark.connections.models import AccountStatus, ConnectionAttempt, SocialAccount
 from takelark.connections.oauth import ATTEMPT_LIFETIME
 from takelark.connections.tokens import (
@@ -20,7 +21,7 @@ from takelark.database import db
 from takelark.integrations.publishers.errors import PlatformError
 from takelark.integrations.publishers.limits import PLATFORM_NAMES
 from takelark.queues import PUBLISHING_QUEUE, enqueue_task
-from takelark.services import get_current_time, get_services
+from takelark.services import get_current_time
 
 # Instagram refuses to refresh a token that is less than 24 hours old.
 CHECK_INTERVAL = timedelta(hours=25)
@@ -28,7 +29,7 @@ CHECK_INTERVAL = timedelta(hours=25)
 logger = logging.getLogger(__name__)
 
 
-@shared_task(name="connections.dispatch_checks")
+@shared_task
 def dispatch_account_checks() -> None:
     now = get_current_time()
     db.session.execute(
@@ -45,7 +46,7 @@ def dispatch_account_checks() -> None:
         enqueue_task(check_account, account_id)
 
 
-@shared_task(name="connections.check_account", queue=PUBLISHING_QUEUE)
+@shared_task(queue=PUBLISHING_QUEUE)
 def check_account(account_id: uuid.UUID) -> None:
     account = db.session.get(SocialAccount, account_id)
     if account is None:
@@ -72,7 +73,8 @@ def _refresh_account(account: SocialAccount) -> None:
 def _send_expiry_mail(account: SocialAccount) -> None:
     name = PLATFORM_NAMES[account.platform]
     expiry = "ends within a week" if account.is_expiring else "has ended"
-    get_services().mailer.send_message(
+    enqueue_task(
+        send_mail,
         db.session.get_one(User, account.user_id).email,
         f"Reconnect {name} to keep posting",
         f"Takelark's access to {account.handle} on {name} {expiry}.\n\n"
@@ -81,4 +83,4 @@ def _send_expiry_mail(account: SocialAccount) -> None:
     )
 
 
-SCHEDULE = {"connections.dispatch_checks": timedelta(minutes=5)}
+SCHEDULE = {f"{__name__}.dispatch_account_checks": timedelta(minutes=5)}
