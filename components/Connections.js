@@ -1,5 +1,15 @@
 import Screen from './common/Screen';
+import ScrollBody from './common/ScrollBody';
+import TopBar from './common/TopBar';
+import SocialAccounts from './Connections/SocialAccounts';
 
-const Connections = () => <Screen />;
+const Connections = () => (
+  <Screen>
+    <TopBar title="Connections" />
+    <ScrollBody>
+      <SocialAccounts />
+    </ScrollBody>
+  </Screen>
+);
 
 export default Connections;

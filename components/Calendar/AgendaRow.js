@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+
+import {colors, radii, spacing} from '../../constants/theme';
+import {formatTime} from '../../tools/posts/dates';
+import AppText from '../common/AppText';
+
+const MARKER_SIZE = 9;
+
+/** Places an entry's card on the day view's time axis. */
+const AgendaRow = ({entry, children}) => (
+  <View>
+    <View style={styles.timeRow}>
+      <View style={[styles.marker, {backgroundColor: colors[entry.color]}]} />
+      <AppText variant="detailStrong" color="textSecondary" isTabular>
+        {entry.post ? formatTime(entry.post.scheduledAt) : 'Any time'}
+      </AppText>
+    </View>
+    <View style={styles.content}>
+      {children}
+      {Boolean(entry.post?.caption || entry.idea?.summary) && (
+        <AppText variant="detail" color="textMuted" numberOfLines={2}>
+          {entry.post?.caption ?? entry.idea.summary}
+        </AppText>
+      )}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  timeRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  marker: {width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.full},
+  content: {
+    gap: spacing.sm,
+    marginLeft: (MARKER_SIZE - 1) / 2,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.borderStrong,
+  },
+});
+
+export default AgendaRow;

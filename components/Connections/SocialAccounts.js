@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {PLATFORMS} from '../../constants/platforms';
+import {colors, spacing} from '../../constants/theme';
+import {useConnections} from '../../tools/api/connections';
+import FailedPostNotice from '../Calendar/FailedPostNotice';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import ErrorNotice from '../common/ErrorNotice';
+import ErrorState from '../common/ErrorState';
+import Skeleton from '../common/Skeleton';
+import ConnectionRow from './ConnectionRow';
+import PagePickerSheet from './PagePickerSheet';
+import SocialAccountSheet from './SocialAccountSheet';
+import useConnectionFlow from './useConnectionFlow';
+
+const SocialAccounts = () => {
+  const query = useConnections();
+  const flow = useConnectionFlow();
+  const [openConnection, setOpenConnection] = useState(null);
+
+  if (query.isError && !query.data) {
+    return <ErrorState query={query} />;
+  }
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="label" color="textSecondary">
+        Social accounts
+      </AppText>
+      <ErrorNotice error={flow.error} onRetry={flow.retryCompletion} />
+      <Card style={styles.card}>
+        {query.isPending &&
+          Object.keys(PLATFORMS).map(platform => <Skeleton key={platform} style={styles.skeleton} />)}
+        {query.data?.map((connection, index) => (
+          <ConnectionRow
+            key={connection.platform}
+            connection={connection}
+            isConnecting={flow.connectingPlatform === connection.platform}
+            onConnect={() => flow.startFlow(connection.platform)}
+            onOpen={() => setOpenConnection(connection)}
+            style={index > 0 && styles.divided}
+          />
+        ))}
+      </Card>
+      <FailedPostNotice />
+      {openConnection && (
+        <SocialAccountSheet
+          connection={openConnection}
+          onReconnect={() => {
+            setOpenConnection(null);
+            flow.startFlow(openConnection.platform);
+          }}
+          onClose={() => setOpenConnection(null)}
+        />
+      )}
+      {flow.pages.length > 0 && (
+        <PagePickerSheet pages={flow.pages} onSelect={flow.selectPage} onClose={flow.cancelPageChoice} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.md},
+  card: {paddingHorizontal: 14, paddingVertical: 0},
+  divided: {borderTopWidth: 1, borderTopColor: colors.border},
+  skeleton: {height: 38, marginVertical: spacing.md},
+});
+
+export default SocialAccounts;
