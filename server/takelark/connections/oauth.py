@@ -113,7 +113,9 @@ def _select_grant(
         return grants[0] if len(grants) == 1 else grants_by_id.get(remote_id or "")
     # Scheduled posts must never go to an account other than the one they were meant for.
     if account.remote_id not in grants_by_id:
-        message = f"That's a different account. Sign in as {account.handle}, or disconnect it first."
+        message = (
+            f"That's a different account. Sign in as {account.handle}, or disconnect it first."
+        )
         raise ApiError(409, "different_account", message)
     return grants_by_id[account.remote_id]
 

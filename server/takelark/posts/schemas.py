@@ -56,6 +56,7 @@ class DeliveryResponse(Schema):
     permalink: str | None
     error_kind: ErrorKind | None
     reason: str | None
+    is_sent: bool
     is_cancellable: bool
     is_retryable: bool
 
@@ -107,6 +108,7 @@ class CalendarResponse(Schema):
 class SuggestionResponse(Schema):
     """At most one of `render` and `idea` is set."""
 
-    date: date
+    # The first day without a post or a planned idea.
+    free_date: date
     render: RenderResponse | None = None
     idea: IdeaResponse | None = None

@@ -31,7 +31,9 @@ def dispatch_due_deliveries() -> None:
     deliveries = db.session.scalars(
         select(Delivery)
         .where(Delivery.next_attempt_at <= now)
-        .where(or_(Delivery.enqueued_at.is_(None), Delivery.enqueued_at <= now - REDISPATCH_INTERVAL))
+        .where(
+            or_(Delivery.enqueued_at.is_(None), Delivery.enqueued_at <= now - REDISPATCH_INTERVAL)
+        )
         .order_by(Delivery.next_attempt_at)
         .with_for_update(skip_locked=True)
     ).all()

@@ -76,7 +76,9 @@ def _list_option_problems(platform: Platform, options: PostOptions) -> Iterator[
     if platform is Platform.TIKTOK:
         if options.tiktok is None:
             yield "needs you to choose who can watch"
-        elif options.tiktok.is_branded_content and options.tiktok.privacy is TikTokPrivacy.SELF_ONLY:
+        elif (
+            options.tiktok.is_branded_content and options.tiktok.privacy is TikTokPrivacy.SELF_ONLY
+        ):
             yield "doesn't allow branded content to be private"
     if platform is Platform.YOUTUBE:
         if options.youtube is None:
