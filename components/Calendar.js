@@ -57,7 +57,11 @@ const Calendar = ({navigation, route: {params}}) => {
     const card = (
       <EntryCard
         entry={entry}
-        onOpen={() => (entry.post ? navigation.setParams({postId: entry.id}) : setOpenIdea(entry.idea))}
+        onOpen={() =>
+          entry.post
+            ? navigation.setParams({postId: entry.id})
+            : setOpenIdea(entry.idea)
+        }
         onMove={() => setMovingEntry(entry)}
       />
     );
@@ -70,9 +74,17 @@ const Calendar = ({navigation, route: {params}}) => {
 
   const header = (
     <View style={styles.header}>
-      <DaySelector selectedDay={day} entriesByDay={entriesByDay} onSelect={selectDay} />
+      <DaySelector
+        selectedDay={day}
+        entriesByDay={entriesByDay}
+        onSelect={selectDay}
+      />
       <View style={styles.dayRow}>
-        <AppText role="heading" variant="label" color="textSecondary" style={styles.fill}>
+        <AppText
+          role="heading"
+          variant="label"
+          color="textSecondary"
+          style={styles.fill}>
           {formatLongDay(day)}
         </AppText>
         {entries.length > 0 && day >= getToday() && (
@@ -105,17 +117,28 @@ const Calendar = ({navigation, route: {params}}) => {
           />
         </DragContext>
       </Screen>
-      {drag.draggedEntry && <DragPreview entry={drag.draggedEntry} pointer={drag.pointer} />}
+      {drag.draggedEntry && (
+        <DragPreview entry={drag.draggedEntry} pointer={drag.pointer} />
+      )}
       {Boolean(params?.postId) && (
         <PostSheet
           key={params.postId}
           postId={params.postId}
-          initialPost={query.data?.posts.find(post => post.id === params.postId)}
+          initialPost={query.data?.posts.find(
+            post => post.id === params.postId,
+          )}
           onClose={() => navigation.setParams({postId: undefined})}
         />
       )}
-      {openIdea && <IdeaSheet idea={openIdea} onClose={() => setOpenIdea(null)} />}
-      {movingEntry && <MoveEntrySheet entry={movingEntry} onClose={() => setMovingEntry(null)} />}
+      {openIdea && (
+        <IdeaSheet idea={openIdea} onClose={() => setOpenIdea(null)} />
+      )}
+      {movingEntry && (
+        <MoveEntrySheet
+          entry={movingEntry}
+          onClose={() => setMovingEntry(null)}
+        />
+      )}
     </View>
   );
 };

@@ -19,14 +19,20 @@ const AddToCalendarButton = ({idea, style}) => {
   return (
     <>
       <Button
-        title={idea.plannedDate ? formatShortDay(idea.plannedDate) : 'Add to calendar'}
+        title={
+          idea.plannedDate
+            ? formatShortDay(idea.plannedDate)
+            : 'Add to calendar'
+        }
         icon={idea.plannedDate ? 'calendar' : 'calendar-outline'}
         variant="secondary"
         isCompact
         onPress={() => setIsPicking(true)}
         style={style}
       />
-      {isPicking && <PlanIdeaSheet idea={idea} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <PlanIdeaSheet idea={idea} onClose={() => setIsPicking(false)} />
+      )}
     </>
   );
 };

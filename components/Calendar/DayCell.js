@@ -34,7 +34,8 @@ const DayCell = ({date, state, marking = {}, onPress}) => {
   const isPast = day < today;
   // The library reports a day of a neighbouring month as disabled.
   const isMuted = isPast || state === 'disabled';
-  const countLabel = dotColors.length > 0 ? `, ${dotColors.length} planned` : '';
+  const countLabel =
+    dotColors.length > 0 ? `, ${dotColors.length} planned` : '';
   return (
     <Touchable
       role="radio"
@@ -45,9 +46,18 @@ const DayCell = ({date, state, marking = {}, onPress}) => {
       onPress={() => onPress(date)}
       style={styles.cell}>
       {drag && !isPast && (
-        <DropTarget day={day} dayByView={drag.dayByView} hoveredDay={drag.hoveredDay} />
+        <DropTarget
+          day={day}
+          dayByView={drag.dayByView}
+          hoveredDay={drag.hoveredDay}
+        />
       )}
-      <View style={[styles.disc, day === today && styles.today, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.disc,
+          day === today && styles.today,
+          isSelected && styles.selected,
+        ]}>
         <AppText
           variant={isSelected ? 'bodyStrong' : 'body'}
           color={isMuted && !isSelected ? 'textMuted' : 'text'}
@@ -58,7 +68,10 @@ const DayCell = ({date, state, marking = {}, onPress}) => {
       </View>
       <View style={styles.dots}>
         {dotColors.slice(0, MAX_DOT_COUNT).map((color, index) => (
-          <View key={index} style={[styles.dot, {backgroundColor: colors[color]}]} />
+          <View
+            key={index}
+            style={[styles.dot, {backgroundColor: colors[color]}]}
+          />
         ))}
       </View>
     </Touchable>
@@ -83,7 +96,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   today: {borderColor: colors.accentBorder},
-  selected: {borderColor: colors.primaryButton, backgroundColor: colors.primaryButton},
+  selected: {
+    borderColor: colors.primaryButton,
+    backgroundColor: colors.primaryButton,
+  },
   dots: {flexDirection: 'row', gap: 3, marginTop: 2},
   dot: {width: 6, height: 6, borderRadius: radii.full},
 });

@@ -12,13 +12,26 @@ import MonthGrid from './MonthGrid';
 const clampToToday = day => (day && day > getToday() ? day : getToday());
 
 /** Picks a day on a month grid whose dots show what is already planned. */
-const DayPickerSheet = ({title, confirmVerb, initialDay, isLoading, error, onConfirm, onClose, children}) => {
+const DayPickerSheet = ({
+  title,
+  confirmVerb,
+  initialDay,
+  isLoading,
+  error,
+  onConfirm,
+  onClose,
+  children,
+}) => {
   const [selectedDay, setSelectedDay] = useState(clampToToday(initialDay));
   const {entriesByDay} = useMonthEntries(selectedDay);
   return (
     <Sheet title={title} onClose={onClose}>
       <View style={styles.grid}>
-        <MonthGrid selectedDay={selectedDay} entriesByDay={entriesByDay} onSelect={day => setSelectedDay(clampToToday(day))} />
+        <MonthGrid
+          selectedDay={selectedDay}
+          entriesByDay={entriesByDay}
+          onSelect={day => setSelectedDay(clampToToday(day))}
+        />
       </View>
       <ErrorNotice error={error} />
       <Button

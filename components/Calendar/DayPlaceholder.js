@@ -1,25 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {radii, spacing} from '../../constants/theme';
+import {spacing} from '../../constants/theme';
 import {getToday} from '../../tools/posts/dates';
 import EmptyState from '../common/EmptyState';
-import ErrorState from '../common/ErrorState';
-import Skeleton from '../common/Skeleton';
+import QueryPlaceholder from '../common/QueryPlaceholder';
+
+const SKELETON_HEIGHTS = [94, 74];
 
 /** Shows in place of the entries of `day` while `query` loads, has failed or holds none. */
 const DayPlaceholder = ({day, query}) => {
   const navigation = useNavigation();
-  if (query.isPending) {
+  if (!query.data) {
     return (
-      <View role="progressbar" aria-label="Loading your calendar">
-        <Skeleton style={styles.skeleton} />
-        <Skeleton style={styles.skeleton} />
+      <View style={styles.placeholder}>
+        <QueryPlaceholder query={query} rowHeights={SKELETON_HEIGHTS} />
       </View>
     );
-  }
-  if (!query.data) {
-    return <ErrorState query={query} />;
   }
   if (day < getToday()) {
     return (
@@ -44,12 +41,7 @@ const DayPlaceholder = ({day, query}) => {
 };
 
 const styles = StyleSheet.create({
-  skeleton: {
-    height: 92,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
-    borderRadius: radii.card,
-  },
+  placeholder: {paddingHorizontal: spacing.lg},
 });
 
 export default DayPlaceholder;

@@ -17,13 +17,20 @@ const DeliveryRow = ({delivery, onReconnect}) => {
   const {platform, account, state, permalink} = delivery;
   const {name} = PLATFORMS[platform];
   const isReconnectNeeded =
-    account?.status === 'expired' && (state === 'scheduled' || delivery.errorKind === 'reconnect');
-  const isReconnected = delivery.errorKind === 'reconnect' && delivery.isRetryable;
-  const reason = isReconnected ? 'Reconnected. You can retry this post once.' : delivery.reason;
+    account?.status === 'expired' &&
+    (state === 'scheduled' || delivery.errorKind === 'reconnect');
+  const isReconnected =
+    delivery.errorKind === 'reconnect' && delivery.isRetryable;
+  const reason = isReconnected
+    ? 'Reconnected. You can retry this post once.'
+    : delivery.reason;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <AccountLabel platform={platform} detail={account?.handle ?? 'Disconnected'} />
+        <AccountLabel
+          platform={platform}
+          detail={account?.handle ?? 'Disconnected'}
+        />
         <StatusBadge {...getDeliveryBadge(delivery)} style={styles.badge} />
         {Boolean(permalink) && (
           <IconButton
@@ -43,7 +50,13 @@ const DeliveryRow = ({delivery, onReconnect}) => {
             {reason ?? 'Access has expired.'}
           </AppText>
           {isReconnectNeeded && (
-            <Button title="Reconnect" label={`Reconnect ${name}`} variant="tonal" isCompact onPress={onReconnect} />
+            <Button
+              title="Reconnect"
+              label={`Reconnect ${name}`}
+              variant="tonal"
+              isCompact
+              onPress={onReconnect}
+            />
           )}
         </View>
       )}

@@ -20,7 +20,11 @@ const DragPreview = ({entry, pointer}) => {
   }));
   return (
     <Animated.View aria-hidden style={[styles.preview, positionStyle]}>
-      <Icon name={entry.post ? 'videocam' : 'bulb'} size={16} color={entry.color} />
+      <Icon
+        name={entry.post ? 'videocam' : 'bulb'}
+        size={16}
+        color={entry.color}
+      />
       <AppText variant="detailStrong" numberOfLines={1} style={styles.title}>
         {entry.title}
       </AppText>

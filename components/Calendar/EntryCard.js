@@ -66,14 +66,21 @@ const IdeaSummary = ({idea}) => (
 const EntryCard = ({entry, onOpen, onMove}) => {
   const {draggedEntry, createGesture} = use(DragContext);
   const isMovable = !entry.post || entry.post.state === 'scheduled';
-  const cardGesture = createGesture(entry).activateAfterLongPress(LONG_PRESS_MS).enabled(isMovable);
+  const cardGesture = createGesture(entry)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .enabled(isMovable);
   const handleGesture = createGesture(entry).minDistance(HANDLE_DRAG_DISTANCE);
   return (
-    <Card style={[styles.card, draggedEntry?.id === entry.id && styles.dragged]}>
+    <Card
+      style={[styles.card, draggedEntry?.id === entry.id && styles.dragged]}>
       <GestureDetector gesture={cardGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.text}>
           <Touchable onPress={onOpen} style={styles.summary}>
-            {entry.post ? <PostSummary post={entry.post} /> : <IdeaSummary idea={entry.idea} />}
+            {entry.post ? (
+              <PostSummary post={entry.post} />
+            ) : (
+              <IdeaSummary idea={entry.idea} />
+            )}
           </Touchable>
         </View>
       </GestureDetector>
@@ -96,9 +103,19 @@ const EntryCard = ({entry, onOpen, onMove}) => {
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', padding: 0},
   dragged: {borderStyle: 'dashed', borderColor: colors.accent},
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+  },
   text: {flex: 1, gap: 3},
-  details: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
   ideaIcon: {
     width: 52,
     height: 52,

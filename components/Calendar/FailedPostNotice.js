@@ -16,11 +16,15 @@ import PostSheet from './PostSheet';
 
 const describeFailure = post => {
   const failures = listDeliveries(post, 'failed');
-  const names = failures.map(({platform}) => PLATFORMS[platform].name).join(', ');
+  const names = failures
+    .map(({platform}) => PLATFORMS[platform].name)
+    .join(', ');
   if (failures.every(delivery => delivery.isRetryable)) {
     return `Ready to retry on ${names}`;
   }
-  return failures.some(isOutcomeUnknown) ? `Check your post on ${names}` : `Didn't post to ${names}`;
+  return failures.some(isOutcomeUnknown)
+    ? `Check your post on ${names}`
+    : `Didn't post to ${names}`;
 };
 
 /** Shows the newest failed post until it is retried or dismissed, and otherwise nothing. */
@@ -32,7 +36,10 @@ const FailedPostNotice = ({style}) => {
   const [openPost, setOpenPost] = useState(null);
 
   const dismissNotice = () =>
-    dismissFailures.mutate({id: post.id}, {onError: error => showToast(getErrorMessage(error))});
+    dismissFailures.mutate(
+      {id: post.id},
+      {onError: error => showToast(getErrorMessage(error))},
+    );
 
   return (
     <>
@@ -45,7 +52,9 @@ const FailedPostNotice = ({style}) => {
                 {describeFailure(post)}
               </AppText>
               <AppText variant="detail" color="textSecondary" numberOfLines={1}>
-                {otherPosts.length > 0 ? `1 of ${otherPosts.length + 1} · ${post.title}` : post.title}
+                {otherPosts.length > 0
+                  ? `1 of ${otherPosts.length + 1} · ${post.title}`
+                  : post.title}
               </AppText>
             </View>
           </Touchable>
@@ -60,7 +69,11 @@ const FailedPostNotice = ({style}) => {
         </Card>
       )}
       {openPost && (
-        <PostSheet postId={openPost.id} initialPost={openPost} onClose={() => setOpenPost(null)} />
+        <PostSheet
+          postId={openPost.id}
+          initialPost={openPost}
+          onClose={() => setOpenPost(null)}
+        />
       )}
     </>
   );

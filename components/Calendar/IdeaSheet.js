@@ -21,14 +21,22 @@ const IdeaSheet = ({idea, suggestedDay, onClose}) => {
   }, [isFocused, onClose]);
 
   if (isMoving) {
-    return <MoveEntrySheet entry={createIdeaEntry(idea)} suggestedDay={suggestedDay} onClose={onClose} />;
+    return (
+      <MoveEntrySheet
+        entry={createIdeaEntry(idea)}
+        suggestedDay={suggestedDay}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Sheet title={idea.title} onClose={onClose}>
       <AppText variant="label" color="accentText">
         {idea.plannedDate ? formatLongDay(idea.plannedDate) : idea.category}
       </AppText>
-      {Boolean(idea.summary) && <AppText color="textSecondary">{idea.summary}</AppText>}
+      {Boolean(idea.summary) && (
+        <AppText color="textSecondary">{idea.summary}</AppText>
+      )}
       <MakeShootButton idea={idea} variant="primary" isCompact={false} />
       <Button
         title={idea.plannedDate ? 'Move or remove' : 'Add to calendar'}

@@ -12,7 +12,12 @@ const EmptyHeader = () => null;
 
 const MonthGrid = ({selectedDay, entriesByDay, onSelect}) => (
   <View>
-    <PeriodBar day={selectedDay} periodName="month" addPeriods={addMonths} onChange={onSelect} />
+    <PeriodBar
+      day={selectedDay}
+      periodName="month"
+      addPeriods={addMonths}
+      onChange={onSelect}
+    />
     <Calendar
       initialDate={`${selectedDay.slice(0, 'yyyy-MM'.length)}-01`}
       firstDay={MONDAY}

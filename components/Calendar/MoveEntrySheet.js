@@ -6,7 +6,9 @@ import DayPickerSheet from './DayPickerSheet';
 const MoveEntrySheet = ({entry, suggestedDay, onClose}) => {
   const moveEntry = useMoveEntry();
   const saveDay = day =>
-    day === entry.day ? onClose() : moveEntry.mutate({entry, day}, {onSuccess: onClose});
+    day === entry.day
+      ? onClose()
+      : moveEntry.mutate({entry, day}, {onSuccess: onClose});
   return (
     <DayPickerSheet
       title={entry.title}
@@ -17,7 +19,11 @@ const MoveEntrySheet = ({entry, suggestedDay, onClose}) => {
       onConfirm={saveDay}
       onClose={onClose}>
       {Boolean(entry.idea && entry.day) && (
-        <Button title="Remove from calendar" variant="secondary" onPress={() => saveDay(null)} />
+        <Button
+          title="Remove from calendar"
+          variant="secondary"
+          onPress={() => saveDay(null)}
+        />
       )}
     </DayPickerSheet>
   );

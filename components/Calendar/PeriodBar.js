@@ -17,11 +17,20 @@ const PeriodBar = ({day, periodName, addPeriods, onChange}) => {
   return (
     <View>
       <View style={styles.bar}>
-        <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          style={styles.title}>
           {format(date, 'MMMM yyyy')}
         </AppText>
         {day !== today && (
-          <Button title="Today" variant="plain" isCompact onPress={() => onChange(today)} />
+          <Button
+            title="Today"
+            variant="plain"
+            isCompact
+            onPress={() => onChange(today)}
+          />
         )}
         <IconButton
           icon="chevron-back"
@@ -38,7 +47,12 @@ const PeriodBar = ({day, periodName, addPeriods, onChange}) => {
       </View>
       <View aria-hidden style={styles.weekdays}>
         {WEEKDAY_INITIALS.map((initial, index) => (
-          <AppText key={index} variant="detail" color="textMuted" isCentered style={styles.title}>
+          <AppText
+            key={index}
+            variant="detail"
+            color="textMuted"
+            isCentered
+            style={styles.title}>
             {initial}
           </AppText>
         ))}
@@ -50,7 +64,11 @@ const PeriodBar = ({day, periodName, addPeriods, onChange}) => {
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg},
   title: {flex: 1},
-  weekdays: {flexDirection: 'row', paddingHorizontal: 5, paddingBottom: spacing.xs},
+  weekdays: {
+    flexDirection: 'row',
+    paddingHorizontal: 5,
+    paddingBottom: spacing.xs,
+  },
 });
 
 export default PeriodBar;

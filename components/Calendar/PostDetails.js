@@ -30,7 +30,9 @@ const PostDetails = ({post, onStep, onClose}) => {
       <View style={styles.row}>
         <VideoThumbnail render={post.render} />
         <View style={styles.column}>
-          <AppText variant="bodyStrong">{formatDateTime(post.scheduledAt)}</AppText>
+          <AppText variant="bodyStrong">
+            {formatDateTime(post.scheduledAt)}
+          </AppText>
           <AppText variant="detail" color="textMuted" numberOfLines={3}>
             {post.caption}
           </AppText>
@@ -41,7 +43,9 @@ const PostDetails = ({post, onStep, onClose}) => {
           <DeliveryRow
             key={delivery.platform}
             delivery={delivery}
-            onReconnect={() => startConnection.mutate(delivery.platform, {onSuccess: onClose})}
+            onReconnect={() =>
+              startConnection.mutate(delivery.platform, {onSuccess: onClose})
+            }
           />
         ))}
       </View>
@@ -56,7 +60,12 @@ const PostDetails = ({post, onStep, onClose}) => {
       )}
       {state === 'scheduled' && (
         <View style={styles.row}>
-          <Button title="Edit" icon="create-outline" onPress={openForm} style={styles.column} />
+          <Button
+            title="Edit"
+            icon="create-outline"
+            onPress={openForm}
+            style={styles.column}
+          />
           <Button
             title="Move"
             icon="calendar-outline"
@@ -67,13 +76,21 @@ const PostDetails = ({post, onStep, onClose}) => {
         </View>
       )}
       {deliveries.some(delivery => delivery.isCancellable) && (
-        <Button title="Cancel post" variant="danger" onPress={() => onStep('cancel')} />
+        <Button
+          title="Cancel post"
+          variant="danger"
+          onPress={() => onStep('cancel')}
+        />
       )}
       {!isPending && !isRetryable && post.render && (
         <Button title="Schedule again" variant="secondary" onPress={openForm} />
       )}
       {!isPending && (
-        <Button title="Remove from calendar" variant="plain" onPress={() => onStep('remove')} />
+        <Button
+          title="Remove from calendar"
+          variant="plain"
+          onPress={() => onStep('remove')}
+        />
       )}
     </>
   );

@@ -15,7 +15,10 @@ import IdeaSheet from './IdeaSheet';
 const formatUpcomingDay = day => {
   const date = parseISO(day);
   const dayCount = differenceInCalendarDays(date, new Date());
-  return ['Today', 'Tomorrow'][dayCount] ?? format(date, dayCount < 7 ? 'EEEE' : 'd MMM');
+  return (
+    ['Today', 'Tomorrow'][dayCount] ??
+    format(date, dayCount < 7 ? 'EEEE' : 'd MMM')
+  );
 };
 
 /** Suggests a finished video to schedule or an idea to film. Without either, it shows nothing. */
@@ -26,7 +29,10 @@ const PostNextCard = ({style}) => {
 
   const openSuggestion = () =>
     render
-      ? navigation.navigate('SchedulePost', {renderId: render.id, date: freeDate})
+      ? navigation.navigate('SchedulePost', {
+          renderId: render.id,
+          date: freeDate,
+        })
       : setOpenIdea(idea);
 
   return (
@@ -48,14 +54,23 @@ const PostNextCard = ({style}) => {
         </Touchable>
       )}
       {openIdea && (
-        <IdeaSheet idea={openIdea} suggestedDay={freeDate} onClose={() => setOpenIdea(null)} />
+        <IdeaSheet
+          idea={openIdea}
+          suggestedDay={freeDate}
+          onClose={() => setOpenIdea(null)}
+        />
       )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md},
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   text: {flex: 1, gap: 2},
 });
 

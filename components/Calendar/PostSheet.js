@@ -13,12 +13,14 @@ import PostDetails from './PostDetails';
 const CONFIRMATION_BY_STEP = {
   cancel: {
     title: 'Cancel this post?',
-    message: "It won't go to any account that doesn't have it yet. Your video and caption are kept.",
+    message:
+      "It won't go to any account that doesn't have it yet. Your video and caption are kept.",
     confirmTitle: 'Cancel post',
   },
   remove: {
     title: 'Remove from the calendar?',
-    message: 'Your video is kept, and anything that is already live stays live.',
+    message:
+      'Your video is kept, and anything that is already live stays live.',
     confirmTitle: 'Remove',
   },
 };

@@ -8,7 +8,11 @@ import Icon from '../common/Icon';
 const VideoThumbnail = ({render, style, children}) => (
   <View style={[styles.frame, style]}>
     {render?.thumbnailUrl ? (
-      <Image source={render.thumbnailUrl} alt="" style={StyleSheet.absoluteFill} />
+      <Image
+        source={render.thumbnailUrl}
+        alt=""
+        style={StyleSheet.absoluteFill}
+      />
     ) : (
       <Icon name="videocam-outline" color="textMuted" />
     )}

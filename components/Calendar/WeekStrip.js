@@ -14,9 +14,17 @@ const WeekStrip = ({selectedDay, entriesByDay, onSelect}) => {
   const {width} = useWindowDimensions();
   return (
     <View>
-      <PeriodBar day={selectedDay} periodName="week" addPeriods={addWeeks} onChange={onSelect} />
+      <PeriodBar
+        day={selectedDay}
+        periodName="week"
+        addPeriods={addWeeks}
+        onChange={onSelect}
+      />
       <View style={styles.strip}>
-        <CalendarProvider key={width} date={selectedDay} onDateChanged={day => onSelect(day)}>
+        <CalendarProvider
+          key={width}
+          date={selectedDay}
+          onDateChanged={day => onSelect(day)}>
           <WeekCalendar
             firstDay={MONDAY}
             calendarWidth={width}

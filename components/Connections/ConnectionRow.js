@@ -26,11 +26,20 @@ const describeConnection = ({account, isAvailable}) => {
   return {detail: account.handle};
 };
 
-const ConnectionRow = ({connection, isConnecting, onConnect, onOpen, style}) => {
+const ConnectionRow = ({
+  connection,
+  isConnecting,
+  onConnect,
+  onOpen,
+  style,
+}) => {
   const {platform, account, isAvailable} = connection;
-  const isHealthy = Boolean(account) && !isReconnectDue(account) && !isConnecting;
+  const isHealthy =
+    Boolean(account) && !isReconnectDue(account) && !isConnecting;
   const verb = account ? 'Reconnect' : 'Connect';
-  const label = <AccountLabel platform={platform} {...describeConnection(connection)} />;
+  const label = (
+    <AccountLabel platform={platform} {...describeConnection(connection)} />
+  );
   return (
     <View style={[styles.row, style]}>
       {account ? (
@@ -40,7 +49,11 @@ const ConnectionRow = ({connection, isConnecting, onConnect, onOpen, style}) => 
           style={[styles.row, styles.account]}>
           {label}
           {isAvailable && isHealthy && (
-            <StatusBadge text="Connected" color="success" style={styles.badge} />
+            <StatusBadge
+              text="Connected"
+              color="success"
+              style={styles.badge}
+            />
           )}
         </Touchable>
       ) : (
@@ -61,7 +74,12 @@ const ConnectionRow = ({connection, isConnecting, onConnect, onOpen, style}) => 
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 62},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 62,
+  },
   account: {flex: 1},
   badge: {alignSelf: 'center'},
 });

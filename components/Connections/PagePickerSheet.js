@@ -4,7 +4,9 @@ import Sheet from '../common/Sheet';
 
 const PagePickerSheet = ({pages, onSelect, onClose}) => (
   <Sheet title="Choose a Facebook Page" onClose={onClose}>
-    <AppText color="textSecondary">Your videos go to this Page as public Reels.</AppText>
+    <AppText color="textSecondary">
+      Your videos go to this Page as public Reels.
+    </AppText>
     {pages.map(({remoteId, handle}) => (
       <Button
         key={remoteId}

@@ -7,7 +7,11 @@ import Button from '../common/Button';
 import ConfirmSheet from '../common/ConfirmSheet';
 import Sheet from '../common/Sheet';
 
-const SocialAccountSheet = ({connection: {platform, account}, onReconnect, onClose}) => {
+const SocialAccountSheet = ({
+  connection: {platform, account},
+  onReconnect,
+  onClose,
+}) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const disconnectAccount = useDisconnectAccount();
   const {name} = PLATFORMS[platform];
@@ -19,7 +23,9 @@ const SocialAccountSheet = ({connection: {platform, account}, onReconnect, onClo
         confirmTitle="Disconnect"
         isLoading={disconnectAccount.isPending}
         error={disconnectAccount.error}
-        onConfirm={() => disconnectAccount.mutate(account.id, {onSuccess: onClose})}
+        onConfirm={() =>
+          disconnectAccount.mutate(account.id, {onSuccess: onClose})
+        }
         onClose={onClose}
       />
     );
@@ -29,8 +35,18 @@ const SocialAccountSheet = ({connection: {platform, account}, onReconnect, onClo
       <AppText color="textSecondary">
         Takelark posts to {account.handle} only when you schedule a video.
       </AppText>
-      <Button title="Reconnect" icon="refresh" variant="secondary" onPress={onReconnect} />
-      <Button title="Disconnect" icon="unlink-outline" variant="danger" onPress={() => setIsConfirming(true)} />
+      <Button
+        title="Reconnect"
+        icon="refresh"
+        variant="secondary"
+        onPress={onReconnect}
+      />
+      <Button
+        title="Disconnect"
+        icon="unlink-outline"
+        variant="danger"
+        onPress={() => setIsConfirming(true)}
+      />
     </Sheet>
   );
 };

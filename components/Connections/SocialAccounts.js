@@ -31,7 +31,9 @@ const SocialAccounts = () => {
       <ErrorNotice error={flow.error} onRetry={flow.retryCompletion} />
       <Card style={styles.card}>
         {query.isPending &&
-          Object.keys(PLATFORMS).map(platform => <Skeleton key={platform} style={styles.skeleton} />)}
+          Object.keys(PLATFORMS).map(platform => (
+            <Skeleton key={platform} style={styles.skeleton} />
+          ))}
         {query.data?.map((connection, index) => (
           <ConnectionRow
             key={connection.platform}
@@ -55,7 +57,11 @@ const SocialAccounts = () => {
         />
       )}
       {flow.pages.length > 0 && (
-        <PagePickerSheet pages={flow.pages} onSelect={flow.selectPage} onClose={flow.cancelPageChoice} />
+        <PagePickerSheet
+          pages={flow.pages}
+          onSelect={flow.selectPage}
+          onClose={flow.cancelPageChoice}
+        />
       )}
     </View>
   );

@@ -2,7 +2,10 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 
 import {PLATFORMS} from '../../constants/platforms';
-import {useCompleteConnection, useStartConnection} from '../../tools/api/connections';
+import {
+  useCompleteConnection,
+  useStartConnection,
+} from '../../tools/api/connections';
 import {ApiError} from '../../tools/api/errors';
 import {useToast} from '../../tools/ToastContext';
 
@@ -47,11 +50,15 @@ const useConnectionFlow = () => {
 
   return {
     startFlow,
-    connectingPlatform: (start.isPending && start.variables) || (completion.isPending && platform),
+    connectingPlatform:
+      (start.isPending && start.variables) ||
+      (completion.isPending && platform),
     error: returnError
       ? new ApiError({message: MESSAGE_BY_RETURN_ERROR[returnError]})
       : (start.error ?? completion.error),
-    retryCompletion: completion.error?.isTransient ? () => completeFlow(completion.variables) : undefined,
+    retryCompletion: completion.error?.isTransient
+      ? () => completeFlow(completion.variables)
+      : undefined,
     pages: completion.data ?? [],
     selectPage: remoteId => completeFlow({...completion.variables, remoteId}),
     cancelPageChoice: completion.reset,

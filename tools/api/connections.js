@@ -60,7 +60,8 @@ const useConnectionMutation = mutationFn => {
 export const useCompleteConnection = () => {
   const api = useApi();
   return useConnectionMutation(
-    async body => (await api.POST('/connections/complete', {body})).data.choices,
+    async body =>
+      (await api.POST('/connections/complete', {body})).data.choices,
   );
 };
 

@@ -7,6 +7,8 @@ import {
 
 import {getTimeZone} from '../posts/dates';
 import {useApi} from '../SessionContext';
+import {getListQueryOptions} from './lists';
+import {fetchRender, getRenderKey} from './renders';
 
 const POST_QUERY_NAMES = ['posts', 'calendar', 'suggestions'];
 const PUBLISHING_POLL_INTERVAL_MS = 5000;
@@ -66,15 +68,18 @@ export const useSuggestion = () => {
   });
 };
 
-export const useFinishedVideos = () => {
-  const api = useApi();
-  return useInfiniteQuery({
+export const useFinishedVideos = () =>
+  useInfiniteQuery({
+    ...getListQueryOptions(useApi(), '/finished-videos'),
     queryKey: ['suggestions', 'videos'],
-    queryFn: async ({pageParam: cursor}) =>
-      (await api.GET('/finished-videos', {params: {query: {cursor}}})).data,
-    initialPageParam: undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: ({pages}) => pages.flatMap(page => page.items),
+  });
+
+export const useFinishedVideo = renderId => {
+  const api = useApi();
+  return useQuery({
+    queryKey: getRenderKey(renderId),
+    queryFn: () => fetchRender(api, renderId),
+    enabled: Boolean(renderId),
   });
 };
 
@@ -95,8 +100,13 @@ const usePostMutation = (method, path) => {
 };
 
 export const useSavePost = () => usePostMutation('PUT', '/posts/{post_id}');
-export const useDeletePost = () => usePostMutation('DELETE', '/posts/{post_id}');
-export const useMovePost = () => usePostMutation('POST', '/posts/{post_id}/move');
-export const useCancelPost = () => usePostMutation('POST', '/posts/{post_id}/cancel');
-export const useRetryPost = () => usePostMutation('POST', '/posts/{post_id}/retry');
-export const useDismissPostFailures = () => usePostMutation('POST', '/posts/{post_id}/dismiss');
+export const useDeletePost = () =>
+  usePostMutation('DELETE', '/posts/{post_id}');
+export const useMovePost = () =>
+  usePostMutation('POST', '/posts/{post_id}/move');
+export const useCancelPost = () =>
+  usePostMutation('POST', '/posts/{post_id}/cancel');
+export const useRetryPost = () =>
+  usePostMutation('POST', '/posts/{post_id}/retry');
+export const useDismissPostFailures = () =>
+  usePostMutation('POST', '/posts/{post_id}/dismiss');

@@ -19,8 +19,21 @@ const countUtf8Bytes = text => {
   return byteCount;
 };
 
-export const measureCaption = (caption, {limits}) =>
+const measureCaption = (caption, {limits}) =>
   limits.captionUnit === 'utf8' ? countUtf8Bytes(caption) : caption.length;
+
+/** Formats "104 / 2,200" for the connection that has the least room left. */
+export const formatCaptionCounter = (caption, connections) => {
+  const [tightest] = connections
+    .map(connection => [
+      measureCaption(caption, connection),
+      connection.limits.maxCaptionLength,
+    ])
+    .sort(
+      ([lengthA, maxA], [lengthB, maxB]) => maxA - lengthA - (maxB - lengthB),
+    );
+  return tightest?.map(count => count.toLocaleString()).join(' / ');
+};
 
 export const findCharacterProblem = (text, {platform, limits}) => {
   const characters = [...limits.forbiddenCharacters];
@@ -31,7 +44,8 @@ export const findCharacterProblem = (text, {platform, limits}) => {
 
 export const findCaptionProblem = (caption, connection) => {
   const {name} = PLATFORMS[connection.platform];
-  const {maxCaptionLength, maxHashtagCount, maxMentionCount} = connection.limits;
+  const {maxCaptionLength, maxHashtagCount, maxMentionCount} =
+    connection.limits;
   if (measureCaption(caption, connection) > maxCaptionLength) {
     return `This caption is too long for ${name}.`;
   }
@@ -45,7 +59,8 @@ export const findCaptionProblem = (caption, connection) => {
 };
 
 export const findCaptionAdvice = (caption, {platform, limits}) =>
-  countMatches(caption, HASHTAG_PATTERN) > (limits.advisedHashtagCount ?? Infinity)
+  countMatches(caption, HASHTAG_PATTERN) >
+  (limits.advisedHashtagCount ?? Infinity)
     ? `${PLATFORMS[platform].name} may refuse more than ${limits.advisedHashtagCount} hashtags.`
     : undefined;
 
@@ -58,6 +73,7 @@ export const findVideoProblem = (render, {platform, limits}) => {
     return `Too large for ${name}, which takes up to ${limits.maxSizeBytes / MEGABYTE} MB.`;
   }
   const isTooShort =
-    render.durationMs < limits.minDurationMs || render.sizeBytes < limits.minSizeBytes;
+    render.durationMs < limits.minDurationMs ||
+    render.sizeBytes < limits.minSizeBytes;
   return isTooShort ? `Too short for ${name}.` : undefined;
 };

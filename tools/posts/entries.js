@@ -53,7 +53,10 @@ export const createIdeaEntry = idea => ({
 
 export const groupEntriesByDay = ({posts = [], ideas = []} = {}) => {
   const entriesByDay = {};
-  for (const entry of [...posts.map(createPostEntry), ...ideas.map(createIdeaEntry)]) {
+  for (const entry of [
+    ...posts.map(createPostEntry),
+    ...ideas.map(createIdeaEntry),
+  ]) {
     entriesByDay[entry.day] ??= [];
     entriesByDay[entry.day].push(entry);
   }

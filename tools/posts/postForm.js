@@ -2,7 +2,11 @@
 import {addMinutes} from 'date-fns';
 
 import {formatDuration} from '../format';
-import {findCaptionProblem, findCharacterProblem, findVideoProblem} from './contentRules';
+import {
+  findCaptionProblem,
+  findCharacterProblem,
+  findVideoProblem,
+} from './contentRules';
 import {getDefaultPostTime} from './dates';
 
 const MIN_LEAD_MINUTES = 10;
@@ -36,9 +40,16 @@ export const createFormValues = ({connections, post, day, now}) => {
     platforms: listDefaultPlatforms(connections, post),
     caption: post?.caption ?? '',
     captions: post?.captions ?? {},
-    tiktok: {...tiktok, isCommercial: tiktok.isOwnBrand || tiktok.isBrandedContent},
+    tiktok: {
+      ...tiktok,
+      isCommercial: tiktok.isOwnBrand || tiktok.isBrandedContent,
+    },
     // A null title follows the video's.
-    youtube: post?.options.youtube ?? {title: null, privacy: 'public', isMadeForKids: null},
+    youtube: post?.options.youtube ?? {
+      title: null,
+      privacy: 'public',
+      isMadeForKids: null,
+    },
     scheduledAt:
       post?.state === 'scheduled'
         ? new Date(post.scheduledAt)
@@ -50,7 +61,7 @@ export const getCaption = (values, platform) =>
   values.captions[platform] ?? values.caption;
 
 export const getYouTubeTitle = (youtube, render) =>
-  youtube.title ?? render?.title ?? '';
+  youtube.title ?? render.title;
 
 /** Returns the connections that are selected and can take `render`. */
 export const listTargets = (platforms, connections, render) =>
@@ -59,14 +70,14 @@ export const listTargets = (platforms, connections, render) =>
       connection.account &&
       connection.isAvailable &&
       platforms.includes(connection.platform) &&
-      !(render && findVideoProblem(render, connection)),
+      !findVideoProblem(render, connection),
   );
 
 const findTikTokProblem = (tiktok, creator, render) => {
   if (!creator) {
     return "TikTok hasn't confirmed that this account can post.";
   }
-  if (render?.durationMs > creator.maxDurationMs) {
+  if (render.durationMs > creator.maxDurationMs) {
     return `This TikTok account takes videos up to ${formatDuration(creator.maxDurationMs)}.`;
   }
   if (!creator.privacyOptions.includes(tiktok.privacy)) {
@@ -93,33 +104,42 @@ const findYouTubeProblem = (youtube, connection, render) => {
 
 const findTimeProblem = (scheduledAt, post, now) => {
   const isUnchanged =
-    post?.state === 'scheduled' && Date.parse(post.scheduledAt) === scheduledAt.getTime();
+    post?.state === 'scheduled' &&
+    Date.parse(post.scheduledAt) === scheduledAt.getTime();
   return isUnchanged || scheduledAt >= addMinutes(now, MIN_LEAD_MINUTES)
     ? undefined
     : `Pick a time at least ${MIN_LEAD_MINUTES} minutes from now.`;
 };
 
 /** Returns a message for each invalid field, in the form's order. */
-export const findFormProblems = (values, {connections, render, creator, post, now}) => {
-  const targets = listTargets(values.platforms, connections, render);
-  const findTarget = platform => targets.find(target => target.platform === platform);
+export const findFormProblems = (
+  values,
+  {targets, render, creator, post, now},
+) => {
+  const findTarget = platform =>
+    targets.find(target => target.platform === platform);
   const problems = {
-    video: !render && 'Choose a video.',
     platforms: targets.length === 0 && 'Choose at least one account.',
     caption: targets
-      .map(target => findCaptionProblem(getCaption(values, target.platform), target))
+      .map(target =>
+        findCaptionProblem(getCaption(values, target.platform), target),
+      )
       .find(Boolean),
-    tiktok: findTarget('tiktok') && findTikTokProblem(values.tiktok, creator, render),
-    youtube:
-      findTarget('youtube') && findYouTubeProblem(values.youtube, findTarget('youtube'), render),
     scheduledAt: findTimeProblem(values.scheduledAt, post, now),
+    tiktok:
+      findTarget('tiktok') && findTikTokProblem(values.tiktok, creator, render),
+    youtube:
+      findTarget('youtube') &&
+      findYouTubeProblem(values.youtube, findTarget('youtube'), render),
   };
-  return Object.fromEntries(Object.entries(problems).filter(([, message]) => message));
+  return Object.fromEntries(
+    Object.entries(problems).filter(([, message]) => message),
+  );
 };
 
-export const createPostRequest = (values, {connections, render}) => {
-  const targets = listTargets(values.platforms, connections, render);
-  const hasTarget = platform => targets.some(target => target.platform === platform);
+export const createPostRequest = (values, targets, render) => {
+  const hasTarget = platform =>
+    targets.some(target => target.platform === platform);
   const title = getYouTubeTitle(values.youtube, render);
   return {
     renderId: render.id,

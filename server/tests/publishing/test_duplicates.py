@@ -43,7 +43,7 @@ class WorkerKilled(BaseException):
     """No `except Exception` catches it, just as none would catch SIGKILL."""
 
 
-def kill_worker(*_):
+def kill_worker(*_args, **_options):
     raise WorkerKilled
 
 

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -38,6 +39,38 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "connection_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum(
+                "instagram",
+                "tiktok",
+                "youtube",
+                "linkedin",
+                "facebook",
+                name="platform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_state_used", sa.Boolean(), nullable=False),
+        sa.Column("encrypted_grants", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_connection_attempts_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connection_attempts")),
+    )
+    op.create_index(
+        op.f("ix_connection_attempts_user_id"), "connection_attempts", ["user_id"], unique=False
     )
     op.create_table(
         "ideas",
@@ -129,6 +162,50 @@ def upgrade() -> None:
         op.f("ix_purchases_next_check_at"), "purchases", ["next_check_at"], unique=False
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
+        "social_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum(
+                "instagram",
+                "tiktok",
+                "youtube",
+                "linkedin",
+                "facebook",
+                name="platform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("remote_id", sa.Text(), nullable=False),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("encrypted_tokens", sa.Text(), nullable=False),
+        sa.Column("access_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_rejected", sa.Boolean(), nullable=False),
+        sa.Column("is_expiry_mailed", sa.Boolean(), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_social_accounts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_social_accounts")),
+        sa.UniqueConstraint(
+            "user_id", "platform", name=op.f("uq_social_accounts_user_id_platform")
+        ),
+    )
+    op.create_index(
+        op.f("ix_social_accounts_checked_at"), "social_accounts", ["checked_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_social_accounts_remote_id"), "social_accounts", ["remote_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_social_accounts_user_id"), "social_accounts", ["user_id"], unique=False
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -540,9 +617,131 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ingest_jobs_state"), "ingest_jobs", ["state"], unique=False)
     op.create_index(op.f("ix_ingest_jobs_user_id"), "ingest_jobs", ["user_id"], unique=False)
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("render_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("captions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["render_id"], ["renders.id"], name=op.f("fk_posts_render_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_posts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(op.f("ix_posts_render_id"), "posts", ["render_id"], unique=False)
+    op.create_index(op.f("ix_posts_user_id"), "posts", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_user_id_scheduled_at"), "posts", ["user_id", "scheduled_at"], unique=False
+    )
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "platform",
+            sa.Enum(
+                "instagram",
+                "tiktok",
+                "youtube",
+                "linkedin",
+                "facebook",
+                name="platform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "publishing",
+                "scheduled",
+                "failed",
+                "published",
+                "cancelled",
+                name="poststate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("checkpoint", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("permalink", sa.Text(), nullable=True),
+        sa.Column(
+            "error_kind",
+            sa.Enum(
+                "reconnect",
+                "transient",
+                "daily_limit",
+                "permanent",
+                "outcome_unknown",
+                name="errorkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("is_retried", sa.Boolean(), nullable=False),
+        sa.Column("is_mail_due", sa.Boolean(), nullable=False),
+        sa.Column("is_failure_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["social_accounts.id"],
+            name=op.f("fk_deliveries_account_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_deliveries_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deliveries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+    )
+    op.create_index(op.f("ix_deliveries_account_id"), "deliveries", ["account_id"], unique=False)
+    op.create_index(
+        op.f("ix_deliveries_is_mail_due"),
+        "deliveries",
+        ["is_mail_due"],
+        unique=False,
+        postgresql_where="is_mail_due",
+    )
+    op.create_index(
+        op.f("ix_deliveries_next_attempt_at"), "deliveries", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_deliveries_post_id"), "deliveries", ["post_id"], unique=False)
+    op.create_index(op.f("ix_deliveries_user_id"), "deliveries", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_deliveries_user_id"), table_name="deliveries")
+    op.drop_index(op.f("ix_deliveries_post_id"), table_name="deliveries")
+    op.drop_index(op.f("ix_deliveries_next_attempt_at"), table_name="deliveries")
+    op.drop_index(
+        op.f("ix_deliveries_is_mail_due"), table_name="deliveries", postgresql_where="is_mail_due"
+    )
+    op.drop_index(op.f("ix_deliveries_account_id"), table_name="deliveries")
+    op.drop_table("deliveries")
+    op.drop_index(op.f("ix_posts_user_id_scheduled_at"), table_name="posts")
+    op.drop_index(op.f("ix_posts_user_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_render_id"), table_name="posts")
+    op.drop_table("posts")
     op.drop_index(op.f("ix_ingest_jobs_user_id"), table_name="ingest_jobs")
     op.drop_index(op.f("ix_ingest_jobs_state"), table_name="ingest_jobs")
     op.drop_table("ingest_jobs")
@@ -588,6 +787,10 @@ def downgrade() -> None:
     op.drop_table("credit_entries")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_social_accounts_user_id"), table_name="social_accounts")
+    op.drop_index(op.f("ix_social_accounts_remote_id"), table_name="social_accounts")
+    op.drop_index(op.f("ix_social_accounts_checked_at"), table_name="social_accounts")
+    op.drop_table("social_accounts")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_index(op.f("ix_purchases_next_check_at"), table_name="purchases")
     op.drop_table("purchases")
@@ -597,6 +800,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ideas_user_id_created_at_id"), table_name="ideas")
     op.drop_index(op.f("ix_ideas_user_id"), table_name="ideas")
     op.drop_table("ideas")
+    op.drop_index(op.f("ix_connection_attempts_user_id"), table_name="connection_attempts")
+    op.drop_table("connection_attempts")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_mailbox"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")

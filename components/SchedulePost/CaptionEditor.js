@@ -1,0 +1,172 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {PLATFORMS} from '../../constants/platforms';
+import {spacing} from '../../constants/theme';
+import {
+  findCaptionAdvice,
+  formatCaptionCounter,
+} from '../../tools/posts/contentRules';
+import {getCaption} from '../../tools/posts/postForm';
+import {useToast} from '../../tools/ToastContext';
+import {useDraftCaptions} from '../../tools/writing/useDraftCaptions';
+import Button from '../common/Button';
+import ErrorNotice from '../common/ErrorNotice';
+import TextField from '../common/TextField';
+import UnderlineTabs from '../common/UnderlineTabs';
+import FieldNote from './FieldNote';
+
+const SHARED_TAB = {key: 'shared', title: 'All'};
+// Its captions are short enough for every other platform.
+const SHARED_DRAFT_PLATFORM = 'instagram';
+
+/** One shared caption. Typing on a platform's tab overrides it for that platform. */
+const CaptionEditor = ({
+  values,
+  targets,
+  shootId,
+  shouldDraft,
+  problem,
+  getValues,
+  changeValue,
+}) => {
+  const [selectedKey, setSelectedKey] = useState(SHARED_TAB.key);
+  const draftCaptions = useDraftCaptions();
+  const {showToast} = useToast();
+  const hasOverride = ({platform}) => values.captions[platform] !== undefined;
+  const hasTabs = targets.length > 1 || targets.some(hasOverride);
+  const target = hasTabs
+    ? targets.find(({platform}) => platform === selectedKey)
+    : undefined;
+  const platform = target?.platform;
+  const caption = getCaption(values, platform);
+  const affectedTargets = target
+    ? [target]
+    : targets.filter(item => !hasOverride(item));
+
+  const changeCaption = text =>
+    target
+      ? changeValue('captions', {...getValues('captions'), [platform]: text})
+      : changeValue('caption', text);
+
+  const requestDraft = onDraft => {
+    const draftPlatform = platform ?? SHARED_DRAFT_PLATFORM;
+    draftCaptions.mutate(
+      {shootId, platforms: [draftPlatform]},
+      {onSuccess: drafts => onDraft(drafts[draftPlatform])},
+    );
+  };
+
+  const replaceWithDraft = draft => {
+    const previousCaption = getCaption(getValues(), platform);
+    changeCaption(draft);
+    showToast('Caption written', {
+      title: 'Undo',
+      onPress: () => changeCaption(previousCaption),
+    });
+  };
+
+  const fillEmptyCaption = useEffectEvent(() => {
+    if (!values.caption && shouldDraft) {
+      requestDraft(draft =>
+        changeValue('caption', getValues('caption') || draft, {
+          shouldDirty: false,
+        }),
+      );
+    }
+  });
+
+  useEffect(() => {
+    if (draftCaptions.isAvailable) {
+      fillEmptyCaption();
+    }
+  }, [draftCaptions.isAvailable]);
+
+  return (
+    <View style={styles.editor}>
+      {hasTabs && (
+        <View style={styles.tabs}>
+          <UnderlineTabs
+            tabs={[
+              SHARED_TAB,
+              ...targets.map(item => ({
+                key: item.platform,
+                title: PLATFORMS[item.platform].name,
+              })),
+            ]}
+            selectedKey={platform ?? SHARED_TAB.key}
+            onSelect={setSelectedKey}
+          />
+        </View>
+      )}
+      <TextField
+        label={target ? `${PLATFORMS[platform].name} caption` : 'Caption'}
+        hint={formatCaptionCounter(caption, affectedTargets)}
+        placeholder={
+          draftCaptions.isPending
+            ? 'Writing a caption…'
+            : 'Say what the video is about'
+        }
+        value={caption}
+        error={problem}
+        multiline
+        onChangeText={changeCaption}
+        inputStyle={styles.input}
+      />
+      {affectedTargets.map(item => (
+        <FieldNote
+          key={item.platform}
+          color="warning"
+          text={findCaptionAdvice(caption, item)}
+        />
+      ))}
+      {!target &&
+        targets
+          .filter(hasOverride)
+          .map(item => (
+            <FieldNote
+              key={item.platform}
+              text={`${PLATFORMS[item.platform].name} has its own caption.`}
+            />
+          ))}
+      <ErrorNotice error={draftCaptions.error} />
+      <View style={styles.actions}>
+        {draftCaptions.isAvailable && (
+          <Button
+            title="Write it for me"
+            icon="sparkles"
+            variant="plain"
+            isCompact
+            isLoading={draftCaptions.isPending}
+            onPress={() => requestDraft(replaceWithDraft)}
+            style={styles.action}
+          />
+        )}
+        {target && hasOverride(target) && (
+          <Button
+            title="Use shared caption"
+            variant="plain"
+            isCompact
+            onPress={() => changeCaption(undefined)}
+            style={styles.action}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  editor: {gap: spacing.sm},
+  tabs: {marginHorizontal: -spacing.lg, marginBottom: spacing.xs},
+  input: {minHeight: 132, maxHeight: 220},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginVertical: -spacing.sm,
+  },
+  action: {paddingHorizontal: 0},
+});
+
+export default CaptionEditor;

@@ -1,0 +1,30 @@
+import {differenceInMinutes, formatDistanceToNowStrict} from 'date-fns';
+import {StyleSheet, View} from 'react-native';
+
+import {formatDuration} from '../../tools/format';
+import {getShootTitle} from '../../tools/shoots/labels';
+import AppText from '../common/AppText';
+
+const formatAge = date =>
+  differenceInMinutes(new Date(), date) < 1
+    ? 'just now'
+    : formatDistanceToNowStrict(date, {addSuffix: true});
+
+const VideoSummary = ({render, children}) => (
+  <View style={styles.summary}>
+    <AppText variant="bodyStrong" numberOfLines={2}>
+      {getShootTitle(render)}
+    </AppText>
+    <AppText variant="detail" color="textMuted" isTabular>
+      {formatDuration(render.durationMs)} · exported{' '}
+      {formatAge(render.createdAt)}
+    </AppText>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  summary: {flex: 1, alignItems: 'flex-start', gap: 2},
+});
+
+export default VideoSummary;
