@@ -44,7 +44,11 @@ const ActivePlayer = ({uri, posterSource, colorLayers}) => {
         style={styles.video}
       />
       {posterSource && !hasStarted && (
-        <Image source={posterSource} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={posterSource}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <ColorLayers layers={colorLayers} />
       <Touchable
