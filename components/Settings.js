@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {scaleSize, spacing} from '../constants/theme';
 import {useAccount} from '../tools/api/account';
 import {useBrand} from '../tools/api/brand';
+import {useConnectionSummary} from '../tools/api/connections';
 import {useCredits} from '../tools/api/credits';
 import {formatCount} from '../tools/format';
 import AppText from './common/AppText';
@@ -28,6 +29,7 @@ const Settings = ({navigation}) => {
   const brand = useBrand().data;
   const account = useAccount().data;
   const credits = useCredits().data;
+  const connectionSummary = useConnectionSummary();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
@@ -58,7 +60,8 @@ const Settings = ({navigation}) => {
           <SettingsTile
             icon="link-outline"
             title="Connections"
-            detail="Social accounts, AI"
+            detail={connectionSummary.text}
+            detailColor={connectionSummary.color}
             onPress={() => navigation.navigate('Connections')}
           />
         </View>
@@ -67,7 +70,7 @@ const Settings = ({navigation}) => {
             icon="flash-outline"
             title="Plan and credits"
             detail={describeCredits(credits)}
-            needsAttention={credits?.totalCredits === 0}
+            detailColor={credits?.totalCredits === 0 ? 'warning' : 'textMuted'}
             onPress={() => navigation.navigate('Plans')}
           />
           <SettingsTile

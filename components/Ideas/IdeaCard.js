@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
+import AddToCalendarButton from '../Calendar/AddToCalendarButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
@@ -24,7 +25,8 @@ const IdeaCard = ({idea, onOpenMenu}) => (
     )}
     {/* The key resets the buttons when the list recycles this card for another idea. */}
     <View key={idea.id} style={styles.actions}>
-      <MakeShootButton idea={idea} />
+      <MakeShootButton idea={idea} style={styles.action} />
+      <AddToCalendarButton idea={idea} style={styles.action} />
     </View>
     <IconButton
       icon="ellipsis-horizontal"
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: spacing.sm,
   },
+  action: {flexGrow: 1, paddingHorizontal: 10},
   menuButton: {position: 'absolute', top: 0, right: 2},
 });
 

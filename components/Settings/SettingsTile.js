@@ -5,16 +5,19 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
-const SettingsTile = ({icon, title, detail, needsAttention, onPress}) => (
+const SettingsTile = ({
+  icon,
+  title,
+  detail,
+  detailColor = 'textMuted',
+  onPress,
+}) => (
   <Touchable onPress={onPress} style={styles.tile}>
     <Icon name={icon} size={scaleSize(36)} style={styles.icon} />
     <AppText variant="bodyStrong" isCentered>
       {title}
     </AppText>
-    <AppText
-      variant="detail"
-      color={needsAttention ? 'warning' : 'textMuted'}
-      isCentered>
+    <AppText variant="detail" color={detailColor} isCentered>
       {detail}
     </AppText>
   </Touchable>
