@@ -28,7 +28,7 @@ def run_probe(arguments: argparse.Namespace) -> dict[str, Any]:
 
 def run_transcribe(arguments: argparse.Namespace) -> dict[str, Any]:
     script = arguments.script.read_text(encoding="utf-8-sig") if arguments.script else ""
-    words = transcribe_file(arguments.file, script) if probe_file(arguments.file).has_audio else []
+    words = transcribe_file(arguments.file, script)
     return {
         "words": [
             {

@@ -25,7 +25,7 @@ HIGHLIGHT_EXPRESSION = "if(lt(ld(1),0.3),ld(1),1.1247*(ld(1)-0.08)/(ld(1)+0.5247
 # Near grey, converting BT.2020 primaries to BT.709 only scales U and V, by these factors.
 GAMUT_GAINS = (1.14, 1.77)
 # The slope of each luma curve at skin tones. Chroma must stretch as much as luma does.
-MIDTONE_SLOPES = {"hlg": 1.0, "pq": 2.0}
+MIDTONE_SLOPES = {"hlg": 1.0, "pq": 2.25}
 
 
 def build_scale_filter(info: MediaInfo, width: int, height: int) -> str:

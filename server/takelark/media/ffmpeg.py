@@ -2,6 +2,7 @@
 
 import errno
 import os
+import re
 import subprocess
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
@@ -16,7 +17,7 @@ MEMORY_LIMIT_KB = 4 * 1024**2
 DAMAGED_VIDEO_MESSAGE = "This video is damaged or incomplete. Try the original file."
 
 # None of these formats can refer to another file.
-ALLOWED_FORMATS = "mov,matroska,gif"
+ALLOWED_FORMATS = "mov,matroska,gif,wav,flac"
 ALLOWED_DECODERS = (
     "h264,hevc,vp8,vp9,av1,libdav1d,mpeg4,h263,prores,mjpeg,gif,"
     "aac,opus,vorbis,mp3float,alac,flac,ac3,eac3,amrnb,amrwb,"
@@ -55,7 +56,7 @@ def run_ffmpeg(
     arguments: Arguments, *, timeout_seconds: float, log_level: str = "error"
 ) -> subprocess.CompletedProcess[bytes]:
     """Run FFmpeg. Raises FfmpegError, OSError for a system fault, or subprocess.TimeoutExpired."""
-    options = ["-hide_banner", "-nostdin", "-nostats", "-y", "-loglevel", log_level]
+    options = ["-hide_banner", "-nostdin", "-nostats", "-y", "-loglevel", f"level+{log_level}"]
     return run_supervised(["ffmpeg", *options, *arguments], timeout_seconds)
 
 
@@ -63,7 +64,7 @@ def run_ffprobe(
     arguments: Arguments, *, timeout_seconds: float
 ) -> subprocess.CompletedProcess[bytes]:
     """Run FFprobe. Raises as `run_ffmpeg` does."""
-    return run_supervised(["ffprobe", "-loglevel", "error", *arguments], timeout_seconds)
+    return run_supervised(["ffprobe", "-loglevel", "level+error", *arguments], timeout_seconds)
 
 
 def run_supervised(
@@ -88,7 +89,7 @@ def run_supervised(
 def raise_for_failure(exit_code: int, log: str) -> None:
     # FFmpeg 5 exits with 0 when only its last write fails, so the log is checked first.
     for error_code in SYSTEM_ERROR_CODES:
-        if f": {os.strerror(error_code)}" in log:
+        if re.search(rf"\[(error|fatal)\] .*: {os.strerror(error_code)}", log):
             raise OSError(error_code, log[-2000:])
     if exit_code < 0 or exit_code in INTERRUPTED_EXIT_CODES:
         raise ChildProcessError(f"FFmpeg did not finish, exit_code={exit_code}: {log[-2000:]}")
