@@ -9,7 +9,7 @@ from enum import StrEnum, auto
 from typing import Any, TypeVar
 
 from celery import Task
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.orm import Mapped, mapped_column
 
 from takelark.database import OwnedRecord, db
@@ -77,22 +77,23 @@ def run_job(
         if not is_acquired or job is None or job.state not in UNFINISHED_STATES:
             return None
         try:
-            _start_attempt(job)
-            execute(job)
-        except PermanentJobError as error:
+            error = _attempt_job(job, execute, on_failure)
+        except Exception:
             db.session.rollback()
-            logger.warning("%s id=%s failed: %s", model.__name__, job_id, error)
-            on_failure(job)
-            return _finish_job(model, job_id, JobState.FAILED, str(error))
-        return _finish_job(model, job_id, JobState.DONE, None)
+            # The owner can delete the job's record at any point of the attempt.
+            if db.session.scalar(select(model.id).where(model.id == job_id)) is None:
+                return None
+            raise
+        return _finish_job(model, job_id, error)
 
 
-def sweep_jobs(model: type[Job], task: "Task[..., Any]") -> None:
+def sweep_jobs(model: type[Job], task: "Task[..., Any]", *conditions: ColumnElement[bool]) -> None:
     """Enqueue `task` again for each unfinished row, in case its message or worker was lost."""
     now = get_current_time()
     job_ids = db.session.scalars(
         update(model)
         .where(model.state.in_(UNFINISHED_STATES), model.enqueued_at <= now - SWEEP_INTERVAL)
+        .where(*conditions)
         .values(enqueued_at=now)
         .returning(model.id)
     ).all()
@@ -101,17 +102,27 @@ def sweep_jobs(model: type[Job], task: "Task[..., Any]") -> None:
         enqueue_task(task, job_id)
 
 
-def _start_attempt(job: Job) -> None:
-    if job.attempt_count >= MAX_ATTEMPT_COUNT:
-        raise PermanentJobError(RETRIES_EXHAUSTED_MESSAGE)
-    job.attempt_count += 1
-    job.state = JobState.RUNNING
-    db.session.commit()
+def _attempt_job(
+    job: JobT, execute: Callable[[JobT], None], on_failure: Callable[[JobT], None]
+) -> str | None:
+    """Return the reason for a permanent failure, or None for a success."""
+    try:
+        if job.attempt_count >= MAX_ATTEMPT_COUNT:
+            raise PermanentJobError(RETRIES_EXHAUSTED_MESSAGE)
+        job.attempt_count += 1
+        job.state = JobState.RUNNING
+        db.session.commit()
+        execute(job)
+    except PermanentJobError as error:
+        db.session.rollback()
+        logger.warning("%s id=%s failed: %s", type(job).__name__, job.id, error)
+        on_failure(job)
+        return str(error)
+    return None
 
 
-def _finish_job(
-    model: type[JobT], job_id: uuid.UUID, state: JobState, error: str | None
-) -> JobT | None:
+def _finish_job(model: type[JobT], job_id: uuid.UUID, error: str | None) -> JobT | None:
+    state = JobState.DONE if error is None else JobState.FAILED
     # A dropped connection frees the lock, so another attempt may have finished the job first.
     job = db.session.scalar(
         update(model)

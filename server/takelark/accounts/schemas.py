@@ -2,13 +2,18 @@ import uuid
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, EmailStr, StringConstraints
+from pydantic import BeforeValidator, EmailStr, StringConstraints
 
 from takelark.schemas import Schema
 
 CODE_LENGTH = 6
 
-Email = Annotated[EmailStr, StringConstraints(strip_whitespace=True), AfterValidator(str.lower)]
+
+def _normalize_email(value: object) -> object:
+    return value.strip().lower() if isinstance(value, str) else value
+
+
+Email = Annotated[EmailStr, BeforeValidator(_normalize_email)]
 Code = Annotated[
     str,
     StringConstraints(

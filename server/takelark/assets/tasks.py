@@ -1,5 +1,4 @@
 import uuid
-from contextlib import suppress
 from datetime import timedelta
 
 from celery import shared_task
@@ -10,35 +9,57 @@ from takelark.assets.models import Asset, IngestJob, IngestStep
 from takelark.assets.service import delete_asset, publish_asset_change
 from takelark.brands.models import Brand
 from takelark.database import db
-from takelark.errors import NotFoundError
-from takelark.files import tasks as files_tasks
 from takelark.jobs import SWEEP_INTERVAL, JobState, run_job, sweep_jobs
-from takelark.queues import MEDIA_QUEUE, enqueue_task
+from takelark.queues import MEDIA_QUEUE, PROBE_QUEUE, enqueue_task
 from takelark.services import get_current_time
 
 # A phone that returns later still has the file, and uploads it again under the same id.
 ABANDONED_ASSET_AGE = timedelta(days=7)
+# Waiting transcripts and exports have the default of 0, which is the highest.
+PROXY_PRIORITY = 3
+
+
+@shared_task(queue=PROBE_QUEUE)
+def run_probe_job(job_id: uuid.UUID) -> None:
+    _run_ingest_job(job_id)
 
 
 @shared_task(queue=MEDIA_QUEUE)
-def run_ingest_job(job_id: uuid.UUID) -> None:
-    # NotFoundError means that the owner deleted the asset during the job.
-    with suppress(NotFoundError):
-        if job := run_job(IngestJob, job_id, execute_ingest_job):
+def run_transcribe_job(job_id: uuid.UUID) -> None:
+    _run_ingest_job(job_id)
+
+
+@shared_task(queue=MEDIA_QUEUE, priority=PROXY_PRIORITY)
+def run_proxy_job(job_id: uuid.UUID) -> None:
+    _run_ingest_job(job_id)
+
+
+TASKS_BY_STEP = {
+    IngestStep.PROBE: run_probe_job,
+    IngestStep.TRANSCRIBE: run_transcribe_job,
+    IngestStep.PROXY: run_proxy_job,
+}
+
+
+def _run_ingest_job(job_id: uuid.UUID) -> None:
+    if job := run_job(IngestJob, job_id, execute_ingest_job):
+        if job.step == IngestStep.PROBE:
             enqueue_ingest_jobs(job.asset)
-            publish_asset_change(job.user_id, job.asset.shoot_id)
+        publish_asset_change(job.user_id, job.asset.shoot_id)
 
 
 def enqueue_ingest_jobs(asset: Asset) -> None:
-    """Enqueue the asset's waiting jobs in step order, so the transcript precedes the proxy."""
-    for job in sorted(asset.jobs, key=lambda job: list(IngestStep).index(job.step)):
-        if job.state == JobState.QUEUED:
-            enqueue_task(run_ingest_job, job.id)
+    """Enqueue the asset's waiting jobs in the order of their steps."""
+    job_ids = {job.step: job.id for job in asset.jobs if job.state == JobState.QUEUED}
+    for step, task in TASKS_BY_STEP.items():
+        if step in job_ids:
+            enqueue_task(task, job_ids[step])
 
 
 @shared_task
 def sweep_ingest_jobs() -> None:
-    sweep_jobs(IngestJob, run_ingest_job)
+    for step, task in TASKS_BY_STEP.items():
+        sweep_jobs(IngestJob, task, IngestJob.step == step)
 
 
 @shared_task
@@ -57,7 +78,6 @@ def delete_abandoned_assets() -> None:
 
 
 SCHEDULE = {
-    **files_tasks.SCHEDULE,
     sweep_ingest_jobs.name: SWEEP_INTERVAL,
     delete_abandoned_assets.name: timedelta(hours=1),
 }

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 from takelark.billing.catalog import PaidAction
 from takelark.billing.ledger import charge_credits, refund_charge
 from takelark.database import db
-from takelark.errors import NotFoundError
+from takelark.errors import ApiError, NotFoundError
 from takelark.events import publish_change
 from takelark.files.deletion import schedule_file_deletion
 from takelark.jobs import UNFINISHED_STATES, JobState

@@ -1,13 +1,11 @@
 import uuid
-from contextlib import suppress
 from datetime import timedelta
 
 from celery import shared_task
 
-from takelark.errors import NotFoundError
 from takelark.events import publish_notice
 from takelark.jobs import SWEEP_INTERVAL, JobState, run_job, sweep_jobs
-from takelark.queues import MEDIA_QUEUE, PRERENDER_QUEUE, enqueue_task
+from takelark.queues import MEDIA_QUEUE, PRERENDER_QUEUE, PROBE_QUEUE, enqueue_task
 from takelark.renders.chunks import delete_idle_chunks
 from takelark.renders.models import CoverJob, Prerender, Render
 from takelark.renders.rendering import execute_cover_job, execute_prerender, execute_render
@@ -16,19 +14,16 @@ from takelark.renders.service import publish_render_change, refund_render
 
 @shared_task(queue=MEDIA_QUEUE)
 def run_render(render_id: uuid.UUID) -> None:
-    # NotFoundError means that the owner deleted the shoot during the job.
-    with suppress(NotFoundError):
-        if render := run_job(Render, render_id, execute_render, on_failure=refund_render):
-            publish_render_change(render)
-            link_path = f"/shoots/{render.shoot_id}/export"
-            publish_notice(render.user_id, _describe_result(render), link_path)
+    if render := run_job(Render, render_id, execute_render, on_failure=refund_render):
+        publish_render_change(render)
+        link_path = f"/shoots/{render.shoot_id}/export"
+        publish_notice(render.user_id, _describe_result(render), link_path)
 
 
-@shared_task(queue=MEDIA_QUEUE)
+@shared_task(queue=PROBE_QUEUE)
 def run_cover_job(job_id: uuid.UUID) -> None:
-    with suppress(NotFoundError):
-        if job := run_job(CoverJob, job_id, execute_cover_job):
-            publish_render_change(job.render)
+    if job := run_job(CoverJob, job_id, execute_cover_job):
+        publish_render_change(job.render)
 
 
 @shared_task(queue=PRERENDER_QUEUE)

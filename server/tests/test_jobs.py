@@ -1,0 +1,70 @@
+from unittest.mock import Mock
+
+import pytest
+from sqlalchemy import delete, select, update
+
+from takelark.assets.models import IngestJob
+from takelark.database import db
+from takelark.jobs import JobState, PermanentJobError, run_job, try_lock_record
+from tests.fixtures.shoots import upload_asset
+
+
+@pytest.fixture
+def job(client, shoot_id):
+    upload_asset(client, shoot_id, b"footage", fileName="original")
+    return db.session.scalars(select(IngestJob)).one()
+
+
+def execute_on_another_connection(statement):
+    with db.engine.begin() as connection:
+        connection.execute(statement)
+
+
+def test_finished_job_does_not_run_again(job):
+    execute = Mock()
+
+    run_job(IngestJob, job.id, execute)
+    run_job(IngestJob, job.id, execute)
+
+    assert (job.state, execute.call_count) == (JobState.DONE, 1)
+
+
+def test_job_that_another_worker_holds_is_skipped(job):
+    with try_lock_record(job.id):
+        run_job(IngestJob, job.id, Mock())
+
+    assert job.attempt_count == 0
+
+
+def test_transient_error_leaves_the_job_unfinished(job):
+    with pytest.raises(ConnectionError):
+        run_job(IngestJob, job.id, Mock(side_effect=ConnectionError))
+
+    assert (job.state, job.attempt_count) == (JobState.RUNNING, 1)
+
+
+def test_permanent_error_discards_the_changes_of_the_attempt(job):
+    def rename_and_fail(job):
+        job.asset.file_name = "changed"
+        raise PermanentJobError("This file is damaged.")
+
+    run_job(IngestJob, job.id, rename_and_fail)
+
+    assert (job.error, job.asset.file_name) == ("This file is damaged.", "original")
+
+
+def test_attempt_that_finishes_second_is_discarded(job):
+    def finish_second(job):
+        execute_on_another_connection(update(IngestJob).values(state=JobState.DONE))
+        job.asset.file_name = "changed"
+
+    assert run_job(IngestJob, job.id, finish_second) is None
+    assert job.asset.file_name == "original"
+
+
+def test_error_of_a_deleted_job_is_ignored(job):
+    def delete_and_fail(_job):
+        execute_on_another_connection(delete(IngestJob))
+        raise FileNotFoundError
+
+    assert run_job(IngestJob, job.id, delete_and_fail) is None
