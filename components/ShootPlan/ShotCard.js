@@ -21,12 +21,20 @@ const describeKind = ({kind, scriptLineIndex}) => {
     : `B-roll · line ${scriptLineIndex + 1}`;
 };
 
+/** Main footage that belongs to no shot is a take of the whole script, so it covers every main shot. */
+const findShotAsset = ({assets, shotList}, shotIndex) =>
+  assets
+    .filter(asset => !asset.isArchived)
+    .findLast(asset =>
+      asset.shotIndex === null
+        ? asset.role === 'main' && shotList[shotIndex].kind === 'main'
+        : asset.shotIndex === shotIndex,
+    );
+
 const ShotCard = ({shoot, shotIndex, onEdit, onImport}) => {
   const navigation = useNavigation();
   const shot = shoot.shotList[shotIndex];
-  const asset = shoot.assets.findLast(
-    item => item.shotIndex === shotIndex && !item.isArchived,
-  );
+  const asset = findShotAsset(shoot, shotIndex);
   const target = {shootId: shoot.id, shotIndex, role: shot.kind};
   const shotName = `shot ${shotIndex + 1}`;
 

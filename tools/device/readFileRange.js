@@ -5,7 +5,7 @@ export const readFileRange = (uri, offsetBytes, sizeBytes) => {
   const handle = new File(uri).open(FileMode.ReadOnly);
   try {
     handle.offset = offsetBytes;
-    return handle.readBytes(Math.min(sizeBytes, handle.size - offsetBytes));
+    return handle.readBytes(sizeBytes);
   } finally {
     handle.close();
   }

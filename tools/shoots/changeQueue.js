@@ -93,13 +93,8 @@ export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
 
   /** A draft's first operation creates it on the server. */
   const createRecord = shootId => {
-    const {
-      isDraft = true,
-      title,
-      paceWpm,
-      isRecap,
-    } = getCachedShoot(shootId) ?? {};
-    const creation = {type: 'updateShoot', body: {title, paceWpm, isRecap}};
+    const {isDraft = true, paceWpm, isRecap} = getCachedShoot(shootId) ?? {};
+    const creation = {type: 'updateShoot', body: {paceWpm, isRecap}};
     return {id: shootId, isNew: isDraft, operations: isDraft ? [creation] : []};
   };
 

@@ -1,5 +1,7 @@
 // A pasted line above this length is split into sentences.
 const MAX_LINE_LENGTH = 100;
+// A longer sentence, as in dictated text without punctuation, is split evenly.
+const MAX_SENTENCE_WORD_COUNT = 40;
 
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // Control characters, lone surrogates, soft hyphens, zero-width spaces and byte order marks.
@@ -14,6 +16,14 @@ const ABBREVIATION =
   /^["'“‘(]*(?:(?:Mr|Mrs|Ms|Dr|Prof|St|Mt|No|vs|approx|[A-HJ-Z])\.|(?:[A-Za-z]\.){2,})$/;
 const SPOKEN_CHARACTER = /[\p{L}\p{N}&]/u;
 
+const wrapWords = words => {
+  const lineCount = Math.ceil(words.length / MAX_SENTENCE_WORD_COUNT);
+  const wordsPerLine = Math.ceil(words.length / lineCount);
+  return Array.from({length: lineCount}, (_, index) =>
+    words.slice(index * wordsPerLine, (index + 1) * wordsPerLine).join(' '),
+  );
+};
+
 const splitSentences = paragraph => {
   const sentences = [];
   paragraph.split(' ').forEach((word, index, words) => {
@@ -24,12 +34,11 @@ const splitSentences = paragraph => {
         !ABBREVIATION.test(previousWord) &&
         SENTENCE_START.test(word));
     if (isSentenceStart) {
-      sentences.push(word);
-    } else {
-      sentences[sentences.length - 1] += ` ${word}`;
+      sentences.push([]);
     }
+    sentences.at(-1).push(word);
   });
-  return sentences;
+  return sentences.flatMap(wrapWords);
 };
 
 /** Returns `text` on one line, without invisible characters or repeated spaces. */

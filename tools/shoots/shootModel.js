@@ -29,8 +29,6 @@ export const createPendingAsset = request => ({
   speechState: null,
   isUsable: false,
   isArchived: false,
-  shotIndex: null,
-  look: null,
   durationMs: null,
   hasAudio: null,
   audioPeakDb: null,
@@ -38,6 +36,8 @@ export const createPendingAsset = request => ({
   proxyUrl: null,
   thumbnailUrl: null,
   ...request,
+  shotIndex: request.shotIndex ?? null,
+  look: request.look ?? null,
 });
 
 export const isUnreviewedTake = asset => !asset.isKept && !asset.isArchived;

@@ -131,6 +131,10 @@ export const createUploadQueue = dependencies => {
 
   const loadQueue = async () => {
     await store.loadRecords();
+    await discardUploads(
+      ({state, request, isArchived}) =>
+        state === 'uploaded' && (request.isKept || isArchived),
+    );
     for (const record of store.listRecords()) {
       const localUri = await uploadFiles.getFileUri(record.storedName);
       const upload = {...record, localUri};

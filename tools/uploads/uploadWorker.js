@@ -5,7 +5,7 @@ import {applyOperation} from '../shoots/operations';
 import {getBackoffMs, isPermanentError} from '../shoots/retry';
 import {transferFile} from './transferFile';
 
-export const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 const UNREACHABLE_RETRY_DELAY_MS = 5000;
 const FAILURE_MESSAGE =
   'The upload kept stopping. Check your connection and try again.';
@@ -15,7 +15,9 @@ const getFailureChanges = (upload, error) => {
   if (error.code === 'offline' || !onlineManager.isOnline()) {
     return {state: 'queued'};
   }
-  if (isPermanentError(error) && error.code !== 'upload_incomplete') {
+  const isRecoverable =
+    error.code === 'upload_incomplete' || error.status === 404;
+  if (isPermanentError(error) && !isRecoverable) {
     return {state: 'failed', error: error.message};
   }
   const attemptCount = upload.attemptCount + 1;
@@ -63,7 +65,11 @@ export const createUploadWorker = ({
           progress: Math.floor(progress * 100) / 100,
         }),
       onPartSent: progress =>
-        changeUpload(store.saveRecord, {progress, attemptCount: 0}),
+        changeUpload(store.saveRecord, {
+          state: 'uploading',
+          progress,
+          attemptCount: 0,
+        }),
     });
     await updateCachedShoot(queryClient, request.shootId, shoot =>
       [
@@ -83,6 +89,10 @@ export const createUploadWorker = ({
     } catch (error) {
       if (signal.aborted) {
         return 0;
+      }
+      if (error.status === 404) {
+        // The shoot was deleted on another phone. Recreating it keeps this footage.
+        changeQueue.updateShoot(upload.request.shootId, {});
       }
       const record = store.getRecord(upload.id);
       const changes = getFailureChanges(record, error);
