@@ -3,6 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing} from '../constants/theme';
 import {usePreference} from '../tools/usePreference';
+import FailedPostNotice from './Calendar/FailedPostNotice';
+import PostNextCard from './Calendar/PostNextCard';
 import BrandBar from './common/BrandBar';
 import Button from './common/Button';
 import IconButton from './common/IconButton';
@@ -43,6 +45,8 @@ const Home = () => {
 
   const header = (
     <>
+      <FailedPostNotice style={styles.card} />
+      <PostNextCard style={styles.card} />
       <UnderlineTabs
         tabs={FILTER_TABS}
         selectedKey={filter}
@@ -91,6 +95,7 @@ const Home = () => {
 };
 
 const styles = StyleSheet.create({
+  card: {marginHorizontal: spacing.lg, marginVertical: spacing.xs},
   layoutButton: {marginRight: spacing.xs},
   floatingRow: {
     position: 'absolute',

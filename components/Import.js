@@ -26,7 +26,12 @@ const EXPLANATIONS = {
 };
 
 /** Explains why an import stopped. `problem` is {type, rejections: [{fileName, message}]}. */
-const Import = ({problem: {type, rejections = []}, onPick, onClose}) => {
+const Import = ({
+  problem: {type, rejections = []},
+  isPicking,
+  onPick,
+  onClose,
+}) => {
   const {links} = useServices();
   const isAboutAccess = type === 'denied' || type === 'limited';
   const openSettings = () => {
@@ -46,6 +51,7 @@ const Import = ({problem: {type, rejections = []}, onPick, onClose}) => {
         <Button
           title={isAboutAccess ? 'Choose now' : 'Choose again'}
           variant={isAboutAccess ? 'secondary' : 'primary'}
+          isLoading={isPicking}
           onPress={onPick}
         />
       )}

@@ -56,6 +56,34 @@ const waitUntilCached = (page, owner, text) =>
     )
     .toContain(text);
 
+const suspendAfterFirstPart = page =>
+  page.evaluate(() => {
+    const {uploadFiles} = globalThis.devServices;
+    const {sendPart} = uploadFiles;
+    uploadFiles.sendPart = part => {
+      globalThis.isUploadSuspended = part.offsetBytes > 0;
+      return globalThis.isUploadSuspended
+        ? new Promise(() => {})
+        : sendPart(part);
+    };
+  });
+
+const getSignedInAccount = async page => {
+  const {token} = await page.evaluate(() =>
+    globalThis.devServices.sessionStore.loadSession(),
+  );
+  return {callApi: createApiCaller(token)};
+};
+
+const revokeSession = async page => {
+  const {callApi} = await getSignedInAccount(page);
+  await callApi('DELETE', '/auth/session');
+  // Reconnecting sends a request, whose 401 signs out.
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(getButton(page, 'Email me a code')).toBeVisible();
+};
+
 test('acceptance check 12: offline import', async ({page, context, owner}) => {
   const shootId = await createPlannedShoot(owner);
   await openPlan(page, shootId);
@@ -133,12 +161,12 @@ test('an upload resumes from its last part after the app is killed', async ({
   let partCount = 0;
   await context.route(PART_URL, route => {
     partCount += Number(isWrite(route));
-    // The second part never gets a response.
-    return isWrite(route) && partCount === 2 ? undefined : route.continue();
+    return route.continue();
   });
   await openPlan(page, shootId);
+  await suspendAfterFirstPart(page);
   await pickFiles(page, 'Import', video);
-  await expect.poll(() => partCount).toBe(2);
+  await page.waitForFunction(() => globalThis.isUploadSuspended);
   await expect(page.getByText('Uploading your footage · 45%')).toBeVisible();
   await captureScreen(page, 'plan-uploading');
   await pressButton(page, 'Back');
@@ -148,7 +176,7 @@ test('an upload resumes from its last part after the app is killed', async ({
   await (await context.newPage()).goto('/home');
 
   await pollShoot(owner, shootId).toMatchObject({assets: [{state: 'ready'}]});
-  expect(partCount).toBe(4);
+  expect(partCount).toBe(3);
   const {assets} = await owner.callApi('GET', `/shoots/${shootId}`);
   const storedBytes = await (await fetch(assets[0].sourceUrl)).arrayBuffer();
   expect(video.buffer.equals(Buffer.from(storedBytes))).toBe(true);
@@ -201,27 +229,19 @@ test('a second account on the phone sees nothing of the first', async ({
   const secondAccount = {callApi: createApiCaller(token)};
   await secondAccount.callApi('PUT', '/brand', {...BRAND, name: 'Second Shop'});
   const shootsUrl = `${API_URL}/shoots/*`;
-  const revokeSession = async () => {
-    const session = await page.evaluate(() =>
-      globalThis.devServices.sessionStore.loadSession(),
-    );
-    await createApiCaller(session.token)('DELETE', '/auth/session');
-    // The next request gets a 401, which signs out.
-    await selectTab(page, 'Ready');
-    await expect(getButton(page, 'Email me a code')).toBeVisible();
-  };
   await openEmptyHome(page);
   await page.route(shootsUrl, route => route.abort());
   await createShootWithPhoto(page, 'Private plans');
   await pressButton(page, 'Back');
-  await revokeSession();
+  await revokeSession(page);
   await page.unroute(shootsUrl);
 
   await signIn(page, email);
 
   await expect(page.getByText('No shoots yet')).toBeVisible();
   expect(await listShoots(secondAccount)).toEqual([]);
-  await revokeSession();
+  await revokeSession(page);
   await signIn(page, owner.email);
-  await expectOneSyncedShoot(owner, 'Private plans');
+  await expect(getButton(page, /^Private plans,/)).toBeVisible();
+  await expectOneSyncedShoot(await getSignedInAccount(page), 'Private plans');
 });

@@ -1,12 +1,12 @@
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {useRef} from 'react';
-import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 
-import {colors, sizes, spacing} from '../../constants/theme';
+import {sizes, spacing} from '../../constants/theme';
 import {useShootList} from '../../tools/shoots/useShootList';
 import EmptyState from '../common/EmptyState';
-import ErrorNotice from '../common/ErrorNotice';
 import ErrorState from '../common/ErrorState';
+import ListFooter from '../common/ListFooter';
 import PullToRefresh from '../common/PullToRefresh';
 import ShootListSkeleton from './ShootListSkeleton';
 import ShootTile from './ShootTile';
@@ -75,18 +75,7 @@ const ShootList = ({filter, layout, header, emptyState}) => {
         ListEmptyComponent={renderEmpty()}
         ListFooterComponent={
           <View style={styles.footer}>
-            {query.isFetchingNextPage && (
-              <ActivityIndicator
-                aria-label="Loading more shoots"
-                color={colors.textMuted}
-              />
-            )}
-            {query.isFetchNextPageError && (
-              <ErrorNotice
-                error={query.error}
-                onRetry={() => query.fetchNextPage()}
-              />
-            )}
+            <ListFooter query={query} />
           </View>
         }
         refreshControl={<PullToRefresh onRefresh={refreshList} />}

@@ -12,37 +12,37 @@ export const useLibraryPicker = () => {
   const [isImporting, setIsImporting] = useState(false);
   const [problem, setProblem] = useState(null);
 
-  const openPicker = async request => {
-    setIsImporting(true);
-    try {
-      // An open sheet stays until the picker returns: iOS cannot present from one that is closing.
-      const files = await photoLibrary.pickFiles(request);
-      setProblem(null);
-      const rejections = files.length ? await request.importFiles(files) : [];
-      if (rejections.length > 0) {
-        setProblem({type: 'rejected', request, rejections});
-      }
-    } catch {
-      setProblem({type: 'pickerFailed', request});
-    } finally {
-      setIsImporting(false);
+  /** Resolves with the problem to explain, or null. */
+  const runImport = async request => {
+    const access = await photoLibrary.requestAccess();
+    if (access === 'none') {
+      return {type: 'denied'};
     }
+    if (access === 'limited' && !request.isLimitAccepted) {
+      return {type: 'limited'};
+    }
+    // An open sheet stays until the picker returns: iOS cannot present from one that is closing.
+    const files = await photoLibrary.pickFiles(request);
+    setProblem(null);
+    const rejections = files.length > 0 ? await request.importFiles(files) : [];
+    return rejections.length > 0 ? {type: 'rejected', rejections} : null;
   };
 
   /** `request` is {mediaTypes, selectionLimit, importFiles}. */
   const requestFiles = async request => {
-    const access = await photoLibrary.requestAccess();
-    if (access === 'all') {
-      await openPicker(request);
-    } else {
-      setProblem({type: access === 'none' ? 'denied' : 'limited', request});
-    }
+    setIsImporting(true);
+    const newProblem = await runImport(request).catch(() => ({
+      type: 'pickerFailed',
+    }));
+    setProblem(newProblem && {...newProblem, request});
+    setIsImporting(false);
   };
 
   const importSheet = problem && (
     <Import
       problem={problem}
-      onPick={() => openPicker(problem.request)}
+      isPicking={isImporting}
+      onPick={() => requestFiles({...problem.request, isLimitAccepted: true})}
       onClose={() => setProblem(null)}
     />
   );

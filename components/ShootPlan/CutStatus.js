@@ -2,12 +2,11 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../../constants/theme';
 import {useIsOnline} from '../../tools/connectivity';
+import {formatPercent} from '../../tools/editing/labels';
 import {getUploadProgress} from '../../tools/shoots/labels';
 import {hasCut} from '../../tools/shoots/shootModel';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-
-const formatPercent = fraction => `${Math.round(fraction * 100)}%`;
 
 const SUCCESS = {icon: 'checkmark-circle', color: 'success'};
 

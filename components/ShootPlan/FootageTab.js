@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {colors, radii, spacing} from '../../constants/theme';
+import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {listFootageGroups} from '../../tools/shoots/footageGroups';
 import {getAssetName} from '../../tools/shoots/labels';
 import AppText from '../common/AppText';
@@ -12,7 +12,7 @@ import PlanList from './PlanList';
 import {useAssetMenu} from './useAssetMenu';
 
 // Wide enough for the longest status badge.
-const MIN_TILE_WIDTH = 118;
+const MIN_TILE_WIDTH = 106;
 
 const EMPTY_STATE = {
   icon: 'film-outline',
@@ -38,13 +38,27 @@ const splitIntoRows = (group, columnCount) => {
   );
 };
 
+/** Follows a group's tiles. In an empty group it is a slim row. */
+const AddTile = ({group, onImport}) => {
+  const label = `Add ${group.title.toLowerCase()}`;
+  const isGroupEmpty = group.assets.length === 0;
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onImport(group.importOptions)}
+      style={[styles.add, isGroupEmpty ? styles.addRow : styles.addTile]}>
+      <Icon name="add" color="textSecondary" />
+      <AppText variant="detail" color="textSecondary">
+        {isGroupEmpty ? label : 'Add'}
+      </AppText>
+    </Touchable>
+  );
+};
+
 const FootageTab = ({shoot, onImport, ...listProps}) => {
   const {openAsset, retryAsset, assetSheet} = useAssetMenu(shoot);
   const {width, fontScale} = useWindowDimensions();
-  const columnCount = Math.max(
-    2,
-    Math.floor(width / (MIN_TILE_WIDTH * fontScale)),
-  );
+  const columnCount = width >= 3 * MIN_TILE_WIDTH * fontScale ? 3 : 2;
   const isEmpty = shoot.assets.length === 0;
   const rows = isEmpty
     ? []
@@ -52,6 +66,9 @@ const FootageTab = ({shoot, onImport, ...listProps}) => {
         splitIntoRows(group, columnCount),
       );
   const emptyState = shoot.isPartial ? PARTIAL_STATE : isEmpty && EMPTY_STATE;
+
+  const getCellWidth = group =>
+    group.assets.length > 0 ? `${100 / columnCount}%` : '100%';
 
   const renderCell = (asset, group) =>
     asset ? (
@@ -62,15 +79,7 @@ const FootageTab = ({shoot, onImport, ...listProps}) => {
         onRetry={() => retryAsset(asset)}
       />
     ) : (
-      <Touchable
-        label={`Add ${group.title.toLowerCase()}`}
-        onPress={() => onImport(group.importOptions)}
-        style={styles.addTile}>
-        <Icon name="add" color="textSecondary" />
-        <AppText variant="detail" color="textSecondary">
-          Add
-        </AppText>
-      </Touchable>
+      <AddTile group={group} onImport={onImport} />
     );
 
   const renderRow = ({group, isFirst, cells}) => (
@@ -88,7 +97,7 @@ const FootageTab = ({shoot, onImport, ...listProps}) => {
         {cells.map(asset => (
           <View
             key={asset?.id ?? 'add'}
-            style={[styles.cell, {width: `${100 / columnCount}%`}]}>
+            style={[styles.cell, {width: getCellWidth(group)}]}>
             {renderCell(asset, group)}
           </View>
         ))}
@@ -117,8 +126,9 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', paddingHorizontal: spacing.md},
   cell: {padding: spacing.xs},
-  addTile: {
-    aspectRatio: TILE_ASPECT_RATIO,
+  addTile: {aspectRatio: TILE_ASPECT_RATIO},
+  addRow: {flexDirection: 'row', gap: spacing.xs, minHeight: sizes.touchTarget},
+  add: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.thumbnail,

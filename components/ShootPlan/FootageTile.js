@@ -48,10 +48,17 @@ const FootageTile = ({asset, name, onPress, onRetry}) => {
 
 const styles = StyleSheet.create({
   thumbnail: {aspectRatio: TILE_ASPECT_RATIO},
-  badge: {position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: 6},
+  badge: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: 2,
+    bottom: spacing.sm,
+    left: spacing.xs,
+    justifyContent: 'space-between',
+  },
   caption: {flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs},
   name: {flex: 1},
-  retryButton: {position: 'absolute', top: '26%', alignSelf: 'center'},
+  retryButton: {position: 'absolute', top: '34%', alignSelf: 'center'},
 });
 
 export default FootageTile;

@@ -1,14 +1,50 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, sizes, spacing, typography} from '../../constants/theme';
+import {useIsWritingAvailable} from '../../tools/api/credits';
 import {getScriptLines} from '../../tools/shoots/script';
+import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
+import {useWritingJob} from '../../tools/writing/useWritingJob';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Touchable from '../common/Touchable';
+import RewriteScriptSheet from '../Writing/RewriteScriptSheet';
+import WriteScriptButton from '../Writing/WriteScriptButton';
 import PlanList from './PlanList';
+
+const EmptyScript = ({shootId, onEdit}) => {
+  const {isWriting} = useWritingJob('script', shootId);
+  return (
+    <View style={styles.empty}>
+      {!isWriting && (
+        <View>
+          <AppText role="heading" variant="heading" isCentered>
+            What will you say?
+          </AppText>
+          <AppText variant="detail" color="textSecondary" isCentered>
+            Your script scrolls by the lens as you record.
+          </AppText>
+        </View>
+      )}
+      <WriteScriptButton shootId={shootId} />
+      {!isWriting && (
+        <Button
+          title="Type or paste a script"
+          icon="pencil-outline"
+          variant="secondary"
+          onPress={onEdit}
+        />
+      )}
+    </View>
+  );
+};
 
 /** `onEdit` receives the index of the line that gets the cursor. */
 const ScriptTab = ({shoot, onEdit, ...listProps}) => {
+  const {updateShoot} = useShootChanges();
+  const isWritingAvailable = useIsWritingAvailable();
+  const [isRewriting, setIsRewriting] = useState(false);
   const lines = getScriptLines(shoot.script);
 
   const renderLine = (line, index) => (
@@ -39,24 +75,27 @@ const ScriptTab = ({shoot, onEdit, ...listProps}) => {
           isCompact
           onPress={() => onEdit(lines.length - 1)}
         />
+        {isWritingAvailable && (
+          <Button
+            title="Rewrite"
+            icon="sparkles"
+            variant="tonal"
+            isCompact
+            onPress={() => setIsRewriting(true)}
+          />
+        )}
+        {isRewriting && (
+          <RewriteScriptSheet
+            shootId={shoot.id}
+            script={shoot.script}
+            shotList={shoot.shotList}
+            onApply={changes => updateShoot(shoot.id, changes)}
+            onClose={() => setIsRewriting(false)}
+          />
+        )}
       </View>
     ) : (
-      <View style={styles.empty}>
-        <View>
-          <AppText role="heading" variant="heading" isCentered>
-            What will you say?
-          </AppText>
-          <AppText variant="detail" color="textSecondary" isCentered>
-            Your script scrolls by the lens as you record.
-          </AppText>
-        </View>
-        <Button
-          title="Type or paste a script"
-          icon="pencil-outline"
-          variant="secondary"
-          onPress={() => onEdit(0)}
-        />
-      </View>
+      <EmptyScript shootId={shoot.id} onEdit={() => onEdit(0)} />
     );
 
   return (
