@@ -50,7 +50,6 @@ const Calendar = ({navigation, route: {params}}) => {
       },
     ),
   );
-  const entries = entriesByDay[day] ?? [];
   const DaySelector = view === 'month' ? MonthGrid : WeekStrip;
 
   const renderEntry = ({item: entry}) => {
@@ -87,11 +86,11 @@ const Calendar = ({navigation, route: {params}}) => {
           style={styles.fill}>
           {formatLongDay(day)}
         </AppText>
-        {entries.length > 0 && day >= getToday() && (
+        {day >= getToday() && (
           <IconButton
             icon="add"
             color="accentText"
-            label="Schedule a post"
+            label="Add a post"
             onPress={() => navigation.navigate('SchedulePost', {date: day})}
           />
         )}
@@ -106,7 +105,7 @@ const Calendar = ({navigation, route: {params}}) => {
         <UnderlineTabs tabs={VIEWS} selectedKey={view} onSelect={setView} />
         <DragContext value={drag}>
           <FlashList
-            data={entries}
+            data={entriesByDay[day] ?? []}
             keyExtractor={entry => entry.id}
             renderItem={renderEntry}
             scrollEnabled={!drag.draggedEntry}
@@ -150,8 +149,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
   entry: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
 });

@@ -1,17 +1,31 @@
 const {addMinutes, format} = require('date-fns');
 
 const {DEMO} = require('./support/footage');
-const {PUBLISH_TIMEOUT_MS, connectAccount, createFinishedVideo, expect, listLivePosts, test} = require('./support/publishing');
+const {
+  PUBLISH_TIMEOUT_MS,
+  connectAccount,
+  createFinishedVideo,
+  expect,
+  listLivePosts,
+  test,
+} = require('./support/publishing');
 const {captureScreen} = require('./support/screens');
 
-
-test('acceptance check 10: scheduled publishing', async ({page, owner, advanceClock}) => {
+test('acceptance check 10: scheduled publishing', async ({
+  page,
+  owner,
+  advanceClock,
+}) => {
   const renderId = await createFinishedVideo(owner);
   await connectAccount(owner, 'instagram');
   const scheduledAt = addMinutes(new Date(), 15);
 
-  await page.goto(`/schedule?renderId=${renderId}&date=${format(scheduledAt, 'yyyy-MM-dd')}`);
-  await page.getByLabel('Caption', {exact: true}).fill('Fresh at ten 🍞 #sourdough');
+  await page.goto(
+    `/schedule?renderId=${renderId}&date=${format(scheduledAt, 'yyyy-MM-dd')}`,
+  );
+  await page
+    .getByLabel('Caption', {exact: true})
+    .fill('Fresh at ten 🍞 #sourdough');
   await page.getByRole('button', {name: /^Time/}).click();
   await page.getByLabel('Time of day').fill(format(scheduledAt, 'HH:mm'));
   await page.getByRole('button', {name: 'Done'}).click();
@@ -33,12 +47,17 @@ test('acceptance check 10: scheduled publishing', async ({page, owner, advanceCl
   await expect(page.getByText('www.instagram.com/reel/')).toBeVisible();
 });
 
-test('a suggested video is scheduled once TikTok and YouTube have their choices', async ({page, owner}) => {
+test('a suggested video is scheduled once TikTok and YouTube have their choices', async ({
+  page,
+  owner,
+}) => {
   await createFinishedVideo(owner);
   for (const platform of ['instagram', 'tiktok', 'youtube']) {
     await connectAccount(owner, platform);
   }
-  const submitButton = page.getByRole('button', {name: 'Schedule on 3 accounts'});
+  const submitButton = page.getByRole('button', {
+    name: 'Schedule on 3 accounts',
+  });
 
   await page.goto('/home');
   await page.getByRole('button', {name: /Post next/i}).click();
@@ -47,14 +66,20 @@ test('a suggested video is scheduled once TikTok and YouTube have their choices'
   await page.getByRole('tab', {name: 'TikTok'}).click();
   await page.getByLabel('TikTok caption').fill('Worth the wait');
   await submitButton.click();
-  await expect(page.getByText('Choose who can watch on TikTok.')).toBeInViewport();
+  await expect(
+    page.getByText('Choose who can watch on TikTok.'),
+  ).toBeInViewport();
   await captureScreen(page, 'schedule-post-tiktok');
   await page.getByRole('radio', {name: 'Everyone'}).click();
   await submitButton.click();
-  await expect(page.getByText('whether this video is made for kids')).toBeInViewport();
+  await expect(
+    page.getByText('whether this video is made for kids'),
+  ).toBeInViewport();
   await page.getByRole('radio', {name: 'Not made for kids'}).click();
   await captureScreen(page, 'schedule-post-youtube');
-  const response = page.waitForResponse(candidate => candidate.request().method() === 'PUT');
+  const response = page.waitForResponse(
+    candidate => candidate.request().method() === 'PUT',
+  );
   await submitButton.click();
 
   expect(await (await response).json()).toMatchObject({
@@ -66,7 +91,11 @@ test('a suggested video is scheduled once TikTok and YouTube have their choices'
   });
 });
 
-test('a typed caption is not discarded without a question, even offline', async ({page, context, owner}) => {
+test('a typed caption is not discarded without a question, even offline', async ({
+  page,
+  context,
+  owner,
+}) => {
   await createFinishedVideo(owner);
   await page.goto('/schedule');
   await expect(page.getByText('Choose a video')).toBeVisible();
@@ -80,5 +109,7 @@ test('a typed caption is not discarded without a question, even offline', async 
   await page.getByRole('button', {name: 'Back'}).click();
   await page.getByRole('button', {name: 'Keep editing'}).click();
 
-  await expect(page.getByLabel('Caption', {exact: true})).toHaveValue('My own words');
+  await expect(page.getByLabel('Caption', {exact: true})).toHaveValue(
+    'My own words',
+  );
 });

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {PLATFORMS} from '../../constants/platforms';
 import {spacing} from '../../constants/theme';
-import {getDeliveryBadge} from '../../tools/posts/entries';
+import {getDeliveryBadge, isReconnectNeeded} from '../../tools/posts/entries';
 import {useServices} from '../../tools/ServicesContext';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -14,11 +14,8 @@ import AccountLabel from '../Connections/AccountLabel';
 /** The state of a post on one account. */
 const DeliveryRow = ({delivery, onReconnect}) => {
   const {links} = useServices();
-  const {platform, account, state, permalink} = delivery;
+  const {platform, account, permalink} = delivery;
   const {name} = PLATFORMS[platform];
-  const isReconnectNeeded =
-    account?.status === 'expired' &&
-    (state === 'scheduled' || delivery.errorKind === 'reconnect');
   const isReconnected =
     delivery.errorKind === 'reconnect' && delivery.isRetryable;
   const reason = isReconnected
@@ -44,12 +41,12 @@ const DeliveryRow = ({delivery, onReconnect}) => {
           />
         )}
       </View>
-      {Boolean(reason || isReconnectNeeded) && (
+      {Boolean(reason || isReconnectNeeded(delivery)) && (
         <View style={styles.row}>
           <AppText variant="detail" color="textSecondary" style={styles.reason}>
             {reason ?? 'Access has expired.'}
           </AppText>
-          {isReconnectNeeded && (
+          {isReconnectNeeded(delivery) && (
             <Button
               title="Reconnect"
               label={`Reconnect ${name}`}

@@ -5,6 +5,7 @@ import {spacing} from '../../constants/theme';
 import {useStartConnection} from '../../tools/api/connections';
 import {useRetryPost} from '../../tools/api/posts';
 import {formatDateTime} from '../../tools/posts/dates';
+import {isReconnectNeeded} from '../../tools/posts/entries';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
@@ -19,6 +20,9 @@ const PostDetails = ({post, onStep, onClose}) => {
   const {state, deliveries} = post;
   const isPending = state === 'scheduled' || state === 'publishing';
   const isRetryable = deliveries.some(delivery => delivery.isRetryable);
+  // A copy of a post that can still be retried could publish it twice.
+  const isCopyable =
+    !isPending && !isRetryable && !deliveries.some(isReconnectNeeded);
 
   const openForm = () => {
     onClose();
@@ -82,7 +86,7 @@ const PostDetails = ({post, onStep, onClose}) => {
           onPress={() => onStep('cancel')}
         />
       )}
-      {!isPending && !isRetryable && post.render && (
+      {isCopyable && post.render && (
         <Button title="Schedule again" variant="secondary" onPress={openForm} />
       )}
       {!isPending && (

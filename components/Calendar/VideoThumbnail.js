@@ -10,7 +10,7 @@ const VideoThumbnail = ({render, style, children}) => (
     {render?.thumbnailUrl ? (
       <Image
         source={render.thumbnailUrl}
-        alt=""
+        accessibilityLabel=""
         style={StyleSheet.absoluteFill}
       />
     ) : (

@@ -15,7 +15,10 @@ const getUsername = owner => `ryeandrise${owner.userId.slice(0, 4)}`;
 const createFinishedVideo = async owner => {
   const [shootId, renderId] = [randomUUID(), randomUUID()];
   await owner.callApi('PUT', `/shoots/${shootId}`, {title: DEMO.title});
-  const asset = await uploadAsset(owner, getDemoPath('loaf.mp4'), {shootId, role: 'broll'});
+  const asset = await uploadAsset(owner, getDemoPath('loaf.mp4'), {
+    shootId,
+    role: 'broll',
+  });
   await owner.callApi('POST', `/shoots/${shootId}/renders`, {
     id: renderId,
     editVersion: 0,
@@ -26,7 +29,10 @@ const createFinishedVideo = async owner => {
     },
   });
   await expect
-    .poll(async () => (await owner.callApi('GET', `/renders/${renderId}`)).state, {timeout: RENDER_TIMEOUT_MS})
+    .poll(
+      async () => (await owner.callApi('GET', `/renders/${renderId}`)).state,
+      {timeout: RENDER_TIMEOUT_MS},
+    )
     .toBe('done');
   return renderId;
 };
@@ -36,15 +42,24 @@ const fetchRedirect = async (url, options) =>
 
 /** Runs the OAuth flow without the browser, and resolves with the account's id. */
 const connectAccount = async (owner, platform) => {
-  const {authorizationUrl} = await owner.callApi('POST', '/connections/start', {platform});
-  const scopes = new URL(authorizationUrl).searchParams.get('scope').split(/[ ,]/);
+  const {authorizationUrl} = await owner.callApi('POST', '/connections/start', {
+    platform,
+  });
+  const scopes = new URL(authorizationUrl).searchParams
+    .get('scope')
+    .split(/[ ,]/);
   const body = new URLSearchParams([
     ['decision', 'allow'],
     ['username', getUsername(owner)],
     ...scopes.map(scope => ['scope', scope]),
   ]);
-  const callbackUrl = await fetchRedirect(authorizationUrl, {method: 'POST', body});
-  const token = new URL(await fetchRedirect(callbackUrl)).searchParams.get('token');
+  const callbackUrl = await fetchRedirect(authorizationUrl, {
+    method: 'POST',
+    body,
+  });
+  const token = new URL(await fetchRedirect(callbackUrl)).searchParams.get(
+    'token',
+  );
   await owner.callApi('POST', '/connections/complete', {token, remoteId: '0'});
   const {items} = await owner.callApi('GET', '/connections');
   return items.find(item => item.platform === platform).account.id;
@@ -57,7 +72,10 @@ const allowAccess = async (page, owner) => {
 };
 
 const revokeAccess = (owner, platform) =>
-  owner.callApi('POST', `${FAKE_API_PATH}/revocations`, {platform, username: getUsername(owner)});
+  owner.callApi('POST', `${FAKE_API_PATH}/revocations`, {
+    platform,
+    username: getUsername(owner),
+  });
 
 const listLivePosts = async owner =>
   (await owner.callApi('GET', `${FAKE_API_PATH}/posts`)).filter(
@@ -67,7 +85,9 @@ const listLivePosts = async owner =>
 const schedulePost = async (owner, platforms, scheduledAt) =>
   owner.callApi('PUT', `/posts/${randomUUID()}`, {
     renderId: await createFinishedVideo(owner),
-    accountIds: await Promise.all(platforms.map(platform => connectAccount(owner, platform))),
+    accountIds: await Promise.all(
+      platforms.map(platform => connectAccount(owner, platform)),
+    ),
     caption: 'Three days, three ingredients, no shortcuts. #sourdough',
     scheduledAt,
   });

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -80,6 +81,8 @@ export const useFinishedVideo = renderId => {
     queryKey: getRenderKey(renderId),
     queryFn: () => fetchRender(api, renderId),
     enabled: Boolean(renderId),
+    // Keeps the form mounted when saving it changes the post's video.
+    placeholderData: keepPreviousData,
   });
 };
 

@@ -13,6 +13,10 @@ const UNKNOWN_OUTCOME_BADGE = {text: 'Not confirmed', color: 'danger'};
 export const isOutcomeUnknown = delivery =>
   delivery.errorKind === 'outcome_unknown';
 
+export const isReconnectNeeded = ({account, state, errorKind}) =>
+  account?.status === 'expired' &&
+  (state === 'scheduled' || errorKind === 'reconnect');
+
 export const listDeliveries = (post, state) =>
   post.deliveries.filter(delivery => delivery.state === state);
 

@@ -174,7 +174,7 @@ def test_public_tiktok_post_gets_its_permalink_after_moderation(
 
 def test_failed_permalink_read_leaves_the_post_published(client, schedule_post, run_scheduler):
     post_id = schedule_post("tiktok", options={"tiktok": {"privacy": "PUBLIC_TO_EVERYONE"}})
-    run_scheduler(tick_count=2)
+    run_scheduler(tick_count=3)
     revoke_access(client, "tiktok")
 
     run_scheduler()

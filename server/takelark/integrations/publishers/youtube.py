@@ -139,6 +139,8 @@ class YouTubePublisher:
             is_last_chunk = end_byte == publication.video.size_bytes
             with progress.mark_sent() if is_last_chunk else nullcontext():
                 response = self._put_chunk(publication, upload_url, byte_range, chunk)
+            if "id" not in response.body and _parse_received_bytes(response) <= start_byte:
+                raise PlatformError(ErrorKind.TRANSIENT, f"upload stalled at {start_byte=}")
         return progress.save_post_id(response.body["id"])
 
     def _create_upload_url(self, publication: Publication) -> str:
