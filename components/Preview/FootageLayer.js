@@ -67,7 +67,7 @@ const FootageLayer = ({
             <Image
               key={isAnimated}
               source={getPictureSource(segment.asset, uris)}
-              alt=""
+              accessibilityLabel=""
               autoplay={isAnimated}
               contentFit="fill"
               style={StyleSheet.absoluteFill}

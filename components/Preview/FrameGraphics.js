@@ -97,7 +97,7 @@ const FrameGraphics = ({
         <Image
           key={element.assetId}
           source={imageUris[element.assetId]}
-          alt=""
+          accessibilityLabel=""
           contentFit="fill"
           style={[
             getStyle(element),
