@@ -116,6 +116,8 @@ def _attempt_job(
     except PermanentJobError as error:
         db.session.rollback()
         logger.warning("%s id=%s failed: %s", type(job).__name__, job.id, error)
+        # Locked before a refund locks the ledger, the order in which a deletion takes them.
+        db.session.refresh(job, with_for_update=True)
         on_failure(job)
         return str(error)
     return None

@@ -9,6 +9,7 @@ from takelark.billing.ledger import grant_signup_credits
 from takelark.database import db
 from takelark.files.deletion import schedule_file_deletion
 from takelark.files.keys import get_account_prefix
+from takelark.shoots.models import Shoot
 
 
 def get_or_create_user(email: str) -> User:
@@ -25,6 +26,8 @@ def delete_user(user_id: uuid.UUID) -> None:
     """Delete the account's rows by cascade, and its files later. The caller commits."""
     user = db.session.get_one(User, user_id)
     account_deleting.send(user)
+    # Other writers lock a shoot before its account, so the reverse order could deadlock.
+    db.session.execute(select(Shoot.id).where(Shoot.user_id == user_id).with_for_update())
     schedule_file_deletion(get_account_prefix(user_id))
     db.session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     db.session.execute(delete(User).where(User.id == user_id))

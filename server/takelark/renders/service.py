@@ -142,5 +142,5 @@ def _add_render(shoot: Shoot, body: CreateRenderRequest, timeline_hash: str) -> 
 
 
 def _get_charge_key(render: Render) -> str:
-    """The ledger charges a key once, so the key is not the id, which the phone chooses."""
+    """The ledger charges each key once. The id would not do, since a phone can reuse it."""
     return f"render:{render.directory_id}"

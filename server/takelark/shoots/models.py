@@ -32,7 +32,10 @@ class ShootStatus(StrEnum):
 
 class Shoot(OwnedRecord):
     __tablename__ = "shoots"
-    __table_args__ = (Index(None, "user_id", "updated_at", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "updated_at", "id"),
+        Index(None, "user_id", "pace_changed_at"),
+    )
 
     source: Mapped[ShootSource] = mapped_column(default=ShootSource.USER)
     idea_id: Mapped[uuid.UUID | None] = mapped_column(

@@ -1,5 +1,7 @@
 """The status of a shoot. It is derived in SQL, so that lists can filter and page by it."""
 
+from functools import cache
+
 from sqlalchemy import ColumnElement, case, exists, select
 
 from takelark.assets.models import Asset, AssetKind, AssetRole
@@ -9,6 +11,7 @@ from takelark.renders.models import Render
 from takelark.shoots.models import Shoot, ShootStatus
 
 
+@cache
 def build_status_expression() -> ColumnElement[str]:
     """Return the ShootStatus of each Shoot in the enclosing query. The first match wins."""
     render_state = (

@@ -1,6 +1,7 @@
 """Reads shoots with their derived fields, in a fixed number of queries."""
 
 import uuid
+from functools import cache
 from typing import TypeVar
 
 from sqlalchemy import ColumnElement, Select, func, select
@@ -31,6 +32,12 @@ ValueT = TypeVar("ValueT")
 
 def select_shoot_summaries(user_id: uuid.UUID) -> Select[Shoot]:
     """Select the account's shoots with every attribute that ShootSummary reads."""
+    return _build_summary_statement().where(Shoot.user_id == user_id)
+
+
+@cache
+def _build_summary_statement() -> Select[Shoot]:
+    """Cached, since building the expressions takes longer than running the query."""
     is_visible_asset = (Asset.shoot_id == Shoot.id) & ~Asset.is_archived
     asset_count = select(func.count(Asset.id)).where(is_visible_asset).scalar_subquery()
     duration_ms = func.coalesce(
@@ -50,7 +57,6 @@ def select_shoot_summaries(user_id: uuid.UUID) -> Select[Shoot]:
     render_progress = _select_from_latest_render(Render.progress, *UNFINISHED_STATES)
     return (
         select(Shoot)
-        .where(Shoot.user_id == user_id)
         .options(
             with_expression(Shoot.status, build_status_expression()),
             with_expression(Shoot.asset_count, asset_count),

@@ -1,3 +1,4 @@
+import json
 import uuid
 from concurrent.futures import ThreadPoolExecutor
 
@@ -68,8 +69,9 @@ def test_any_text_is_stored_unchanged(client, edit_path):
     assert client.get(edit_path).json["content"] == content
 
 
-def test_nan_is_refused(client, edit_path):
-    response = client.put(edit_path, json=build_save_request(0, {"scale": float("nan")}))
+@pytest.mark.parametrize("value", [float("nan"), json.loads("[" * 300 + "]" * 300)])
+def test_content_that_could_not_be_returned_is_refused(client, edit_path, value):
+    response = client.put(edit_path, json=build_save_request(0, {"scale": value}))
 
     assert response.status_code == 422
 
