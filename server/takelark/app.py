@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
+from flask.json.provider import DefaultJSONProvider
 from flask_migrate import Migrate
 from flask_socketio import SocketIO, join_room
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -21,8 +22,18 @@ MAX_BODY_BYTES = 5 * 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        """Raise ValueError for too deep a document too, so that Flask answers it with 400."""
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("JSON nesting exceeds the recursion limit") from error
+
+
 def create_app(settings: Settings, services: Services) -> APIFlask:
     app = APIFlask("takelark", title="Takelark API", version="1.0.0", docs_path=None)
+    app.json = JsonProvider(app)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,

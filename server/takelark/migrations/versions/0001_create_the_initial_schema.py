@@ -309,6 +309,12 @@ def upgrade() -> None:
     op.create_index(op.f("ix_shoots_idea_id"), "shoots", ["idea_id"], unique=False)
     op.create_index(op.f("ix_shoots_user_id"), "shoots", ["user_id"], unique=False)
     op.create_index(
+        op.f("ix_shoots_user_id_pace_changed_at"),
+        "shoots",
+        ["user_id", "pace_changed_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_shoots_user_id_updated_at_id"),
         "shoots",
         ["user_id", "updated_at", "id"],
@@ -777,6 +783,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_assets_shoot_id"), table_name="assets")
     op.drop_table("assets")
     op.drop_index(op.f("ix_shoots_user_id_updated_at_id"), table_name="shoots")
+    op.drop_index(op.f("ix_shoots_user_id_pace_changed_at"), table_name="shoots")
     op.drop_index(op.f("ix_shoots_user_id"), table_name="shoots")
     op.drop_index(op.f("ix_shoots_idea_id"), table_name="shoots")
     op.drop_index(op.f("ix_shoots_chunks_used_at"), table_name="shoots")
