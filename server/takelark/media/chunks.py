@@ -93,16 +93,20 @@ def add_video(
 
 
 def add_animation(graph: FilterGraph, layer: Layer, path: Path, info: MediaInfo) -> LayerInput:
-    """Loop a GIF. Loops that end before the chunk are skipped by shifting the timestamps."""
+    """Decode only the loops of a GIF that the chunk shows."""
+    first_frame, last_frame = layer.frames[0].source_frame, layer.frames[-1].source_frame
     duration_ms = info.duration_ms or 1
-    skipped_ms = layer.frames[0].source_frame * 1000 // FRAME_RATE // duration_ms * duration_ms
-    read_ms = (layer.frames[-1].source_frame + 1) * 1000 // FRAME_RATE - skipped_ms
-    label = graph.add_input(["-stream_loop", read_ms // duration_ms, *build_input_arguments(path)])
-    shift_filter = f"setpts=PTS+round({skipped_ms}/1000/TB)"
-    hold_filter = build_hold_filter(layer.frames[-1].source_frame)
-    return LayerInput(
-        graph.add_chain([label], shift_filter, CONSTANT_RATE_FILTER, hold_filter), info
+    first_loop, last_loop = (
+        frame * 1000 // FRAME_RATE // duration_ms for frame in (first_frame, last_frame + 1)
     )
+    label = graph.add_input(["-stream_loop", last_loop - first_loop, *build_input_arguments(path)])
+    # Each loop is timed from its own first frame, because FFmpeg 5 drops the last frame's delay.
+    timing_filter = (
+        f"setpts='if(not(mod(N,{info.animation_frame_count})),st(0,PTS));PTS-ld(0)"
+        f"+round(({first_loop}+trunc(N/{info.animation_frame_count}))*{duration_ms}/1000/TB)'"
+    )
+    filters = (timing_filter, CONSTANT_RATE_FILTER, build_hold_filter(last_frame))
+    return LayerInput(graph.add_chain([label], *filters), info)
 
 
 def add_photo(

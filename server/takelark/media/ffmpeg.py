@@ -26,19 +26,23 @@ ALLOWED_DECODERS = (
     "png,mov_text,cc_dec,srt,subrip,ssa,ass,webvtt"
 )
 
-# The shell starts a watchdog and then becomes the command. The watchdog blocks on a pipe that only
-# this process can write to, and kills the process group at EOF: that is, even after a SIGKILL here.
+# The shell runs the command beside a watchdog. The watchdog blocks on a pipe that only this process
+# can write to, and kills the process group at EOF, which even a SIGKILL of this process causes.
 # macOS rejects the memory limit.
 SUPERVISOR_SCRIPT = f"""
 ulimit -d {MEMORY_LIMIT_KB} 2>/dev/null
 exec 3<&0
 (read -r line <&3; kill -s KILL 0) >/dev/null 2>&1 &
-exec "$@" </dev/null 3<&-
+"$@" </dev/null 3<&-
+exit_code=$?
+kill -s KILL $!
+wait $! 2>/dev/null
+exit $exit_code
 """
 
 SYSTEM_ERROR_CODES = (errno.ENOSPC, errno.EDQUOT, errno.EROFS, errno.EMFILE, errno.ENOENT)
-# The shell could not start the command (126, 127), or FFmpeg handled a signal (123, 255).
-INTERRUPTED_EXIT_CODES = (123, 126, 127, 255)
+# The command could not start (126, 127), was killed (137, 143) or handled a signal (123, 255).
+INTERRUPTED_EXIT_CODES = (123, 126, 127, 137, 143, 255)
 
 
 def build_input_arguments(path: Path) -> list[str]:

@@ -25,7 +25,9 @@ class MediaInfo(Schema):
     duration_ms: int | None = None
     # Whether the first frame has a pixel that is not opaque.
     has_alpha: bool = False
+    # Only a GIF counts as animated.
     is_animated: bool = False
+    animation_frame_count: int = 1
     # The three audio fields are None without an audio track.
     audio_stream_index: int | None = None
     audio_peak_db: float | None = None

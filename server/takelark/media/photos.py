@@ -1,5 +1,6 @@
 """Reads photos with Pillow: upright, in sRGB, with their transparency and without metadata."""
 
+import struct
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -7,6 +8,7 @@ from io import BytesIO
 from pathlib import Path
 
 from PIL import Image, ImageCms, ImageOps
+from PIL.GifImagePlugin import GifImageFile
 from pillow_heif import register_heif_opener
 
 from takelark.media.errors import MediaError
@@ -17,6 +19,15 @@ PHOTO_FORMATS = ("JPEG", "PNG", "GIF", "WEBP", "AVIF", "HEIF")
 CONVERTED_EDGE_PX = 4096
 EXIF_ORIENTATION_TAG = 0x0112
 TRANSPOSED_EXIF_ORIENTATIONS = (5, 6, 7, 8)
+DECODER_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    IndexError,
+    struct.error,
+)
 DAMAGED_PHOTO_MESSAGE = "This photo is damaged or incomplete. Try the original file."
 PIXEL_LIMIT_MESSAGE = "This photo is larger than 210 megapixels. Choose a smaller one."
 
@@ -46,7 +57,7 @@ def open_photo(path: Path) -> Iterator[Image.Image]:
             yield image
     except Image.DecompressionBombError as error:
         raise MediaError(PIXEL_LIMIT_MESSAGE) from error
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except DECODER_ERRORS as error:
         # Pillow's decoders raise OSError too, but without an errno.
         if isinstance(error, OSError) and error.errno is not None:
             raise
@@ -61,13 +72,16 @@ def probe_photo(path: Path, mime: str) -> MediaInfo:
         image.load()
         if image.getexif().get(EXIF_ORIENTATION_TAG) in TRANSPOSED_EXIF_ORIENTATIONS:
             width, height = height, width
+        has_alpha = has_transparent_pixel(image)
+        frame_count = image.n_frames if isinstance(image, GifImageFile) else 1
         return MediaInfo(
             kind="photo",
             mime=mime,
             width=width,
             height=height,
-            has_alpha=has_transparent_pixel(image),
-            is_animated=image.format == "GIF" and getattr(image, "is_animated", False),
+            has_alpha=has_alpha,
+            is_animated=frame_count > 1,
+            animation_frame_count=frame_count,
         )
 
 

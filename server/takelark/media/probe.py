@@ -69,5 +69,5 @@ def describe_video_failure(log: str) -> str:
 def add_animation_duration(path: Path, info: MediaInfo) -> MediaInfo:
     if info.width * info.height > MAX_ANIMATION_PIXEL_COUNT:
         raise MediaError("This GIF is larger than 4K. Choose a smaller one.")
-    packets = scan_packets(path, stream_index=0, origin_seconds=0)
+    packets = scan_packets(path, video_stream_index=0, origin_seconds=0)
     return info.model_copy(update={"duration_ms": packets.end_ms})

@@ -23,11 +23,15 @@ HEADER_TIMEOUT_SECONDS = 30
 SCAN_TIMEOUT_SECONDS = 120
 # A recording that is stopped at the limit ends a few frames after it.
 DURATION_TOLERANCE_MS = 500
-# Slightly more than the longest video at 240 fps.
-MAX_PACKET_COUNT = 300_000
+# Enough for the longest video at 240 fps, with its audio and metadata tracks.
+MAX_PACKET_COUNT = 1_000_000
 MIN_KEYFRAME_GAP_MS = 300
 RESOLUTION_LIMIT_MESSAGE = "This video is larger than 8K. Export it at a lower resolution."
 DURATION_LIMIT_MESSAGE = "This video is longer than 20 minutes. Trim it and try again."
+PACKET_PATTERN = re.compile(
+    rb"packet,(?P<stream>\d+),(?P<time>-?[\d.]+),((?P<duration>[\d.]+)|N/A),(?P<keyframe>K?)"
+)
+TRUNCATION_PATTERN = re.compile(rb"partial file|File ended prematurely")
 HDR_TRANSFERS: dict[str, Literal["hlg", "pq"]] = {"arib-std-b67": "hlg", "smpte2084": "pq"}
 
 
@@ -175,28 +179,28 @@ def get_color_matrix(video: Stream) -> Literal["bt601", "bt709", "bt2020"]:
     return "bt709" if video.color_space == "bt709" or is_high_definition else "bt601"
 
 
-def scan_packets(path: Path, stream_index: int, origin_seconds: float) -> PacketSummary:
-    """Read every packet of one stream without decoding. Times count from `origin_seconds`."""
+def scan_packets(path: Path, video_stream_index: int, origin_seconds: float) -> PacketSummary:
+    """Read every packet without decoding it. Times count from `origin_seconds`."""
     process = run_ffprobe(
         [
-            *("-select_streams", stream_index, "-read_intervals", f"%+#{MAX_PACKET_COUNT}"),
-            *("-show_entries", "packet=pts_time,duration_time,flags", "-of", "csv=p=0"),
-            *("-nofind_stream_info", *build_input_arguments(path)),
+            *("-show_entries", "packet=stream_index,pts_time,duration_time,flags"),
+            *("-read_intervals", f"%+#{MAX_PACKET_COUNT}", "-of", "csv", "-nofind_stream_info"),
+            *build_input_arguments(path),
         ],
         timeout_seconds=SCAN_TIMEOUT_SECONDS,
     )
-    packets = re.findall(rb"^(-?[\d.]+),(?:([\d.]+)|N/A),(K?)", process.stdout, re.MULTILINE)
-    if not packets or re.search(rb"partial file|File ended prematurely", process.stderr):
-        raise MediaError(DAMAGED_VIDEO_MESSAGE)
-    if len(packets) == MAX_PACKET_COUNT:
+    if process.stdout.count(b"packet,") == MAX_PACKET_COUNT:
         raise MediaError(DURATION_LIMIT_MESSAGE)
 
-    end_ms = 1
+    end_ms = 0
     keyframe_times_ms = [0]
-    for start_seconds, duration_seconds, keyframe_flag in packets:
-        start_ms = math.ceil((float(start_seconds) - origin_seconds) * 1000)
-        end_ms = max(end_ms, start_ms + round(float(duration_seconds or 0) * 1000))
-        if keyframe_flag and start_ms >= keyframe_times_ms[-1] + MIN_KEYFRAME_GAP_MS:
+    for packet in PACKET_PATTERN.finditer(process.stdout):
+        start_ms = math.ceil((float(packet["time"]) - origin_seconds) * 1000)
+        end_ms = max(end_ms, start_ms + round(float(packet["duration"] or 0) * 1000))
+        is_keyframe = packet["keyframe"] and int(packet["stream"]) == video_stream_index
+        if is_keyframe and start_ms >= keyframe_times_ms[-1] + MIN_KEYFRAME_GAP_MS:
             keyframe_times_ms.append(start_ms)
+    if end_ms == 0 or TRUNCATION_PATTERN.search(process.stderr):
+        raise MediaError(DAMAGED_VIDEO_MESSAGE)
     check_duration(end_ms)
     return PacketSummary(end_ms, tuple(keyframe_times_ms))
