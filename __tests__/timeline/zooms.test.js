@@ -16,6 +16,7 @@ import {
   applyOperations,
   createAsset,
   createInputs,
+  createWords,
   deleteWords,
   listRanges,
 } from '../support/timelineFixtures';
@@ -106,6 +107,23 @@ test('a zoom whose end moves before its start stops at the next cut', () => {
   );
 
   expect(listRanges(zooms)).toEqual([[84, 96]]);
+});
+
+test('a zoom stays with its line when a new take replaces the line', () => {
+  const line = {text: 'We bake every morning.', attemptGroupId: 'line'};
+  const {edit} = applyOperations(
+    createInputs({sentences: [line]}),
+    ...addZoomAt(12, 24),
+  );
+  const inputs = createInputs({
+    assets: [createAsset('take'), createAsset('second')],
+    words: [
+      ...createWords('take', [{...line, cutReason: 'retake'}]),
+      ...createWords('second', [line]),
+    ],
+  });
+
+  expect(listRanges(composeEdit({...inputs, edit}).zooms)).toEqual([[12, 36]]);
 });
 
 test('a moved zoom stops at its neighbour and keeps its length', () => {

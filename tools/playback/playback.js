@@ -138,6 +138,7 @@ export const createPlayback = () => {
           ? remapFrame(state.frame, timeline, newTimeline)
           : state.frame;
       timeline = newTimeline;
+      state = {...state, isPlaying: state.isPlaying && timeline !== null};
       seek(frame);
     },
   };

@@ -1,4 +1,5 @@
 import {FRAME_RATE, MAX_FRAME_COUNT} from '../../constants/video';
+import {redirectAnchors} from './attempts';
 import {placeBroll} from './broll';
 import {clamp, getEndFrame, isPhoto} from './frames';
 import {createBrandKit} from './graphics/brandKit';
@@ -56,8 +57,14 @@ export const composeEdit = (
   );
   const words = [].concat(...sentences.map(sentence => sentence.words));
   const mainTrack = buildMainTrack(words, mainAssets, edit);
-  const zooms = placeZooms(mainTrack, edit.zooms);
-  const broll = placeBroll(mainTrack, edit, brollAssets, shoot.shotList);
+  const redirectedEdit = redirectAnchors(edit, sentences);
+  const zooms = placeZooms(mainTrack, redirectedEdit.zooms);
+  const broll = placeBroll(
+    mainTrack,
+    redirectedEdit,
+    brollAssets,
+    shoot.shotList,
+  );
   const frameCount = Math.max(
     mainTrack.mainFrameCount,
     ...broll.map(getEndFrame),

@@ -1,4 +1,3 @@
-import {convertMsToFrames} from './frames';
 import {normalizeText, truncateText} from './graphics/text';
 import {groupAttempts} from './sentences';
 
@@ -33,58 +32,14 @@ export const listKeptFillers = composition =>
 export const removeFillers = composition =>
   setWordsDeleted(composition.edit, getIds(listKeptFillers(composition)), true);
 
-const getSourceRange = ({words}) => ({
-  assetId: words[0].assetId,
-  firstFrame: convertMsToFrames(words[0].cutStartMs),
-  lastFrame: convertMsToFrames(words[words.length - 1].cutEndMs) - 1,
-});
-
-/** Moves the anchors inside one sentence to the same relative time in another. */
-const transferAnchors = (edit, fromSentence, toSentence) => {
-  const from = getSourceRange(fromSentence);
-  const to = getSourceRange(toSentence);
-  const transferAnchor = anchor => {
-    const progress =
-      (anchor.sourceFrame - from.firstFrame) /
-      (from.lastFrame - from.firstFrame);
-    return anchor.assetId === from.assetId && progress >= 0 && progress <= 1
-      ? {
-          assetId: to.assetId,
-          sourceFrame:
-            to.firstFrame +
-            Math.round(progress * (to.lastFrame - to.firstFrame)),
-        }
-      : anchor;
-  };
-  return {
-    ...edit,
-    broll: edit.broll.map(entry => ({
-      ...entry,
-      anchor: transferAnchor(entry.anchor),
-    })),
-    zooms: edit.zooms.map(zoom => ({
-      ...zoom,
-      firstAnchor: transferAnchor(zoom.firstAnchor),
-      lastAnchor: transferAnchor(zoom.lastAnchor),
-    })),
-  };
-};
-
-/** Plays this attempt at its line instead of the others. Zooms and b-roll stay with the line. */
+/** Plays this attempt at its line instead of the others. */
 export const selectAttempt = ({edit, sentences}, sentenceId) => {
   const selected = sentences.find(sentence => sentence.id === sentenceId);
-  return groupAttempts(sentences)
-    .find(group => group.includes(selected))
-    .filter(attempt => attempt !== selected)
-    .reduce(
-      (result, attempt) =>
-        transferAnchors(
-          setWordsDeleted(result, getIds(attempt.words), true),
-          attempt,
-          selected,
-        ),
-      setWordsDeleted(edit, getIds(selected.words), false),
-    );
+  const lineWords = groupAttempts(sentences)
+    .find(attempts => attempts.includes(selected))
+    .flatMap(attempt => attempt.words);
+  const editWithoutLine = setWordsDeleted(edit, getIds(lineWords), true);
+  return setWordsDeleted(editWithoutLine, getIds(selected.words), false);
 };
 
 /** `direction` is -1 for earlier or 1 for later. At either end, the Edit is returned unchanged. */
