@@ -57,7 +57,7 @@ const Ideas = () => {
         }
         action={
           isWritingAvailable && {
-            title: generation.appendCost('Generate ideas'),
+            title: generation.appendCost('Get ideas'),
             icon: 'sparkles',
             onPress: generateIdeas,
           }

@@ -76,7 +76,7 @@ const Settings = ({navigation}) => {
           <SettingsTile
             icon="person-circle-outline"
             title="Account"
-            detail="Email, delete account"
+            detail="View or delete"
             onPress={() => navigation.navigate('Account')}
           />
         </View>

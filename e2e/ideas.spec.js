@@ -23,7 +23,7 @@ test('acceptance check 2: script generation', async ({page, owner}) => {
   await page.goto('/ideas');
   await expect(page.getByText('No ideas yet')).toBeVisible();
   await captureScreen(page, 'ideas-empty');
-  await getButton(page, 'Generate ideas · 1 credit').click();
+  await getButton(page, 'Get ideas · 1 credit').click();
   await expect(getButton(page, '4 credits')).toBeVisible();
   await expect(getButton(page, 'Generate more')).toBeEnabled();
   await captureScreen(page, 'ideas');

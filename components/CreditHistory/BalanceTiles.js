@@ -25,7 +25,7 @@ const BalanceTiles = () => {
         />
       </View>
       <AppText variant="detail" color="textMuted" isCentered>
-        Plan credits are spent first. Pack credits never expire.
+        {'Plan credits are spent first.\nPack credits never expire.'}
       </AppText>
     </View>
   );

@@ -22,7 +22,7 @@ const IdeaFields = ({control}) => (
       name="summary"
       label="Points to make"
       hint="Optional"
-      placeholder="Facts, prices or a story that the script should use"
+      placeholder="Facts, prices or a story to include"
       maxLength={LIMITS.summary.maxLength}
       multiline
     />

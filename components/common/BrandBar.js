@@ -10,6 +10,9 @@ import BrandAvatar from './BrandAvatar';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+// A full stop after a short word, as in "St. Ives", ends no sentence.
+const SENTENCE_END = /(?<=\S{4})\.(?:\s|$)|\n/;
+
 const CreditBadge = () => {
   const navigation = useNavigation();
   const credits = useCredits().data;
@@ -42,6 +45,7 @@ const BrandBar = () => {
   if (!brand) {
     return null;
   }
+  const [tagline] = brand.description.split(SENTENCE_END);
   return (
     <View style={styles.bar}>
       <BrandAvatar brand={brand} />
@@ -49,13 +53,13 @@ const BrandBar = () => {
         <AppText variant="heading" numberOfLines={1}>
           {brand.name}
         </AppText>
-        {Boolean(brand.description) && (
+        {Boolean(tagline) && (
           <AppText
             variant="detail"
             color="textMuted"
             numberOfLines={1}
             style={styles.description}>
-            {brand.description}
+            {tagline}
           </AppText>
         )}
       </View>

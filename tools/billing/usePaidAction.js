@@ -35,7 +35,7 @@ export const usePaidAction = action => {
       refetchCredits();
       return result;
     } catch (error) {
-      if (error.code !== 'insufficient_credits') {
+      if (error.code !== 'insufficient_credits' || !navigation.isFocused()) {
         throw error;
       }
     }

@@ -10,6 +10,9 @@ from takelark.integrations.writing.interface import ScriptLine, count_words
 MIN_WORD_COUNT = 62
 MAX_SUMMARY_WORD_COUNT = 70
 QUESTION_WORD_PATTERN = re.compile(r"(?:why|how|what|where|when|who)\b", re.IGNORECASE)
+DIRECT_QUESTION_PATTERN = re.compile(
+    r"(?:(?:wh\w+|how(?: long| much| often)?) )?(?:do|does|is|are|can|should) ", re.I
+)
 STATEMENT_PATTERN = re.compile(
     r"(?:we|i|you|it|this|stop|meet|don['’]t|never|try|come|watch)\b|.*\b(?:is|are)\b", re.I
 )
@@ -37,6 +40,8 @@ def _write_hook(title: str) -> str:
     if title.endswith(("?", "!")):
         return capitalize_start(title)
     phrase = title.rstrip(".")
+    if DIRECT_QUESTION_PATTERN.match(phrase):
+        return f"{capitalize_start(phrase)}?"
     if QUESTION_WORD_PATTERN.match(phrase):
         return f"Ever wondered {lowercase_start(phrase)}?"
     if STATEMENT_PATTERN.match(phrase):
