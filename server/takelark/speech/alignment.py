@@ -20,6 +20,7 @@ OPTIONAL_FILLERS = ("um", "uh")
 FILLER_PENALTY = 25
 # A path with a larger penalty could fall outside the decoder's beams.
 MAX_PENALTY = 80
+FAILED_ALIGNMENT_SCORE = -6.0
 SEARCH_NAME = "utterance"
 
 Transition = tuple[int, int, float] | tuple[int, int, float, str]
@@ -44,8 +45,8 @@ class TimedToken:
     start_ms: int
     end_ms: int
     is_written: bool = False
-    # Log-likelihood per frame, relative to the best state: 0 is a perfect fit. None if not aligned.
-    score: float | None = None
+    # Log-likelihood per frame, relative to the best state: 0 is a perfect fit.
+    score: float = FAILED_ALIGNMENT_SCORE
 
 
 class Aligner:
@@ -55,8 +56,6 @@ class Aligner:
         self.decoder = Decoder(
             lm=None,
             bestpath=False,
-            # Scores every state in every frame, so that scores compare across grammars.
-            compallsen=True,
             beam=1e-120,
             pbeam=1e-120,
             wbeam=1e-100,

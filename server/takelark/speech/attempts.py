@@ -89,11 +89,10 @@ def _keep_last_complete_attempt(attempts: Sequence[Attempt], sentence: ScriptSen
 
     kept_attempt = next(filter(is_complete, reversed(attempts)))
     for attempt in attempts:
-        words = [word for reading in attempt for word in reading.words]
-        for word in words:
-            word.attempt_group_id = attempts[0][0].words[0].id
-        if attempt is not kept_attempt:
-            cut_words(words, "retake" if is_complete(attempt) else "false_start")
+        for reading in attempt:
+            reading.words[0].attempt_group_id = attempts[0][0].words[0].id
+            if attempt is not kept_attempt:
+                cut_words(reading.words, "retake" if is_complete(attempt) else "false_start")
 
 
 def _cut_trailing_false_start(passages: Sequence[Passage]) -> None:

@@ -5,7 +5,7 @@ slot, in which the recognised tokens compete with the script's.
 """
 
 from collections.abc import Sequence
-from itertools import islice
+from itertools import islice, product
 
 from rapidfuzz.distance import LCSseq
 
@@ -13,11 +13,13 @@ from takelark.speech.alignment import Candidate, Slot
 from takelark.speech.matching import Match, match_script
 from takelark.speech.respelling import index_spellings, is_inside_number, respell_tokens
 from takelark.speech.script import Script
-from takelark.speech.tokens import is_filler, is_number, join_keys, strip_punctuation
+from takelark.speech.tokens import is_filler, join_keys, list_number_word_sets, strip_punctuation
 
 # Recognised text that resembles the script is more likely an error than a deviation.
 DEVIATION_PENALTY = 6
 PENALTY_PER_SHARED_LETTER = 8
+# A longer gap is an ad-lib.
+MAX_GAP_TOKEN_COUNT = 10
 # How many more tokens than were recognised the script may supply in one gap.
 MAX_EXTRA_TOKEN_COUNT = 2
 # The longest sentence ending or opening that is offered beside a pause or a jump.
@@ -69,21 +71,25 @@ def _find_anchors(tokens: Sequence[str], matches: Sequence[Match | None]) -> dic
 def _build_gap_slots(
     recognized: Sequence[str], left_anchor: int | None, right_anchor: int | None, script: Script
 ) -> list[Slot]:
+    recognized_slots = [[Candidate([token])] for token in recognized]
+    if len(recognized) > MAX_GAP_TOKEN_COUNT:
+        return recognized_slots
     max_token_count = len(recognized) + MAX_EXTRA_TOKEN_COUNT
     phrases = _list_script_phrases(left_anchor, right_anchor, max_token_count, script)
-    if not phrases or not (recognized or any(phrases)):
-        return [[Candidate([token])] for token in recognized]
-    if any(map(is_filler, recognized)) and not any(phrases):
-        return [[Candidate([token])] for token in recognized]
-    advantages = [_get_script_advantage(recognized, phrase) for phrase in phrases]
-    best_advantage = max(0, *advantages)
-    return [
-        [Candidate(recognized, best_advantage)]
-        + [
-            Candidate(phrase, best_advantage - advantage, is_written=True)
-            for phrase, advantage in zip(phrases, advantages, strict=True)
-        ]
+    offers = [
+        (phrase, advantage)
+        for phrase in phrases
+        if (advantage := _get_script_advantage(recognized, phrase)) is not None
     ]
+    has_script_tokens = any(phrase for phrase, _ in offers)
+    if not offers or (not has_script_tokens and all(map(is_filler, recognized))):
+        return recognized_slots
+    best_advantage = max(advantage for _, advantage in offers)
+    script_candidates = [
+        Candidate(phrase, best_advantage - advantage, is_written=True)
+        for phrase, advantage in offers
+    ]
+    return [[Candidate(recognized, best_advantage), *script_candidates]]
 
 
 def _list_script_phrases(
@@ -112,9 +118,13 @@ def _list_script_phrases(
     return [phrase for phrase in phrases if len(phrase) <= max_token_count]
 
 
-def _get_script_advantage(recognized: Sequence[str], phrase: Sequence[str]) -> float:
-    """Returns log10 of the prior odds that `phrase` was said where `recognized` was written."""
-    if any(map(is_number, recognized)) and any(map(is_number, phrase)):
-        return 0
+def _get_script_advantage(recognized: Sequence[str], phrase: Sequence[str]) -> float | None:
+    """Returns log10 of the prior odds that `phrase` was said where `recognized` was written.
+
+    Returns None for another number, because the aligner cannot tell "fifty" from "fifteen".
+    """
+    pairs = list(product(list_number_word_sets(recognized), list_number_word_sets(phrase)))
+    if pairs and not any(spoken == written for spoken, written in pairs):
+        return 0 if any(spoken < written for spoken, written in pairs) else None
     shared_letter_count = LCSseq.similarity(join_keys(recognized), join_keys(phrase))
     return DEVIATION_PENALTY + PENALTY_PER_SHARED_LETTER * shared_letter_count

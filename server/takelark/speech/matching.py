@@ -1,6 +1,6 @@
 """Matches spoken tokens to the script by edit distance, with jumps for retakes and skips."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from enum import IntEnum
 
@@ -18,7 +18,7 @@ DELETION_COST = 0.8
 MIN_SUBSTITUTION_COST = 0.3
 MAX_SUBSTITUTION_COST = 1.2
 JUMP_COST = 0.7
-MID_SENTENCE_JUMP_COST = 1.2
+MID_SENTENCE_JUMP_COST = 0.8
 NO_PAUSE_JUMP_COST = 0.8
 # Breaks ties between identical sentences in favour of the nearest.
 JUMP_COST_PER_TOKEN = 1e-5
@@ -81,23 +81,32 @@ def _fill_table(
 
     def keep_cheaper(row: int, candidate_costs: NDArray[np.float64], operation: Operation) -> None:
         is_cheaper = candidate_costs < costs - ROUNDING_TOLERANCE
-        costs[is_cheaper] = candidate_costs[is_cheaper]
-        operations[row, is_cheaper] = operation
+        np.copyto(costs, candidate_costs, where=is_cheaper)
+        np.copyto(operations[row], operation.value, where=is_cheaper)
 
-    for row, key in enumerate(keys):
+    for row, substitution_costs in enumerate(_iterate_substitution_costs(keys, script_keys)):
         departure_cost = costs.min() + (0 if has_pause_before[row] else NO_PAUSE_JUMP_COST)
         distance_costs = np.abs(columns - best_columns[row]) * JUMP_COST_PER_TOKEN
         keep_cheaper(row, departure_cost + jump_costs + distance_costs, Operation.JUMP)
         after_deletion = np.minimum.accumulate(costs - deletion_costs) + deletion_costs
         keep_cheaper(row, after_deletion, Operation.DELETE)
-        after_substitution = costs[:-1] + _get_substitution_costs(key, script_keys)
+        after_substitution = costs[:-1] + substitution_costs
         costs += INSERTION_COST
         keep_cheaper(row + 1, np.append(np.inf, after_substitution), Operation.SUBSTITUTE)
         best_columns.append(int(costs.argmin()))
     return operations, best_columns
 
 
-def _get_substitution_costs(key: str, script_keys: list[str]) -> NDArray[np.float64]:
-    distances = cdist([key], script_keys, scorer=Indel.normalized_distance)[0]
+def _iterate_substitution_costs(
+    keys: list[str], script_keys: list[str]
+) -> Iterator[NDArray[np.float32]]:
+    """Yields one row of costs per key. Each distinct pair of keys is compared once."""
+    unique_keys, rows = np.unique(keys, return_inverse=True)
+    unique_script_keys, columns = np.unique(script_keys, return_inverse=True)
+    distances = cdist(
+        unique_keys.tolist(), unique_script_keys.tolist(), scorer=Indel.normalized_distance
+    )
     costs = MIN_SUBSTITUTION_COST + distances * (MAX_SUBSTITUTION_COST - MIN_SUBSTITUTION_COST)
-    return np.where(distances == 0, 0.0, costs)
+    costs[distances == 0] = 0
+    for row in rows:
+        yield costs[row].take(columns)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from takelark.speech.matching import Match
 from takelark.speech.script import ScriptSentence
@@ -31,10 +32,10 @@ class TakeWord:
     pause_before_ms: float
     match: Match | None = None
     cut_reason: CutReason | None = None
+    # Set on the first word of each attempt.
     attempt_group_id: str | None = None
-    is_attempt_start: bool = False
 
-    @property
+    @cached_property
     def key(self) -> str:
         """Empty for fillers and unrecognised speech, which comparisons skip."""
         return "" if self.word.is_filler else get_key(self.word.text)
@@ -48,7 +49,11 @@ class Passage:
 
     @property
     def script_indexes(self) -> list[int]:
-        return [word.match.script_index for word in self.words if word.match]
+        """The tokens of the sentence that the words match, in ascending order."""
+        if not self.sentence:
+            return []
+        indexes = {word.match.script_index for word in self.words if word.match}
+        return sorted(indexes & set(range(self.sentence.start_index, self.sentence.end_index)))
 
 
 def list_word_keys(words: Sequence[TakeWord]) -> list[str]:

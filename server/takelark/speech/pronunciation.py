@@ -9,6 +9,7 @@ from takelark.speech.spoken_forms import combine_variants, list_spoken_forms
 
 MAX_PRONUNCIATION_COUNT = 32
 MIN_SUBWORD_LENGTH = 4
+MAX_COMPOUND_COUNT = 4
 MAX_ACRONYM_LENGTH = 5
 
 # A consonant and a silent final "e" lengthen the vowel before them.
@@ -46,28 +47,36 @@ def _list_word_variants(decoder: Decoder, word: str, is_uppercase: bool) -> list
     letters = word.replace("'", "")
     may_be_acronym = len(letters) <= MAX_ACRONYM_LENGTH and (is_uppercase or not variants)
     if not variants:
-        variants.append(_guess_phones(decoder, letters))
+        variants = _guess_variants(decoder, letters)
     if may_be_acronym:
         variants.append(" ".join(decoder.lookup_word(f"{letter}.") for letter in letters))
     return variants
 
 
-def _guess_phones(decoder: Decoder, letters: str) -> str:
+def _guess_variants(decoder: Decoder, letters: str) -> list[str]:
+    """Reads an unknown word as two parts, of which one or both are known, and by rule alone."""
+    compounds = []
+    for index in range(1, len(letters)):
+        parts = (letters[:index], letters[index:])
+        known = {
+            part: decoder.lookup_word(part) for part in parts if len(part) >= MIN_SUBWORD_LENGTH
+        }
+        if known_letter_count := sum(len(part) for part in parts if known.get(part)):
+            phones = " ".join(known.get(part) or _apply_spelling_rules(part) for part in parts)
+            compounds.append((known_letter_count, phones))
+    best_compounds = sorted(compounds, reverse=True)[:MAX_COMPOUND_COUNT]
+    return [*(phones for _, phones in best_compounds), _apply_spelling_rules(letters)]
+
+
+def _apply_spelling_rules(letters: str) -> str:
     phones = []
     index = 0
     while index < len(letters):
-        next_phones, index = _read_next_phones(decoder, letters, index)
-        phones += next_phones.split()
+        match, rule_phones = next(
+            (match, rule_phones)
+            for pattern, rule_phones in SPELLING_RULES
+            if (match := pattern.match(letters, index))
+        )
+        phones += rule_phones.split()
+        index = match.end()
     return " ".join(phones)
-
-
-def _read_next_phones(decoder: Decoder, letters: str, start_index: int) -> tuple[str, int]:
-    """Returns the phones and end index of the longest dictionary word, or else of one rule."""
-    for end_index in range(len(letters), start_index + MIN_SUBWORD_LENGTH - 1, -1):
-        if phones := decoder.lookup_word(letters[start_index:end_index]):
-            return phones, end_index
-    return next(
-        (phones, match.end())
-        for pattern, phones in SPELLING_RULES
-        if (match := pattern.match(letters, start_index))
-    )

@@ -1,43 +1,175 @@
 """Finds retakes and false starts without a script, by comparing neighbouring phrases."""
 
-from collections.abc import Sequence
+from bisect import bisect_left
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from difflib import SequenceMatcher
+from itertools import accumulate
 
 from rapidfuzz.distance import Indel
 
-from takelark.speech.passages import PAUSE_MS, TakeWord, cut_words, list_word_keys
+from takelark.speech.passages import (
+    PAUSE_MS,
+    TakeWord,
+    cut_words,
+    is_restart_remark,
+    list_word_keys,
+)
 from takelark.speech.tokens import is_sentence_end, strip_punctuation
+from takelark.speech.words import CutReason
 
-MIN_SIMILARITY = 0.8
-MIN_PHRASE_WORD_COUNT = 2
+MIN_SIMILARITY = 0.75
 MAX_PHRASE_WORD_COUNT = 60
+# By word count, the pause after a short phrase that tells a restart from "very, very".
+MIN_RESTART_PAUSES_MS = {1: 500, 2: PAUSE_MS}
+MIN_TRAILING_WORD_COUNT = 3
+# Phrases up to this long that clearly differ in a word are parallel on purpose.
+MAX_PARALLEL_WORD_COUNT = 14
+MAX_CONTRAST_SIMILARITY = 0.7
+MIN_CONTRAST_LETTER_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Repeat:
+    # Indexes into the searched words. `removed` includes a remark such as "sorry".
+    removed: range
+    kept: range
+    reason: CutReason
+    # Grows with matching letters and falls with differing ones, so the best bounds score highest.
+    score: float
 
 
 def cut_repeats(words: Sequence[TakeWord]) -> None:
-    """Cuts each phrase that the words after it say again."""
-    boundaries = [index for index in range(len(words)) if _is_phrase_start(words, index)]
-    for start_index in boundaries:
-        if words[start_index].cut_reason:
-            continue
-        for end_index in boundaries:
-            if not 0 < end_index - start_index <= MAX_PHRASE_WORD_COUNT:
+    """Cuts in rounds, because removing one attempt makes neighbours of those around it."""
+    while True:
+        indexes = [index for index, word in enumerate(words) if word.key and not word.cut_reason]
+        repeats = _select_disjoint(RepeatFinder([words[i] for i in indexes]).find_repeats())
+        if not repeats:
+            return
+        for repeat in repeats:
+            removed = words[indexes[repeat.removed.start] : indexes[repeat.removed[-1]] + 1]
+            cut_words(removed, repeat.reason)
+            _group_attempts(words, removed[0], words[indexes[repeat.kept.start]])
+
+
+def _select_disjoint(repeats: Iterator[Repeat]) -> list[Repeat]:
+    selected = []
+    used_indexes: set[int] = set()
+    for repeat in sorted(repeats, key=lambda repeat: -repeat.score):
+        indexes = {*repeat.removed, *repeat.kept}
+        if used_indexes.isdisjoint(indexes):
+            used_indexes |= indexes
+            selected.append(repeat)
+    return selected
+
+
+def _group_attempts(words: Sequence[TakeWord], removed: TakeWord, kept: TakeWord) -> None:
+    """Gives the first words of two attempts one group id, merging their existing groups."""
+    kept.attempt_group_id = kept.attempt_group_id or kept.id
+    removed.attempt_group_id = merged_id = removed.attempt_group_id or removed.id
+    for word in words:
+        if word.attempt_group_id == merged_id:
+            word.attempt_group_id = kept.attempt_group_id
+
+
+class RepeatFinder:
+    def __init__(self, words: Sequence[TakeWord]) -> None:
+        self._words = words
+        self._keys = list_word_keys(words)
+        self._letters = "".join(self._keys)
+        self._letter_offsets = [0, *accumulate(map(len, self._keys))]
+        self._boundaries = [i for i in range(len(words) + 1) if self._is_phrase_boundary(i)]
+
+    def find_repeats(self) -> Iterator[Repeat]:
+        for position, start_index in enumerate(self._boundaries):
+            limit = bisect_left(self._boundaries, start_index + MAX_PHRASE_WORD_COUNT)
+            for end_position in range(position + 1, limit):
+                phrase = range(start_index, self._boundaries[end_position])
+                yield from self._find_restarts(phrase, self._boundaries[end_position:limit])
+                yield from self._find_trailing_false_start(phrase)
+
+    def _find_restarts(self, phrase: range, restart_indexes: Sequence[int]) -> Iterator[Repeat]:
+        """Finds `phrase` said again, directly after it or after a remark such as "sorry"."""
+        for index in restart_indexes:
+            if index == len(self._words) or not (result := self._match_phrase(phrase, index)):
                 continue
-            phrase = words[start_index:end_index]
-            repeat = words[end_index : end_index + len(phrase)]
-            keys = list_word_keys(phrase)
-            similarity = Indel.normalized_similarity("".join(keys), "".join(list_word_keys(repeat)))
-            if len(keys) >= MIN_PHRASE_WORD_COUNT and similarity >= MIN_SIMILARITY:
-                is_complete = is_sentence_end(repeat[-1].word.text)
-                cut_words(phrase, "retake" if is_complete else "false_start")
-                phrase[0].is_attempt_start = repeat[0].is_attempt_start = True
-                group_id = phrase[0].attempt_group_id or phrase[0].id
-                phrase[0].attempt_group_id = repeat[0].attempt_group_id = group_id
-                break
+            kept, score = result
+            is_next = index == phrase.stop or is_restart_remark(self._words[phrase.stop : index])
+            min_pause_ms = MIN_RESTART_PAUSES_MS.get(len(phrase), 0)
+            if is_next and self._words[index].pause_before_ms >= min_pause_ms:
+                is_complete = self._is_sentence_boundary(kept.stop)
+                reason: CutReason = "retake" if is_complete else "false_start"
+                yield Repeat(range(phrase.start, index), kept, reason, score)
+
+    def _find_trailing_false_start(self, phrase: range) -> Iterator[Repeat]:
+        """Finds that `phrase` only begins the sentence before it again."""
+        if phrase.start == 0 or len(phrase) < MIN_TRAILING_WORD_COUNT:
+            return
+        if not (self._is_sentence_boundary(phrase.start) and self._is_abandoned(phrase)):
+            return
+        sentence_index = next(filter(self._is_sentence_boundary, reversed(range(phrase.start))))
+        if result := self._match_phrase(phrase, sentence_index):
+            opening, score = result
+            if opening.stop < phrase.start:
+                yield Repeat(phrase, range(sentence_index, phrase.start), "false_start", score)
+
+    def _match_phrase(self, phrase: range, start_index: int) -> tuple[range, float] | None:
+        """Returns the words from `start_index` that say `phrase`, and the score of the match."""
+        letters = self._get_letters(phrase)
+        end_offset = self._letter_offsets[start_index] + len(letters)
+        end_index = min(bisect_left(self._letter_offsets, end_offset), len(self._words))
+        similarity, end_index = max(
+            (Indel.normalized_similarity(letters, self._get_letters(range(start_index, end))), end)
+            for end in (end_index - 1, end_index)
+        )
+        other = range(start_index, end_index)
+        if similarity < MIN_SIMILARITY or self._is_parallel(phrase, other):
+            return None
+        return other, (similarity - MIN_SIMILARITY) * len(letters)
+
+    def _is_parallel(self, phrase: range, other: range) -> bool:
+        """Whether the two differ as "Day one, we mix" and "Day two, we mix" do."""
+        if len(phrase) > MAX_PARALLEL_WORD_COUNT:
+            return False
+        left, right = self._words[phrase.start : phrase.stop], self._words[other.start : other.stop]
+        blocks = SequenceMatcher(None, list_word_keys(left), list_word_keys(right)).get_opcodes()
+        if not self._is_phrase_boundary(other.stop):
+            # An abandoned phrase often ends in part of a word, which is recognised as another.
+            blocks = blocks[:-1]
+        return any(
+            tag == "replace" and _is_contrast(left[start:end], right[other_start:other_end])
+            for tag, start, end, other_start, other_end in blocks
+        )
+
+    def _get_letters(self, indexes: range) -> str:
+        offsets = self._letter_offsets
+        return self._letters[offsets[indexes.start] : offsets[indexes.stop]]
+
+    def _is_abandoned(self, phrase: range) -> bool:
+        """Whether a new sentence follows, and not the last word or two of this one."""
+        following = self._words[phrase.stop : phrase.stop + 2]
+        return not following or (
+            following[0].pause_before_ms >= PAUSE_MS
+            and following[0].word.text[0].isupper()
+            and not any(is_sentence_end(word.word.text) for word in following)
+        )
+
+    def _is_sentence_boundary(self, index: int) -> bool:
+        return index in (0, len(self._words)) or is_sentence_end(self._words[index - 1].word.text)
+
+    def _is_phrase_boundary(self, index: int) -> bool:
+        if self._is_sentence_boundary(index):
+            return True
+        previous_text = self._words[index - 1].word.text
+        has_punctuation = strip_punctuation(previous_text) != previous_text
+        return has_punctuation or self._words[index].pause_before_ms >= PAUSE_MS
 
 
-def _is_phrase_start(words: Sequence[TakeWord], index: int) -> bool:
-    previous_text = words[index - 1].word.text
+def _is_contrast(left: Sequence[TakeWord], right: Sequence[TakeWord]) -> bool:
+    """Whether different words were said, rather than the same words recognised differently."""
+    left_letters, right_letters = "".join(list_word_keys(left)), "".join(list_word_keys(right))
     return (
-        index == 0
-        or words[index].pause_before_ms >= PAUSE_MS
-        or strip_punctuation(previous_text) != previous_text
+        min(len(left_letters), len(right_letters)) >= MIN_CONTRAST_LETTER_COUNT
+        and Indel.normalized_similarity(left_letters, right_letters) <= MAX_CONTRAST_SIMILARITY
+        and not any(word.word.is_uncertain for word in [*left, *right])
     )

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 from functools import lru_cache
 
-from takelark.speech.spoken_forms import list_spoken_forms
+from takelark.speech.spoken_forms import combine_variants, list_spoken_forms
 
 # Longer runs of characters, such as pasted links, are not read aloud.
 MAX_TOKEN_LENGTH = 60
@@ -60,3 +60,9 @@ def is_filler(token: str) -> bool:
 
 def is_number(token: str) -> bool:
     return any(map(str.isdigit, token)) or bool(NUMBER_WORD_PATTERN.search(token.lower()))
+
+
+def list_number_word_sets(tokens: Iterable[str]) -> list[frozenset[str]]:
+    """Returns the number words in each way to say `tokens`: {"four", "fifty"} for "$4.50"."""
+    forms = combine_variants(list_spoken_forms(token) for token in tokens if is_number(token))
+    return [frozenset(NUMBER_WORD_PATTERN.findall(form)) for form in forms]

@@ -21,11 +21,8 @@ def build_transcript(
 
     `takes` holds (asset_id, words) in recording order, so a later take replaces an earlier one.
     """
-    parsed_script = parse_script(script)
-    passages_by_take = [
-        split_passages(_create_take_words(asset_id, words), parsed_script)
-        for asset_id, words in takes
-    ]
+    words_by_take = [_create_take_words(asset_id, words) for asset_id, words in takes]
+    passages_by_take = split_passages(words_by_take, parse_script(script))
     cut_attempts(passages_by_take)
     passages = order_passages(passages_by_take)
     for is_ad_lib, neighbors in groupby(passages, key=lambda passage: passage.sentence is None):
@@ -60,13 +57,10 @@ def _create_take_words(asset_id: str, words: Sequence[Word]) -> list[TakeWord]:
 
 
 def _split_sentences(passage: Passage) -> list[list[TakeWord]]:
-    if passage.sentence:
-        return [passage.words]
-    return split_between(
-        passage.words,
-        lambda left, right: (
-            is_sentence_end(left.word.text)
-            or right.is_attempt_start
-            or left.cut_reason != right.cut_reason
-        ),
-    )
+    return [passage.words] if passage.sentence else split_between(passage.words, _is_new_sentence)
+
+
+def _is_new_sentence(left: TakeWord, right: TakeWord) -> bool:
+    if right.attempt_group_id or left.cut_reason != right.cut_reason:
+        return True
+    return is_sentence_end(left.word.text)

@@ -1,11 +1,12 @@
 """Turns the audio of one file into timed words."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import chain
 from pathlib import Path
 
 from takelark.speech.alignment import Aligner, TimedToken
 from takelark.speech.audio import (
-    SAMPLE_RATE,
     Samples,
     TimeRange,
     decode_audio,
@@ -14,16 +15,27 @@ from takelark.speech.audio import (
 )
 from takelark.speech.cut_bounds import find_cut_ranges
 from takelark.speech.guidance import build_slots
+from takelark.speech.language import discard_invented_text
 from takelark.speech.punctuation import punctuate_tokens
 from takelark.speech.recognition import open_recognizer, recognize_text
 from takelark.speech.script import parse_script
 from takelark.speech.settings import SpeechSettings
 from takelark.speech.tokens import is_filler, split_tokens
+from takelark.speech.uncertainty import find_uncertain_tokens
+from takelark.speech.vocabulary import offer_name
 from takelark.speech.voice_activity import Utterance, detect_voice, group_utterances
 from takelark.speech.words import Word
 
 MIN_UNRECOGNIZED_SPEECH_MS = 300
-UNCERTAIN_SCORE = -6.0
+
+
+@dataclass(frozen=True)
+class Recognition:
+    """The result of the stages that do not depend on the script."""
+
+    samples: Samples
+    utterances: list[Utterance]
+    tokens_by_utterance: list[list[str]]
 
 
 def transcribe_file(
@@ -36,33 +48,43 @@ def transcribe_file(
 
     `vocabulary` lists names to spell as given, with or without a script.
     """
-    samples = decode_audio(path, SAMPLE_RATE)
+    samples = decode_audio(path)
     return transcribe_samples(samples, script, vocabulary, settings or SpeechSettings())
 
 
 def transcribe_samples(
     samples: Samples, script: str, vocabulary: Sequence[str], settings: SpeechSettings
 ) -> list[Word]:
+    return align_words(recognize_speech(samples, settings), script, vocabulary, settings)
+
+
+def recognize_speech(samples: Samples, settings: SpeechSettings) -> Recognition:
     utterances = group_utterances(detect_voice(samples, settings), get_duration_ms(samples))
-    if not utterances:
-        return []
     with open_recognizer(settings) as recognizer:
         texts = [
             recognize_text(recognizer, slice_samples(samples, utterance.time_range))
             for utterance in utterances
         ]
-    slots_by_utterance = build_slots([split_tokens(text) for text in texts], parse_script(script))
+    return Recognition(samples, utterances, [split_tokens(text) for text in texts])
+
+
+def align_words(
+    recognition: Recognition, script: str, vocabulary: Sequence[str], settings: SpeechSettings
+) -> list[Word]:
+    samples, utterances = recognition.samples, recognition.utterances
+    slots_by_utterance = build_slots(recognition.tokens_by_utterance, parse_script(script))
     aligner = Aligner()
-    recognized: list[TimedToken] = []
-    unrecognized: list[TimedToken] = []
+    tokens_by_utterance = []
     for utterance, slots in zip(utterances, slots_by_utterance, strict=True):
-        tokens = aligner.align_slots(samples, utterance, slots)
-        recognized += tokens
-        unrecognized += find_unrecognized_speech(utterance, tokens)
-    if not recognized:
+        for name in vocabulary:
+            slots = offer_name(slots, name, aligner.decoder)
+        tokens_by_utterance.append(aligner.align_slots(samples, utterance, slots))
+    tokens_by_utterance = discard_invented_text(samples, utterances, tokens_by_utterance, settings)
+    if not any(tokens_by_utterance):
         return []
-    tokens = sorted(punctuate_tokens(recognized) + unrecognized, key=lambda token: token.start_ms)
-    return _create_words(samples, tokens)
+    tokens = punctuate_tokens(list(chain.from_iterable(tokens_by_utterance)))
+    tokens += chain.from_iterable(map(find_unrecognized_speech, utterances, tokens_by_utterance))
+    return _create_words(samples, sorted(tokens, key=lambda token: token.start_ms))
 
 
 def find_unrecognized_speech(
@@ -84,6 +106,7 @@ def find_unrecognized_speech(
 
 
 def _create_words(samples: Samples, tokens: Sequence[TimedToken]) -> list[Word]:
+    uncertain_tokens = find_uncertain_tokens([token for token in tokens if token.text])
     spoken_ranges = [TimeRange(token.start_ms, token.end_ms) for token in tokens]
     return [
         Word(
@@ -93,13 +116,7 @@ def _create_words(samples: Samples, tokens: Sequence[TimedToken]) -> list[Word]:
             cut_start_ms=cut_range.start_ms,
             cut_end_ms=cut_range.end_ms,
             is_filler=is_filler(token.text) and not token.is_written,
-            is_uncertain=_is_uncertain(token),
+            is_uncertain=token in uncertain_tokens,
         )
         for token, cut_range in zip(tokens, find_cut_ranges(samples, spoken_ranges), strict=True)
     ]
-
-
-def _is_uncertain(token: TimedToken) -> bool:
-    if token.is_written or not token.text or is_filler(token.text):
-        return False
-    return token.score is None or token.score < UNCERTAIN_SCORE

@@ -1,0 +1,63 @@
+"""Marks the recognised words that the owner should check."""
+
+import math
+from collections.abc import Sequence
+
+import numpy as np
+from pocketsphinx import NGramModel, get_model_path
+
+from takelark.speech.alignment import TimedToken
+from takelark.speech.spoken_forms import list_spoken_forms
+from takelark.speech.tokens import is_filler, is_number
+
+LANGUAGE_MODEL_PATH = get_model_path("en-us/en-us.lm.bin")
+# PocketSphinx's logarithms have base 1.0001.
+LOG10_PER_UNIT = math.log10(1.0001)
+UNKNOWN_WORD_LOG10_PROBABILITY = -8.0
+LANGUAGE_MODEL_WEIGHT = 0.3
+# A wrong word displaces its neighbours, and a short word's own score is unreliable.
+NEIGHBOR_WEIGHTS = (0.5, 1.0, 0.5)
+# Noise lowers every score, so a file with a lower median is shifted up towards this one.
+MIN_MEDIAN_SCORE = -2.0
+MAX_SCORE_SHIFT = 1.5
+MIN_CONFIDENCE = -3.5
+
+
+def find_uncertain_tokens(tokens: Sequence[TimedToken]) -> set[TimedToken]:
+    """Returns tokens that fit the audio or their context badly, and changed figures."""
+    log_probabilities = np.array(_list_log_probabilities(tokens))
+    confidences = _list_smoothed_scores(tokens) + LANGUAGE_MODEL_WEIGHT * log_probabilities
+    return {
+        token
+        for index, token in enumerate(tokens)
+        if not token.is_written
+        and not is_filler(token.text)
+        and (confidences[index] < MIN_CONFIDENCE or _is_figure_in_script_line(tokens, index))
+    }
+
+
+def _list_smoothed_scores(tokens: Sequence[TimedToken]) -> list[float]:
+    scores = np.array([token.score for token in tokens])
+    durations_ms = np.array([token.end_ms - token.start_ms for token in tokens])
+    totals = np.convolve(scores * durations_ms, NEIGHBOR_WEIGHTS)[1:-1]
+    weights = np.convolve(durations_ms, NEIGHBOR_WEIGHTS)[1:-1]
+    shift = np.clip(MIN_MEDIAN_SCORE - np.median(scores), 0, MAX_SCORE_SHIFT)
+    return list(totals / weights + shift)
+
+
+def _list_log_probabilities(tokens: Sequence[TimedToken]) -> list[float]:
+    """Returns the trigram log10 probability of each token's first spoken word."""
+    model = NGramModel.readfile(LANGUAGE_MODEL_PATH)
+    history = ["<s>"]
+    log_probabilities = []
+    for token in tokens:
+        words = list_spoken_forms(token.text)[0].split()
+        log_probability = model.prob([words[0], *reversed(history[-2:])]) * LOG10_PER_UNIT
+        log_probabilities.append(max(UNKNOWN_WORD_LOG10_PROBABILITY, log_probability))
+        history += words
+    return log_probabilities
+
+
+def _is_figure_in_script_line(tokens: Sequence[TimedToken], index: int) -> bool:
+    neighbors = tokens[max(0, index - 1) : index + 2]
+    return is_number(tokens[index].text) and any(token.is_written for token in neighbors)
