@@ -1,19 +1,20 @@
 """Offers the script's words to the aligner wherever the recogniser wrote something else.
 
-A recognised token that equals its script token is an anchor. Each gap between anchors becomes a
-slot, in which the recognised tokens compete with the script's.
+An anchor is a recognised token that equals its script token, or another number in its place. Each
+gap between anchors becomes a slot, in which the recognised tokens compete with the script's.
 """
 
 from collections.abc import Sequence
-from itertools import islice, product
+from itertools import islice
 
 from rapidfuzz.distance import LCSseq
 
 from takelark.speech.alignment import Candidate, Slot
 from takelark.speech.matching import Match, match_script
-from takelark.speech.respelling import index_spellings, is_inside_number, respell_tokens
+from takelark.speech.numbers import compare_numbers, is_inside_number
+from takelark.speech.respelling import index_spellings, respell_tokens
 from takelark.speech.script import Script
-from takelark.speech.tokens import is_filler, join_keys, list_number_word_sets, strip_punctuation
+from takelark.speech.tokens import is_filler, join_keys, strip_punctuation
 
 # Recognised text that resembles the script is more likely an error than a deviation.
 DEVIATION_PENALTY = 6
@@ -50,21 +51,33 @@ def _build_utterance_slots(
     slots = []
     gap_start_index = 0
     left_anchor = None
-    for index, anchor in _find_anchors(tokens, matches).items():
+    for index, match in _find_anchors(tokens, matches, script).items():
+        anchor = match.script_index
         slots += _build_gap_slots(tokens[gap_start_index:index], left_anchor, anchor, script)
-        slots.append([Candidate([script.tokens[anchor]], is_written=True)])
+        token = script.tokens[anchor] if match.is_exact else tokens[index]
+        slots.append([Candidate([token], is_written=match.is_exact)])
         gap_start_index, left_anchor = index + 1, anchor
     return slots + _build_gap_slots(tokens[gap_start_index:], left_anchor, None, script)
 
 
-def _find_anchors(tokens: Sequence[str], matches: Sequence[Match | None]) -> dict[int, int]:
-    """Maps token indexes to script indexes. The "twenty" of "twenty five" is no anchor for "20"."""
-    exact = {i: match.script_index for i, match in enumerate(matches) if match and match.is_exact}
+def _find_anchors(
+    tokens: Sequence[str], matches: Sequence[Match | None], script: Script
+) -> dict[int, Match]:
+    """Returns anchors by token index. The "twenty" of "twenty five" is no anchor for "20"."""
+
+    def is_changed_number(index: int, match: Match) -> bool:
+        return compare_numbers([tokens[index]], [script.tokens[match.script_index]]) == "different"
+
+    anchors = {
+        index: match
+        for index, match in enumerate(matches)
+        if match and (match.is_exact or is_changed_number(index, match))
+    }
     return {
-        index: script_index
-        for index, script_index in exact.items()
-        if (index - 1 in exact or not is_inside_number(tokens, index))
-        and (index + 1 in exact or not is_inside_number(tokens, index + 1))
+        index: match
+        for index, match in anchors.items()
+        if (index - 1 in anchors or not is_inside_number(tokens, index))
+        and (index + 1 in anchors or not is_inside_number(tokens, index + 1))
     }
 
 
@@ -77,9 +90,10 @@ def _build_gap_slots(
     max_token_count = len(recognized) + MAX_EXTRA_TOKEN_COUNT
     phrases = _list_script_phrases(left_anchor, right_anchor, max_token_count, script)
     offers = [
-        (phrase, advantage)
+        (phrase, _get_script_advantage(recognized, phrase))
         for phrase in phrases
-        if (advantage := _get_script_advantage(recognized, phrase)) is not None
+        # The aligner cannot tell "fifty" from "fifteen", so it is never given that choice.
+        if compare_numbers(recognized, phrase) != "different"
     ]
     has_script_tokens = any(phrase for phrase, _ in offers)
     if not offers or (not has_script_tokens and all(map(is_filler, recognized))):
@@ -118,13 +132,9 @@ def _list_script_phrases(
     return [phrase for phrase in phrases if len(phrase) <= max_token_count]
 
 
-def _get_script_advantage(recognized: Sequence[str], phrase: Sequence[str]) -> float | None:
-    """Returns log10 of the prior odds that `phrase` was said where `recognized` was written.
-
-    Returns None for another number, because the aligner cannot tell "fifty" from "fifteen".
-    """
-    pairs = list(product(list_number_word_sets(recognized), list_number_word_sets(phrase)))
-    if pairs and not any(spoken == written for spoken, written in pairs):
-        return 0 if any(spoken < written for spoken, written in pairs) else None
+def _get_script_advantage(recognized: Sequence[str], phrase: Sequence[str]) -> float:
+    """Returns log10 of the prior odds that `phrase` was said where `recognized` was written."""
+    if compare_numbers(recognized, phrase) == "ambiguous":
+        return 0
     shared_letter_count = LCSseq.similarity(join_keys(recognized), join_keys(phrase))
     return DEVIATION_PENALTY + PENALTY_PER_SHARED_LETTER * shared_letter_count

@@ -3,8 +3,9 @@
 from collections.abc import Mapping, Sequence
 from itertools import islice, product
 
+from takelark.speech.numbers import is_inside_number
 from takelark.speech.script import Script
-from takelark.speech.tokens import copy_punctuation, get_key, is_number, list_keys
+from takelark.speech.tokens import copy_punctuation, get_key, list_keys
 
 MAX_PHRASE_TOKEN_COUNT = 10
 MAX_PHRASE_KEY_COUNT = 50
@@ -40,11 +41,3 @@ def _read_next_token(
                     return phrase[0], end_index
                 return copy_punctuation(phrase[-1], spelling), end_index
     return tokens[start_index], start_index + 1
-
-
-def is_inside_number(tokens: Sequence[str], index: int) -> bool:
-    """Whether the boundary before `index` divides a number, such as "twenty | five"."""
-    if not 0 < index < len(tokens):
-        return False
-    previous = tokens[index - 1]
-    return previous[-1].isalpha() and is_number(previous) and is_number(tokens[index])

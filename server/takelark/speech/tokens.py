@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 from functools import lru_cache
 
-from takelark.speech.spoken_forms import combine_variants, list_spoken_forms
+from takelark.speech.spoken_forms import list_spoken_forms
 
 # Longer runs of characters, such as pasted links, are not read aloud.
 MAX_TOKEN_LENGTH = 60
@@ -13,10 +13,6 @@ TRAILING_PUNCTUATION = ".,!?;:…—–-\"'”’)]"
 SENTENCE_END_PATTERN = re.compile(r"[.!?…][^\w,;:]*$")
 ABBREVIATION_PATTERN = re.compile(r"\W*(?:mrs?|ms|dr|st|vs|e\.g|i\.e|u\.[sk])\.", re.IGNORECASE)
 FILLER_PATTERN = re.compile(r"u+h*m+|u+h+|erm?|h+m+|mm+")
-NUMBER_WORD_PATTERN = re.compile(
-    r"\b(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|twenty|forty"
-    r"|(?:thir|four|fif|six|seven|eigh|nine)(?:teen|ty)|hundred|thousand|[mb]illion)(?:th)?\b"
-)
 
 
 def split_tokens(text: str) -> list[str]:
@@ -56,13 +52,3 @@ def is_sentence_end(token: str) -> bool:
 def is_filler(token: str) -> bool:
     is_acronym = token.isupper()
     return not is_acronym and bool(FILLER_PATTERN.fullmatch(get_key(token)))
-
-
-def is_number(token: str) -> bool:
-    return any(map(str.isdigit, token)) or bool(NUMBER_WORD_PATTERN.search(token.lower()))
-
-
-def list_number_word_sets(tokens: Iterable[str]) -> list[frozenset[str]]:
-    """Returns the number words in each way to say `tokens`: {"four", "fifty"} for "$4.50"."""
-    forms = combine_variants(list_spoken_forms(token) for token in tokens if is_number(token))
-    return [frozenset(NUMBER_WORD_PATTERN.findall(form)) for form in forms]

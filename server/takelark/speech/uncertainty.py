@@ -7,8 +7,9 @@ import numpy as np
 from pocketsphinx import NGramModel, get_model_path
 
 from takelark.speech.alignment import TimedToken
+from takelark.speech.numbers import is_number
 from takelark.speech.spoken_forms import list_spoken_forms
-from takelark.speech.tokens import is_filler, is_number
+from takelark.speech.tokens import is_filler
 
 LANGUAGE_MODEL_PATH = get_model_path("en-us/en-us.lm.bin")
 # PocketSphinx's logarithms have base 1.0001.
