@@ -13,6 +13,7 @@ from takelark.connections import routes as connections_routes
 from takelark.connections import tasks as connections_tasks
 from takelark.edits import routes as edits_routes
 from takelark.files import tasks as files_tasks
+from takelark.health import routes as health_routes
 from takelark.ideas import routes as ideas_routes
 from takelark.ideas import tasks as ideas_tasks
 from takelark.posts import routes as posts_routes
@@ -29,6 +30,7 @@ BLUEPRINTS = (
     brands_routes.blueprint,
     connections_routes.blueprint,
     edits_routes.blueprint,
+    health_routes.blueprint,
     ideas_routes.blueprint,
     posts_routes.blueprint,
     renders_routes.blueprint,

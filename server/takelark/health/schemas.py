@@ -1,0 +1,7 @@
+from typing import Literal
+
+from takelark.schemas import Schema
+
+
+class HealthResponse(Schema):
+    status: Literal["ok"]
