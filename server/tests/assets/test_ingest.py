@@ -7,6 +7,7 @@ from PIL import Image
 
 from takelark.assets.tasks import sweep_ingest_jobs
 from takelark.jobs import MAX_ATTEMPT_COUNT
+from tests.fixtures.publishing import advance_clock
 from tests.fixtures.shoots import generate_clip, upload_asset
 
 
@@ -131,6 +132,7 @@ def test_retry_recovers_from_a_storage_outage(
         for _ in range(MAX_ATTEMPT_COUNT):
             with pytest.raises(ConnectionError):
                 task(*args)
+            advance_clock(minutes=1)
         run_queued_tasks()
     assert client.get(f"/assets/{asset_id}").json["isRetryable"] is True
 

@@ -9,6 +9,7 @@ from takelark.jobs import MAX_ATTEMPT_COUNT
 from takelark.media.errors import MediaError
 from takelark.media.probe import probe_file
 from takelark.renders.tasks import run_render
+from tests.fixtures.publishing import advance_clock
 from tests.fixtures.renders import build_clip_timeline, count_spent_credits, post_render
 from tests.fixtures.shoots import upload_asset
 
@@ -155,6 +156,7 @@ def test_export_that_keeps_crashing_is_refunded(client, owner, request_export, m
     for _ in range(MAX_ATTEMPT_COUNT):
         with pytest.raises(OSError, match="No space"):
             run_render(render_id)
+        advance_clock(minutes=1)
 
     run_render(render_id)
 
