@@ -11,12 +11,12 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from takelark.accounts.sessions import find_session
 from takelark.database import db, parse_database_url
-from takelark.errors import ErrorResponse, format_error
+from takelark.errors import OUTAGE_ERROR_CLASSES, ErrorResponse, format_error, format_outage_error
 from takelark.features import BLUEPRINTS, SCHEDULE
 from takelark.queues import create_celery
 from takelark.rate_limits import limiter
 from takelark.services import Services
-from takelark.settings import Settings
+from takelark.settings import REDIS_TIMEOUT_SECONDS, Settings
 
 MAX_BODY_BYTES = 5 * 1024 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
@@ -39,7 +39,10 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
         MAX_CONTENT_LENGTH=MAX_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=parse_database_url(settings.database_url),
         RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={"key_prefix": f"{settings.redis_namespace}:limits"},
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{settings.redis_namespace}:limits",
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        },
     )
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
@@ -60,6 +63,8 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
 def _configure_errors(app: APIFlask) -> None:
     """Answer every error with ErrorResponse, and document it as each route's default response."""
     app.error_processor(format_error)
+    for error_class in OUTAGE_ERROR_CLASSES:
+        app.register_error_handler(error_class, format_outage_error)
     app.config.update(
         OPENAPI_VERSION="3.1.0",
         AUTO_OPERATION_ID=True,

@@ -57,7 +57,14 @@ db = SQLAlchemy(
     engine_options={
         "pool_pre_ping": True,
         "hide_parameters": True,
-        "connect_args": {"options": "-c timezone=UTC"},
+        # Without the timeouts, a server that vanishes blocks its callers for many minutes.
+        "connect_args": {
+            "options": "-c timezone=UTC",
+            "connect_timeout": 5,
+            "keepalives_idle": 10,
+            "keepalives_interval": 5,
+            "tcp_user_timeout": 30_000,
+        },
     },
 )
 

@@ -1,7 +1,10 @@
 """The one JSON error shape of the API."""
 
+import logging
 from typing import Any
 
+import botocore.exceptions
+import sqlalchemy.exc
 from apiflask import HTTPError
 from werkzeug.http import HTTP_STATUS_CODES
 
@@ -15,6 +18,16 @@ FRAMEWORK_MESSAGES = {
     429: "Too many tries. Wait a few minutes and try again.",
 }
 DEFAULT_MESSAGE = "Something went wrong. Please try again."
+OUTAGE_MESSAGE = "Takelark is unavailable for a moment. Please try again."
+# PostgreSQL or storage is unreachable, or a connection to it broke.
+OUTAGE_ERROR_CLASSES = (
+    botocore.exceptions.ConnectionError,
+    botocore.exceptions.HTTPClientError,
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.TimeoutError,
+)
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(Schema):
@@ -52,3 +65,8 @@ def format_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:
             fields=fields,
         )
     return response.model_dump(), error.status_code, error.headers
+
+
+def format_outage_error(error: Exception) -> tuple[dict[str, Any], int, Any]:
+    logger.error("Dependency unavailable: %r", error)
+    return format_error(ApiError(503, "service_unavailable", OUTAGE_MESSAGE))

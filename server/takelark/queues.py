@@ -11,7 +11,7 @@ from flask import Flask
 from kombu.exceptions import OperationalError
 
 from takelark.database import db
-from takelark.settings import Settings
+from takelark.settings import REDIS_TIMEOUT_SECONDS, Settings
 
 # Each queue has its own worker, so that a long render never delays a post or a sign-in code.
 MEDIA_QUEUE = "media"
@@ -55,6 +55,9 @@ def create_celery(
             "global_keyprefix": f"{settings.redis_namespace}:",
             # A task that outlasts this timeout is delivered a second time.
             "visibility_timeout": 2 * TASK_TIME_LIMIT_SECONDS,
+            # A request that enqueues a task must not wait for Redis to return.
+            "max_retries": 0,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },
         beat_schedule={
             name: {"task": name, "schedule": interval} for name, interval in schedule.items()

@@ -5,6 +5,8 @@ from pathlib import Path
 from pydantic import DirectoryPath, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+REDIS_TIMEOUT_SECONDS = 2
+
 
 class EnvironmentSettings(BaseSettings):
     """Base of every settings class. Validation errors omit the values, which may be secrets."""
@@ -15,8 +17,8 @@ class EnvironmentSettings(BaseSettings):
 class Settings(EnvironmentSettings):
     """Settings of the application itself. Each integration declares its own."""
 
-    database_url: str
-    redis_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg2)?://")
+    redis_url: str = Field(pattern=r"^rediss?://")
     # Prefixes every Redis key and channel, so that several servers can share one Redis.
     redis_namespace: str = "takelark"
     secret_key: SecretStr = Field(min_length=32)

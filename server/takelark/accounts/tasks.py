@@ -16,7 +16,6 @@ from takelark.jobs import SWEEP_INTERVAL, try_lock_record
 from takelark.queues import enqueue_task
 from takelark.services import get_current_time, get_services
 
-# Flask-Mail sets no socket timeout.
 MAIL_TIME_LIMIT_SECONDS = 30
 
 

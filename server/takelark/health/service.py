@@ -7,8 +7,7 @@ from sqlalchemy import text
 
 from takelark.database import db
 from takelark.services import get_services, get_settings
-
-REDIS_TIMEOUT_SECONDS = 2
+from takelark.settings import REDIS_TIMEOUT_SECONDS
 
 logger = logging.getLogger(__name__)
 

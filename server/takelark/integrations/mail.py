@@ -1,11 +1,16 @@
 """Outgoing mail."""
 
+import smtplib
+import ssl
 from typing import Protocol
 
-from flask_mail import Mail, Message
+from flask import current_app
+from flask_mail import Connection, Message
 from pydantic import SecretStr
 
 from takelark.settings import EnvironmentSettings
+
+SMTP_TIMEOUT_SECONDS = 10
 
 
 class Mailer(Protocol):
@@ -31,9 +36,21 @@ class SmtpSettings(EnvironmentSettings):
         }
 
 
+class VerifiedConnection(Connection):
+    """Flask-Mail's own connection has no timeout and accepts any TLS certificate."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        host = smtplib.SMTP(self.mail.server, self.mail.port, timeout=SMTP_TIMEOUT_SECONDS)
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username and self.mail.password:
+            host.login(self.mail.username, self.mail.password)
+        return host
+
+
 class SmtpMailer:
-    def __init__(self, mail: Mail) -> None:
-        self._mail = mail
+    """Sends through the current application's Flask-Mail extension."""
 
     def send_message(self, recipient: str, subject: str, body: str) -> None:
-        self._mail.send(Message(subject, recipients=[recipient], body=body))
+        with VerifiedConnection(current_app.extensions["mail"]) as connection:
+            connection.send(Message(subject, recipients=[recipient], body=body))

@@ -10,7 +10,7 @@ from pathlib import Path
 import boto3
 from botocore.config import Config
 from botocore.exceptions import ClientError
-from pydantic import SecretStr
+from pydantic import Field, SecretStr
 
 from takelark.integrations.storage import (
     DOWNLOAD_URL_LIFETIME_SECONDS,
@@ -41,7 +41,7 @@ class S3Settings(EnvironmentSettings):
     s3_secret_access_key: SecretStr
     s3_region: str = "us-east-1"
     # For a server other than AWS. URLs are signed for this address, so phones must reach it.
-    s3_endpoint_url: str | None = None
+    s3_endpoint_url: str | None = Field(default=None, pattern=r"^https?://")
 
 
 class S3Storage:
