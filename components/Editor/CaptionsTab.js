@@ -1,20 +1,19 @@
-import {StyleSheet, Switch, View} from 'react-native';
+import {View} from 'react-native';
 
 import {
   CAPTION_CENTER_Y,
   CAPTION_SIZE_PT,
   CAPTION_STYLES,
 } from '../../constants/captionStyles';
-import {colors, sizes} from '../../constants/theme';
 import {FRAME_HEIGHT} from '../../constants/video';
 import {formatPercent} from '../../tools/editing/labels';
 import {createDefaultEdit, updateCaptions} from '../../tools/timeline/edit';
 import {CAPTION_SAMPLE_VIEWPORT} from '../../tools/timeline/sample';
-import AppText from '../common/AppText';
 import {useEditor} from './EditorContext';
 import EditSlider from './EditSlider';
 import Hint from './Hint';
 import SamplePicker from './SamplePicker';
+import SwitchRow from './SwitchRow';
 import TabBody from './TabBody';
 
 const SAMPLE = {width: 132, viewport: CAPTION_SAMPLE_VIEWPORT};
@@ -38,17 +37,11 @@ const CaptionsTab = ({brand, composition}) => {
 
   return (
     <TabBody>
-      <View style={styles.switchRow}>
-        <AppText variant="bodyStrong">Show captions</AppText>
-        <Switch
-          aria-label="Show captions"
-          value={isOn}
-          trackColor={{false: colors.borderStrong, true: colors.accent}}
-          thumbColor={colors.text}
-          ios_backgroundColor={colors.borderStrong}
-          onValueChange={value => changeCaptions({isOn: value})}
-        />
-      </View>
+      <SwitchRow
+        title="Show captions"
+        isOn={isOn}
+        onChange={value => changeCaptions({isOn: value})}
+      />
       {composition.words.length === 0 && (
         <Hint text="This footage has no words to caption." />
       )}
@@ -89,14 +82,5 @@ const CaptionsTab = ({brand, composition}) => {
     </TabBody>
   );
 };
-
-const styles = StyleSheet.create({
-  switchRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: sizes.touchTarget,
-  },
-});
 
 export default CaptionsTab;

@@ -55,7 +55,7 @@ const SamplePicker = ({
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <View style={styles.picture}>
                 <Image
-                  alt=""
+                  accessibilityLabel=""
                   source={backdropSource}
                   style={[StyleSheet.absoluteFill, styles.backdrop]}
                 />

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    marginHorizontal: -spacing.xs,
   },
   title: {minWidth: 40},
 });

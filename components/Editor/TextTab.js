@@ -3,8 +3,10 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {MAX_SLOT_LENGTH, TEXT_LAYOUTS} from '../../constants/textLayouts';
 import {spacing} from '../../constants/theme';
+import {formatPercent} from '../../tools/editing/labels';
 import {
   setTextLayout,
+  setTextPosition,
   setTextSlot,
   updateCaptions,
 } from '../../tools/timeline/edit';
@@ -12,6 +14,7 @@ import {containsFrame} from '../../tools/timeline/frames';
 import Button from '../common/Button';
 import TextField from '../common/TextField';
 import {useEditor} from './EditorContext';
+import EditSlider from './EditSlider';
 import Hint from './Hint';
 import SamplePicker from './SamplePicker';
 import TabBody from './TabBody';
@@ -36,7 +39,7 @@ const TextTab = ({brand, composition, onTypingChange}) => {
   const [focusedIndex, setFocusedIndex] = useState(null);
   const {layout, textSlots} = composition.edit;
   const {description, slots} = TEXT_LAYOUTS[layout];
-  const {startFrame, frameCount} = composition.textCard ?? {};
+  const {startFrame, frameCount, position} = composition.textCard ?? {};
   const isTyping = Boolean(slots[focusedIndex]);
 
   // Keeps the text card in the preview.
@@ -109,6 +112,17 @@ const TextTab = ({brand, composition, onTypingChange}) => {
       {slots.map(
         (slot, index) =>
           (!isTyping || index === focusedIndex) && renderSlot(slot, index),
+      )}
+      {!isTyping && composition.textCard && (
+        <EditSlider
+          label="Text height"
+          title="Height"
+          value={Math.round(100 * (1 - position))}
+          valueText={formatPercent(1 - position)}
+          operation={({edit}, percent) =>
+            setTextPosition(edit, 1 - percent / 100)
+          }
+        />
       )}
     </TabBody>
   );

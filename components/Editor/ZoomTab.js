@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, spacing} from '../../constants/theme';
+import {colors} from '../../constants/theme';
 import {removeZoom, updateZoom, ZOOM_SCALE} from '../../tools/timeline/zooms';
 import AppText from '../common/AppText';
 import {useEditor} from './EditorContext';
@@ -53,6 +53,10 @@ const ZoomTab = ({composition}) => {
         }}
       />
       <TabBody>
+        <AddZoomButtons
+          composition={composition}
+          onAdd={selection.selectRange}
+        />
         {zoom && (
           <View>
             <SelectionRow
@@ -77,10 +81,6 @@ const ZoomTab = ({composition}) => {
             <RangeSteppers range={zoom} onChange={changeRange} />
           </View>
         )}
-        <AddZoomButtons
-          composition={composition}
-          onAdd={selection.selectRange}
-        />
         <FramingControls clip={composition.clips[clipIndex]} />
       </TabBody>
     </>
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   zoom: {
     flex: 1,
     justifyContent: 'center',
-    paddingLeft: spacing.md,
+    alignItems: 'center',
     backgroundColor: colors.accentBorder,
   },
   slider: {flex: 1},

@@ -22,7 +22,7 @@ const RenderProgress = ({render, composition}) => {
       <TopBar title="Export" />
       <PortraitFrame>
         <Image
-          alt=""
+          accessibilityLabel=""
           source={getThumbnailSource(composition.clips[0]?.asset)}
           style={StyleSheet.absoluteFill}
         />

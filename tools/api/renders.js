@@ -20,7 +20,11 @@ export const createRender = async (api, shootId, body) =>
   ).data;
 
 export const fetchRender = async (api, renderId) =>
-  (await api.GET('/renders/{render_id}', {params: {path: {render_id: renderId}}})).data;
+  (
+    await api.GET('/renders/{render_id}', {
+      params: {path: {render_id: renderId}},
+    })
+  ).data;
 
 export const requestPrerender = (api, shootId, timeline) =>
   api.POST('/shoots/{shoot_id}/prerender', {

@@ -69,7 +69,7 @@ const ClipTray = ({shoot, frameCount, dropFrame, onAdd}) => {
         {draggedAsset && (
           <Animated.View style={[tileStyle, styles.draggedClip, dragStyle]}>
             <Image
-              alt=""
+              accessibilityLabel=""
               source={getThumbnailSource(draggedAsset)}
               style={StyleSheet.absoluteFill}
             />

@@ -64,7 +64,7 @@ const TrayClip = ({asset, dragGesture, onPress}) => {
         onPress={onPress}
         style={styles.tile}>
         <Image
-          alt=""
+          accessibilityLabel=""
           source={getThumbnailSource(asset)}
           style={[StyleSheet.absoluteFill, styles.picture]}
         />

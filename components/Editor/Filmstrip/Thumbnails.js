@@ -36,7 +36,7 @@ const Thumbnails = ({footage, visibleRange}) => {
         style={[styles.tile, {left: offset * POINTS_PER_FRAME}]}>
         {asset.filmstrip ? (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={getFilmstripSource(asset)}
             contentFit="fill"
             cachePolicy="memory-disk"
@@ -44,7 +44,7 @@ const Thumbnails = ({footage, visibleRange}) => {
           />
         ) : (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={getThumbnailSource(asset)}
             cachePolicy="memory-disk"
             style={StyleSheet.absoluteFill}

@@ -1,0 +1,146 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const {
+  SHORT_FOOTAGE,
+  dragSlider,
+  exportVideo,
+  getButton,
+  openEditor,
+  openTab,
+  waitForExport,
+} = require('./support/editor');
+const {SERVER_ENV} = require('./support/environment');
+const {expect, test} = require('./support/fixtures');
+const {createShootWithFootage} = require('./support/footage');
+const {captureScreen} = require('./support/screens');
+
+const openExport = async (page, owner) => {
+  const shoot = await createShootWithFootage(owner, SHORT_FOOTAGE);
+  await page.goto(`/shoots/${shoot.id}/export`);
+  await expect(getButton(page, 'Export · 2 credits')).toBeVisible();
+  return shoot;
+};
+
+const getCreditCount = async owner =>
+  (await owner.callApi('GET', '/credits')).totalCredits;
+
+const getLatestRender = async (owner, shoot) =>
+  (await owner.callApi('GET', `/shoots/${shoot.id}`)).latestRender;
+
+test('a first cut exports without the editor and saves to the device', async ({
+  page,
+  owner,
+}) => {
+  const shoot = await openExport(page, owner);
+  await captureScreen(page, 'export-preview');
+  await exportVideo(page);
+  await captureScreen(page, 'export-ready');
+
+  const downloadPromise = page.waitForEvent('download');
+  await getButton(page, 'Save to device').click();
+
+  const download = await downloadPromise;
+  expect(download.suggestedFilename()).toBe('Three-day sourdough.mp4');
+  expect(fs.statSync(await download.path()).size).toBe(
+    (await getLatestRender(owner, shoot)).sizeBytes,
+  );
+
+  await test.step('a denied permission links to Settings', async () => {
+    await page.evaluate(() => {
+      globalThis.devServices.videoSaver.requestPermission = async () => false;
+    });
+    await getButton(page, 'Save to device').click();
+    await expect(getButton(page, 'Open Settings')).toBeVisible();
+    await captureScreen(page, 'export-permission-denied');
+  });
+});
+
+test('an export continues after the app is closed', async ({page, owner}) => {
+  const shoot = await openExport(page, owner);
+  // Keeps the screen on its progress state, however quick the render is.
+  await page.route('**/renders/*', route => route.abort());
+  await getButton(page, 'Export · 2 credits').click();
+  await expect(
+    page.getByRole('progressbar', {name: 'Export progress'}),
+  ).toBeVisible();
+  await captureScreen(page, 'export-progress');
+
+  await page.goto('about:blank');
+  await page.unrouteAll();
+  await page.goto(`/shoots/${shoot.id}/export`);
+
+  await waitForExport(page);
+  await getButton(page, 'Schedule').click();
+  await expect(page).toHaveURL(
+    `/schedule?renderId=${(await getLatestRender(owner, shoot)).id}`,
+  );
+});
+
+test('a failed export is refunded and can be retried', async ({
+  page,
+  owner,
+}) => {
+  const shoot = await openExport(page, owner);
+  const initialCreditCount = await getCreditCount(owner);
+  const sourcePath = path.join(
+    SERVER_ENV.DATA_DIRECTORY,
+    'files',
+    shoot.assets[0].storageKey,
+  );
+  fs.renameSync(sourcePath, `${sourcePath}.moved`);
+
+  await getButton(page, 'Export · 2 credits').click();
+
+  await expect(page.getByText("The export didn't finish")).toBeVisible();
+  expect(await getCreditCount(owner)).toBe(initialCreditCount);
+  await captureScreen(page, 'export-failed');
+  fs.renameSync(`${sourcePath}.moved`, sourcePath);
+  await getButton(page, 'Retry · 2 credits').click();
+  await waitForExport(page);
+});
+
+test('a new cover frame is free', async ({page, owner}) => {
+  const shoot = await openExport(page, owner);
+  await exportVideo(page);
+  const creditCount = await getCreditCount(owner);
+  await getButton(page, 'Cover').click();
+
+  await dragSlider(page, 'Cover frame', 1);
+  await captureScreen(page, 'export-cover');
+  await getButton(page, 'Use this frame').click();
+
+  await waitForExport(page);
+  expect((await getLatestRender(owner, shoot)).coverFrame).toBe(149);
+  expect(await getCreditCount(owner)).toBe(creditCount);
+});
+
+test('Export has a cost again only after a change', async ({page, owner}) => {
+  const shoot = await openEditor(page, owner, SHORT_FOOTAGE);
+  await exportVideo(page);
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Export')).toBeVisible();
+
+  await openTab(page, 'Brand');
+  await page.getByRole('radio', {name: 'Top right'}).click();
+
+  await expect(getButton(page, 'Export · 2 credits')).toBeVisible();
+  await page.goto(`/shoots/${shoot.id}/export`);
+  await expect(getButton(page, 'Export again · 2 credits')).toBeVisible();
+  await captureScreen(page, 'export-outdated');
+});
+
+test('an edit that fails to load offers Retry', async ({page, owner}) => {
+  const shoot = await createShootWithFootage(owner, SHORT_FOOTAGE);
+  await page.route('**/edit', route => route.abort());
+  await page.goto(`/shoots/${shoot.id}/export`);
+  await expect(
+    page.getByRole('heading', {name: "You're offline"}),
+  ).toBeVisible();
+  await captureScreen(page, 'export-offline');
+  await page.unrouteAll();
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getButton(page, 'Export · 2 credits')).toBeVisible();
+});

@@ -1,0 +1,99 @@
+const {expect} = require('@playwright/test');
+
+const {createShootWithFootage, getDemoPath} = require('./footage');
+
+const FILMSTRIP_POINTS_PER_SECOND = 48;
+// Five seconds without speech, which is quick to ingest and to export.
+const SHORT_FOOTAGE = {takePath: getDemoPath('loaf.mp4')};
+
+const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+
+const getStage = page =>
+  page.getByTestId('preview-stage').filter({visible: true});
+
+/** Creates the demo shoot, opens it in the editor and resolves with it. */
+const openEditor = async (page, owner, footageOptions) => {
+  const shoot = await createShootWithFootage(owner, footageOptions);
+  await page.goto(`/shoots/${shoot.id}/editor`);
+  await expect(getButton(page, 'Play')).toBeEnabled();
+  return shoot;
+};
+
+const openTab = (page, name) => page.getByRole('tab', {name}).click();
+
+const openSentenceMenu = (page, text) =>
+  page
+    .getByRole('button', {name: `Options for “${text}`})
+    .first()
+    .click();
+
+const getCenter = async locator => {
+  const {x, y, width, height} = await locator.boundingBox();
+  return {x: x + width / 2, y: y + height / 2};
+};
+
+const dragPointer = async (page, start, end) => {
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, {steps: 12});
+  await page.mouse.up();
+};
+
+/** Drags the slider from its middle to `ratio` of its length. */
+const dragSlider = async (page, name, ratio) => {
+  const slider = page.getByRole('slider', {name});
+  await slider.scrollIntoViewIfNeeded();
+  const {x, width} = await slider.boundingBox();
+  const center = await getCenter(slider);
+  await dragPointer(page, center, {...center, x: x + ratio * width});
+};
+
+/** Returns the point of the filmstrip's main track at `seconds`. */
+const getTimelinePoint = async (page, seconds) => {
+  const {x, y, height} = await page
+    .getByRole('slider', {name: 'Timeline'})
+    .boundingBox();
+  return {x: x + seconds * FILMSTRIP_POINTS_PER_SECOND, y: y + height / 2};
+};
+
+/** Taps along the filmstrip until the playhead is at `seconds`. */
+const seekFilmstrip = (page, seconds) =>
+  expect(async () => {
+    const {width} = page.viewportSize();
+    const {x, y} = await getTimelinePoint(page, seconds);
+    await page.mouse.click(Math.min(Math.max(x, 1), width - 1), y);
+    expect(Math.abs(x - width / 2)).toBeLessThan(2);
+  }).toPass({intervals: [200], timeout: 30_000});
+
+/** Resolves with the Edit on the server, once the editor has saved. */
+const getSavedEdit = async (page, owner, shoot) => {
+  await expect(getButton(page, 'Saved')).toBeVisible();
+  return (await owner.callApi('GET', `/shoots/${shoot.id}/edit`)).content;
+};
+
+const exportVideo = async page => {
+  await getButton(page, 'Export · 2 credits').click();
+  await waitForExport(page);
+};
+
+const waitForExport = page =>
+  expect(page.getByRole('heading', {name: 'Your video is ready'})).toBeVisible({
+    timeout: 180_000,
+  });
+
+module.exports = {
+  SHORT_FOOTAGE,
+  dragPointer,
+  dragSlider,
+  exportVideo,
+  getButton,
+  getCenter,
+  getSavedEdit,
+  getStage,
+  getTimelinePoint,
+  openEditor,
+  openSentenceMenu,
+  openTab,
+  seekFilmstrip,
+  waitForExport,
+};
