@@ -1,3 +1,4 @@
+import {replaceEqualDeep} from '@tanstack/react-query';
 import {useEffect, useLayoutEffect, useMemo, useRef} from 'react';
 
 import {useBrand} from '../api/brand';
@@ -41,11 +42,11 @@ export const useEdit = ({shoot, transcript, record}) => {
         // The store is ahead of the composition when two changes precede one render.
         const previousContent =
           store.getRecord(shootId).content ?? compositionRef.current.edit;
-        const content = operation({
+        const content = replaceEqualDeep(previousContent, operation({
           ...compositionRef.current,
           edit: previousContent,
-        });
-        store.changeContent(shootId, {content, previousContent, groupKey});
+        }));
+if (content !== previousContent) {store.changeContent(shootId, {content, previousContent, groupKey});}
       },
       closeUndoGroup: () => store.closeUndoGroup(shootId),
       undo: () => store.undo(shootId),

@@ -21,10 +21,11 @@ export const useExport = ({shoot, composition}) => {
   const fingerprint = useTimelineFingerprint(timeline);
 
   const mutation = useMutation({
-    // Resolves with undefined when the owner leaves Plans without enough credits.
+    // Resolves with undefined on a conflict, or when the owner leaves Plans without enough credits.
     mutationFn: async () => {
       store.initializeContent(shoot.id, edit);
-      const {version} = await store.flushChanges(shoot.id);
+      const {version, conflictingCopy} = await store.flushChanges(shoot.id);
+if (conflictingCopy) {return undefined;}
       const body = {
         id: randomUUID(),
         editVersion: version,
