@@ -106,10 +106,7 @@ test('a corrected word appears in the captions', async ({page, owner}) => {
   await expect(getStage(page)).toContainText('boule');
 });
 
-test('a moved sentence plays in its new position', async ({
-  page,
-  owner,
-}) => {
+test('a moved sentence plays in its new position', async ({page, owner}) => {
   await openEditor(page, owner);
   await openSentenceMenu(page, 'This loaf');
 

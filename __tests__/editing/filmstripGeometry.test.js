@@ -1,4 +1,7 @@
-import {getDraggedRange, listVisibleOffsets} from '../../components/Editor/Filmstrip/geometry';
+import {
+  getDraggedRange,
+  listVisibleOffsets,
+} from '../../components/Editor/Filmstrip/geometry';
 
 const RANGE = {startFrame: 60, frameCount: 90};
 
@@ -24,9 +27,13 @@ test('an edge near the playhead snaps to it', () => {
 test('a ten-minute clip lists only the tiles in view', () => {
   const clip = {startFrame: 0, frameCount: 18_000};
 
-  expect(listVisibleOffsets(clip, 20, {startFrame: 9010, frameCount: 40})).toEqual([9000, 9020, 9040]);
+  expect(
+    listVisibleOffsets(clip, 20, {startFrame: 9010, frameCount: 40}),
+  ).toEqual([9000, 9020, 9040]);
 });
 
 test('a range out of view lists no tiles', () => {
-  expect(listVisibleOffsets(RANGE, 20, {startFrame: 500, frameCount: 40})).toEqual([]);
+  expect(
+    listVisibleOffsets(RANGE, 20, {startFrame: 500, frameCount: 40}),
+  ).toEqual([]);
 });

@@ -1,10 +1,15 @@
 import {renderHook} from '@testing-library/react-native';
 
 import {requestPrerender} from '../../tools/api/renders';
-import {PRERENDER_DEBOUNCE_MS, usePrerender} from '../../tools/editing/usePrerender';
+import {
+  PRERENDER_DEBOUNCE_MS,
+  usePrerender,
+} from '../../tools/editing/usePrerender';
 
 jest.mock('../../tools/SessionContext', () => ({useApi: () => 'api'}));
-jest.mock('../../tools/api/renders', () => ({requestPrerender: jest.fn(async () => {})}));
+jest.mock('../../tools/api/renders', () => ({
+  requestPrerender: jest.fn(async () => {}),
+}));
 
 const createProps = (frameCount, overrides) => ({
   shootId: 'shoot-1',
@@ -14,7 +19,8 @@ const createProps = (frameCount, overrides) => ({
   ...overrides,
 });
 
-const renderPrerender = initialProps => renderHook(usePrerender, {initialProps});
+const renderPrerender = initialProps =>
+  renderHook(usePrerender, {initialProps});
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -29,7 +35,9 @@ test('only the last of several quick changes is prerendered', () => {
   rerender(createProps(60));
   jest.advanceTimersByTime(PRERENDER_DEBOUNCE_MS);
 
-  expect(requestPrerender.mock.calls).toEqual([['api', 'shoot-1', {frameCount: 60}]]);
+  expect(requestPrerender.mock.calls).toEqual([
+    ['api', 'shoot-1', {frameCount: 60}],
+  ]);
 });
 
 test('an equal timeline is not sent twice', () => {

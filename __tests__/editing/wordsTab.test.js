@@ -7,11 +7,17 @@ import WordsTab from '../../components/Editor/WordsTab';
 import Word from '../../components/Editor/WordsTab/Word';
 import {usePreviewPlayback} from '../../components/Preview/usePreviewPlayback';
 import {useComposition} from '../../tools/timeline/useComposition';
-import {createAsset, createInputs, WORD_FRAME_COUNT} from '../support/timelineFixtures';
+import {
+  createAsset,
+  createInputs,
+  WORD_FRAME_COUNT,
+} from '../support/timelineFixtures';
 
 // Jest has no layout, so the list is 400 points high and each row 80.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  ...jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+  ),
   measureParentSize: () => ({x: 0, y: 0, width: 390, height: 400}),
   measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 400}),
   measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 80}),
@@ -30,7 +36,10 @@ const TestEditor = ({inputs}) => {
   compositionRef.current = composition;
   const playback = usePreviewPlayback(composition.timeline);
   editor = useMemo(
-    () => ({playback, applyChange: operation => setEdit(operation(compositionRef.current))}),
+    () => ({
+      playback,
+      applyChange: operation => setEdit(operation(compositionRef.current)),
+    }),
     [playback],
   );
   return (
@@ -42,7 +51,9 @@ const TestEditor = ({inputs}) => {
 
 const renderWords = sentences => {
   const assets = [createAsset('take', {durationMs: 1_200_000})];
-  render(<TestEditor inputs={createInputs({sentences, assets})} />, {wrapper: NavigationContainer});
+  render(<TestEditor inputs={createInputs({sentences, assets})} />, {
+    wrapper: NavigationContainer,
+  });
   return act(() => jest.runOnlyPendingTimersAsync());
 };
 
@@ -50,13 +61,19 @@ const renderWords = sentences => {
 const renderLongTranscript = () =>
   renderWords(
     Array.from({length: 300}, (_sentence, sentenceIndex) =>
-      Array.from({length: 10}, (_word, wordIndex) => `${sentenceIndex}-${wordIndex}`).join(' '),
+      Array.from(
+        {length: 10},
+        (_word, wordIndex) => `${sentenceIndex}-${wordIndex}`,
+      ).join(' '),
     ),
   );
 
-const listRenderedSentenceIds = () => [...new Set(Word.mock.calls.map(([{word}]) => word.sentenceId))];
+const listRenderedSentenceIds = () => [
+  ...new Set(Word.mock.calls.map(([{word}]) => word.sentenceId)),
+];
 
-const pressButton = label => fireEvent.press(screen.getByRole('button', {name: label}));
+const pressButton = label =>
+  fireEvent.press(screen.getByRole('button', {name: label}));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -36,7 +36,10 @@ const CONTENT_BY_STATE = {
     color: 'warning',
     message: "Saved on this phone. Your changes sync when you're back online.",
   },
-  conflict: {...NOT_SAVED, message: 'Edited on another phone. Reopen this video to choose an edit.'},
+  conflict: {
+    ...NOT_SAVED,
+    message: 'Edited on another phone. Reopen this video to choose an edit.',
+  },
   failed: NOT_SAVED,
 };
 

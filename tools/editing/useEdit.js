@@ -42,11 +42,16 @@ export const useEdit = ({shoot, transcript, record}) => {
         // The store is ahead of the composition when two changes precede one render.
         const previousContent =
           store.getRecord(shootId).content ?? compositionRef.current.edit;
-        const content = replaceEqualDeep(previousContent, operation({
-          ...compositionRef.current,
-          edit: previousContent,
-        }));
-if (content !== previousContent) {store.changeContent(shootId, {content, previousContent, groupKey});}
+        const content = replaceEqualDeep(
+          previousContent,
+          operation({
+            ...compositionRef.current,
+            edit: previousContent,
+          }),
+        );
+        if (content !== previousContent) {
+          store.changeContent(shootId, {content, previousContent, groupKey});
+        }
       },
       closeUndoGroup: () => store.closeUndoGroup(shootId),
       undo: () => store.undo(shootId),

@@ -25,7 +25,9 @@ export const useExport = ({shoot, composition}) => {
     mutationFn: async () => {
       store.initializeContent(shoot.id, edit);
       const {version, conflictingCopy} = await store.flushChanges(shoot.id);
-if (conflictingCopy) {return undefined;}
+      if (conflictingCopy) {
+        return undefined;
+      }
       const body = {
         id: randomUUID(),
         editVersion: version,
