@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {spacing} from '../constants/theme';
 import {formatDuration} from '../tools/format';
+import {getAssetName} from '../tools/shoots/labels';
 import {useShoot} from '../tools/shoots/useShoot';
 import AppText from './common/AppText';
 import EmptyState from './common/EmptyState';
@@ -14,8 +15,7 @@ import TakeDetails from './TakeReview/TakeDetails';
 const TakeReview = ({navigation, route}) => {
   const {shootId, assetId} = route.params;
   const {shoot, query} = useShoot(shootId);
-  const takes = shoot?.assets.filter(asset => asset.kind === 'take') ?? [];
-  const take = takes.find(asset => asset.id === assetId);
+  const take = shoot?.assets.find(asset => asset.id === assetId);
 
   const renderContent = () => {
     if (take) {
@@ -39,7 +39,7 @@ const TakeReview = ({navigation, route}) => {
 
   return (
     <Screen>
-      <TopBar title={take ? `Take ${takes.indexOf(take) + 1}` : 'Take'}>
+      <TopBar title={take ? getAssetName(shoot, take) : 'Take'}>
         {take?.durationMs > 0 && (
           <AppText variant="detail" color="textMuted" isTabular>
             {formatDuration(take.durationMs)}

@@ -5,14 +5,14 @@ import {BackHandler} from 'react-native';
 
 import {DEFAULT_BRAND} from '../../constants/brandOptions';
 import {useBrand, useSaveBrand} from '../../tools/api/brand';
-import {useSession} from '../../tools/SessionContext';
 import {useToast} from '../../tools/ToastContext';
+import {useSignOut} from '../../tools/useAccountActions';
 
 export const STEP_COUNT = 2;
 
 export const useBrandForm = () => {
   const navigation = useNavigation();
-  const {endSession} = useSession();
+  const signOut = useSignOut();
   const {showToast} = useToast();
   // The first-run screen is replaced by Home as soon as a brand exists.
   const [initialBrand] = useState(useBrand().data);
@@ -44,9 +44,9 @@ export const useBrandForm = () => {
     } else if (initialBrand) {
       navigation.goBack();
     } else if (formState.isDirty) {
-      confirmDiscard(endSession);
+      confirmDiscard(signOut);
     } else {
-      endSession();
+      signOut();
     }
   };
 
