@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
 import {
   colors,
@@ -10,52 +9,71 @@ import {
   scaleFontSize,
   spacing,
 } from '../../constants/theme';
+import {
+  getLinesPerSecond,
+  wrapScript,
+} from '../../tools/recording/teleprompter';
 import {countWords} from '../../tools/shoots/script';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
+import ScriptLine, {MARKER_ROW, ROW_COUNT} from './Teleprompter/ScriptLine';
 import {useTeleprompterScroll} from './Teleprompter/useTeleprompterScroll';
 
 const LINE_HEIGHT_RATIO = 1.4;
+// Mounted on each side of the marker, so that scrolling continues while JavaScript is busy.
+const OVERSCAN_LINE_COUNT = 12;
 
-// The script is drawn once in each band, which dims the lines away from the marker at line 0.
-const BANDS = [
-  {firstLine: -1, lineCount: 1, opacity: 0.6},
-  {firstLine: 0, lineCount: 3, opacity: 1},
-  {firstLine: 3, lineCount: 1, opacity: 0.6},
-];
+const useScriptLayout = (script, textSize) => {
+  const {width} = useWindowDimensions();
+  return useMemo(() => {
+    const fontFace = fontFaces.bold;
+    const fontSize = scaleFontSize(textSize);
+    const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+    const maxWidthEm = (width - 2 * spacing.xl) / fontSize;
+    return {
+      lines: wrapScript({script, fontFace, maxWidthEm}),
+      wordCount: countWords(script),
+      textStyle: {fontFamily: fontFace, fontSize, lineHeight},
+    };
+  }, [script, textSize, width]);
+};
 
 const Teleprompter = ({script, paceWpm, textSize, isScrolling, isPaused}) => {
-  const fontSize = scaleFontSize(textSize);
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
-  const wordCount = useMemo(() => countWords(script), [script]);
-  const {dragGesture, scrollStyle, measureText, scrollByLines} =
-    useTeleprompterScroll({paceWpm, wordCount, lineHeight, isScrolling});
+  const {lines, wordCount, textStyle} = useScriptLayout(script, textSize);
+  const {lineHeight} = textStyle;
+  const lineCount = lines.length;
+  const {position, lineIndex, dragGesture, scrollByLines} =
+    useTeleprompterScroll({
+      lineCount,
+      lineHeight,
+      linesPerSecond: isScrolling
+        ? getLinesPerSecond({paceWpm, wordCount, lineCount})
+        : 0,
+    });
   return (
     <>
       <GestureDetector gesture={dragGesture}>
-        <View testID="teleprompter" collapsable={false} style={styles.window}>
-          {BANDS.map(({firstLine, lineCount, opacity}) => (
-            <View
-              key={firstLine}
-              aria-hidden={firstLine !== 0}
-              style={[styles.band, {height: lineCount * lineHeight, opacity}]}>
-              <Animated.View
-                testID={`script-band-${firstLine}`}
-                onLayout={firstLine === 0 ? measureText : undefined}
-                style={[
-                  styles.script,
-                  {top: -firstLine * lineHeight},
-                  scrollStyle,
-                ]}>
-                <Text
-                  allowFontScaling={false}
-                  style={[styles.text, {fontSize, lineHeight}]}>
-                  {script}
-                </Text>
-              </Animated.View>
-            </View>
-          ))}
-          <View style={[styles.marker, {top: lineHeight, height: lineHeight}]}>
+        <View
+          testID="teleprompter"
+          collapsable={false}
+          style={[styles.window, {height: ROW_COUNT * lineHeight}]}>
+          {lines.map(
+            (text, index) =>
+              Math.abs(index - lineIndex) <= OVERSCAN_LINE_COUNT && (
+                <ScriptLine
+                  key={index}
+                  text={text}
+                  index={index}
+                  position={position}
+                  textStyle={textStyle}
+                />
+              ),
+          )}
+          <View
+            style={[
+              styles.marker,
+              {top: MARKER_ROW * lineHeight, height: lineHeight},
+            ]}>
             <Icon name="caret-forward" size={18} color="accent" />
           </View>
         </View>
@@ -80,9 +98,6 @@ const Teleprompter = ({script, paceWpm, textSize, isScrolling, isPaused}) => {
 
 const styles = StyleSheet.create({
   window: {flexShrink: 1, overflow: 'hidden'},
-  band: {overflow: 'hidden'},
-  script: {position: 'absolute', left: spacing.xl, right: spacing.xl},
-  text: {color: colors.text, fontFamily: fontFaces.bold, textAlign: 'center'},
   marker: {position: 'absolute', left: spacing.xs, justifyContent: 'center'},
   lineButtons: {
     flexDirection: 'row',

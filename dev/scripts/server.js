@@ -31,6 +31,15 @@ const runServerModule = (moduleAndArgs, env) => {
   }
 };
 
+const createWorkerCommand = ([queue, concurrency]) => {
+  // Prerendering takes only the CPU time that other work leaves.
+  const niceness = queue === 'prerender' ? 19 : 0;
+  return {
+    name: queue,
+    command: `nice -n ${niceness} ${CELERY} worker --queues ${queue} --concurrency ${concurrency} --hostname ${queue}@%h --without-gossip --without-mingle`,
+  };
+};
+
 /** Lists the API, a worker for each queue, and beat. */
 const listServerCommands = ({host, port, env}) =>
   [
@@ -38,10 +47,7 @@ const listServerCommands = ({host, port, env}) =>
       name: 'api',
       command: `${POETRY_RUN} flask --app dev.entry run --host ${host} --port ${port}`,
     },
-    ...Object.entries(WORKER_CONCURRENCY).map(([queue, concurrency]) => ({
-      name: queue,
-      command: `${CELERY} worker --queues ${queue} --concurrency ${concurrency} --hostname ${queue}@%h --without-gossip --without-mingle`,
-    })),
+    ...Object.entries(WORKER_CONCURRENCY).map(createWorkerCommand),
     {name: 'beat', command: `${CELERY} beat --scheduler celery.beat.Scheduler`},
   ].map(command => ({...command, env: {...FORK_SAFETY_ENV, ...env}}));
 

@@ -1,76 +1,66 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {
-  useAnimatedStyle,
+  useAnimatedReaction,
+  useDerivedValue,
   useFrameCallback,
   useSharedValue,
 } from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 
-import {
-  getScrollRate,
-  moveScrollOffset,
-} from '../../../tools/recording/teleprompter';
+import {advanceProgress} from '../../../tools/recording/teleprompter';
 
-/** Scrolls on the UI thread. The pace sets only the rate, so changing it never moves the text. */
+/**
+ * Scrolls on the UI thread. `position` is the fractional index of the line at the marker, and
+ * `lineIndex` its whole part. Changing `linesPerSecond` never moves the text.
+ */
 export const useTeleprompterScroll = ({
-  paceWpm,
-  wordCount,
+  lineCount,
   lineHeight,
-  isScrolling,
+  linesPerSecond,
 }) => {
-  const [textHeight, setTextHeight] = useState(0);
-  const offset = useSharedValue(0);
-  const rate = useSharedValue(0);
+  // A fraction of the script, so that a new text size keeps the same words at the marker.
+  const progress = useSharedValue(0);
+  const position = useDerivedValue(() => progress.get() * lineCount);
   const isDragging = useSharedValue(false);
   // Reanimated's own frame interval restarts whenever a render replaces the callback.
   const previousTimestamp = useSharedValue(null);
+  const [lineIndex, setLineIndex] = useState(0);
 
-  useEffect(() => {
-    rate.set(
-      isScrolling
-        ? getScrollRate({paceWpm, wordCount, textHeight, lineHeight})
-        : 0,
-    );
-  }, [rate, isScrolling, paceWpm, wordCount, textHeight, lineHeight]);
+  const scrollByLines = useCallback(
+    lineDelta => {
+      'worklet';
+      progress.set(advanceProgress(progress.get(), lineDelta, lineCount));
+    },
+    [progress, lineCount],
+  );
 
   useFrameCallback(({timestamp}) => {
     const elapsedSeconds =
       (timestamp - (previousTimestamp.get() ?? timestamp)) / 1000;
     previousTimestamp.set(timestamp);
-    if (rate.get() > 0 && !isDragging.get()) {
-      offset.set(
-        moveScrollOffset(offset.get(), rate.get() * elapsedSeconds, textHeight),
-      );
+    if (!isDragging.get()) {
+      scrollByLines(linesPerSecond * elapsedSeconds);
     }
   });
+
+  useAnimatedReaction(
+    () => Math.floor(position.get()),
+    (index, previousIndex) => {
+      if (index !== previousIndex) {
+        scheduleOnRN(setLineIndex, index);
+      }
+    },
+  );
 
   const dragGesture = useMemo(
     () =>
       Gesture.Pan()
         .onBegin(() => isDragging.set(true))
-        .onChange(({changeY}) =>
-          offset.set(moveScrollOffset(offset.get(), -changeY, textHeight)),
-        )
+        .onChange(({changeY}) => scrollByLines(-changeY / lineHeight))
         .onFinalize(() => isDragging.set(false)),
-    [isDragging, offset, textHeight],
+    [isDragging, lineHeight, scrollByLines],
   );
 
-  const scrollStyle = useAnimatedStyle(() => ({
-    transform: [{translateY: -offset.get()}],
-  }));
-
-  // A new text size keeps the same words at the marker.
-  const measureText = ({nativeEvent: {layout}}) => {
-    offset.set(
-      textHeight > 0 ? (offset.get() * layout.height) / textHeight : 0,
-    );
-    setTextHeight(layout.height);
-  };
-
-  const scrollByLines = lineCount =>
-    offset.set(
-      moveScrollOffset(offset.get(), lineCount * lineHeight, textHeight),
-    );
-
-  return {dragGesture, scrollStyle, measureText, scrollByLines};
+  return {position, lineIndex, dragGesture, scrollByLines};
 };
