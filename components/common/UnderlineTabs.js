@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     minWidth: sizes.touchTarget,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
   },
   underline: {
     justifyContent: 'center',
