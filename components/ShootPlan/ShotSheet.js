@@ -56,11 +56,11 @@ const ShotSheet = ({shoot, shotIndex, onClose}) => {
   const {control, handleSubmit, setValue} = useForm({
     defaultValues: existingShot ?? NEW_SHOT,
   });
-  const {kind, scriptLineIndex} = useWatch({control});
+  const {kind, description, scriptLineIndex} = useWatch({control});
   const lines = getScriptLines(shoot.script);
   const lineIndex = lines.length > 0 ? (scriptLineIndex ?? 0) : null;
 
-  const saveShot = handleSubmit(({description}) => {
+  const saveShot = handleSubmit(() => {
     const shotList = [...shoot.shotList];
     shotList[shotIndex] = {
       kind,
@@ -95,8 +95,15 @@ const ShotSheet = ({shoot, shotIndex, onClose}) => {
     onClose();
   };
 
+  // Closing the sheet keeps typed text, as everywhere else on the plan.
+  const hasNewText =
+    normalizeLine(description) !== '' &&
+    description !== existingShot?.description;
+
   return (
-    <Sheet title={existingShot ? 'Edit shot' : 'Add a shot'} onClose={onClose}>
+    <Sheet
+      title={existingShot ? 'Edit shot' : 'Add a shot'}
+      onClose={hasNewText ? saveShot : onClose}>
       <FormTextField
         control={control}
         name="description"

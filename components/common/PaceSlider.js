@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
@@ -12,6 +12,7 @@ const STEP_WPM = 5;
 /** `onChange` runs during a drag and `onCommit` at its end. `isCompact` fits one row. */
 const PaceSlider = ({paceWpm, onChange, onCommit, isCompact, style}) => {
   const [draggedWpm, setDraggedWpm] = useState(null);
+  const isDraggingRef = useRef(false);
   const shownWpm = draggedWpm ?? paceWpm;
 
   const slider = (
@@ -21,11 +22,20 @@ const PaceSlider = ({paceWpm, onChange, onCommit, isCompact, style}) => {
       maximumValue={SHOOT_LIMITS.paceWpm.maximum}
       step={STEP_WPM}
       value={paceWpm}
+      onSlidingStart={() => {
+        isDraggingRef.current = true;
+      }}
       onValueChange={value => {
-        setDraggedWpm(value);
         onChange?.(value);
+        if (isDraggingRef.current) {
+          setDraggedWpm(value);
+        } else {
+          // A screen reader changes the value without a drag.
+          onCommit?.(value);
+        }
       }}
       onSlidingComplete={value => {
+        isDraggingRef.current = false;
         setDraggedWpm(null);
         onCommit?.(value);
       }}
