@@ -1,3 +1,5 @@
+const {randomUUID} = require('node:crypto');
+
 const {expect, test} = require('./support/fixtures');
 const {
   createPlannedShoot,
@@ -68,6 +70,21 @@ test('each list shows the shoots of its status', async ({page, owner}) => {
   await captureScreen(page, 'record-queue');
 });
 
+test('Home suggests what to post next', async ({page, owner}) => {
+  await owner.callApi('POST', '/ideas', {
+    id: randomUUID(),
+    title: 'Stop keeping bread in the fridge',
+    summary: 'It stales a loaf overnight.',
+  });
+
+  await page.goto('/home');
+
+  await expect(
+    page.getByText('Stop keeping bread in the fridge'),
+  ).toBeVisible();
+  await captureScreen(page, 'home-suggestion');
+});
+
 test('scrolling loads every page of shoots', async ({page, owner}) => {
   for (let index = 0; index < 70; index += 1) {
     await createPlannedShoot(owner, {title: `Shoot ${index}`});
@@ -110,6 +127,21 @@ test("a shoot's menu deletes it after a confirmation", async ({
   await expect(page.getByText('Nothing to record')).toBeVisible();
   await expect.poll(() => listShoots(owner)).toEqual([]);
   await captureScreen(page, 'record-queue-empty');
+});
+
+test("the recorder opened from a shoot's menu returns through the plan", async ({
+  page,
+  owner,
+}) => {
+  const shootId = await createPlannedShoot(owner);
+  await page.goto('/home');
+  await pressButton(page, 'Options for Three-day sourdough');
+  await pressButton(page, 'Record a take');
+  await expect(page).toHaveURL(/\/recorder$/);
+
+  await pressButton(page, /^(Close|Back)$/);
+
+  await expect(page).toHaveURL(`/shoots/${shootId}`);
 });
 
 test('an untouched new shoot leaves nothing behind', async ({page, owner}) => {

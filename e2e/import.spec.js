@@ -15,6 +15,12 @@ const {
   selectTab,
 } = require('./support/shoots');
 
+const MISNAMED_HEIC = {
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+  buffer: fs.readFileSync(getMediaPath('transparent.heic')),
+};
+
 const configureLibrary = (page, settings) =>
   page.evaluate(values => {
     Object.assign(globalThis.devServices.photoLibrary, values);
@@ -59,15 +65,26 @@ test('transparent HEIC bytes named .jpg keep their alpha', async ({
   const shootId = await createPlannedShoot(owner);
   await openPlan(page, shootId);
 
-  await pickFiles(page, 'Import', {
-    name: 'photo.jpg',
-    mimeType: 'image/jpeg',
-    buffer: fs.readFileSync(getMediaPath('transparent.heic')),
-  });
+  await pickFiles(page, 'Import', MISNAMED_HEIC);
 
   await pollShoot(owner, shootId).toMatchObject({
     assets: [{state: 'ready', hasAlpha: true}],
   });
+});
+
+test('HEIC bytes named .jpg import as a logo', async ({page, newAccount}) => {
+  await page.goto('/');
+  await page.getByLabel('Business name').fill('Rye & Rise');
+  await page.getByLabel('What you do').fill('Neighbourhood bakery');
+  await pressButton(page, 'Continue');
+
+  await pickFiles(page, 'Add logo', MISNAMED_HEIC);
+  await expect(page.getByText('photo.jpg')).toBeVisible();
+  await pressButton(page, 'Save brand');
+
+  await expect
+    .poll(() => newAccount.callApi('GET', '/brand'))
+    .toMatchObject({brand: {logo: {width: 128, hasAlpha: true}}});
 });
 
 test('denied access explains and links to Settings', async ({page, owner}) => {

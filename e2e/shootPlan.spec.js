@@ -199,3 +199,18 @@ test('main footage can become b-roll', async ({page, owner}) => {
 
   await pollShoot(owner, shootId).toMatchObject({assets: [{role: 'broll'}]});
 });
+
+test('the pace changes the length and is saved', async ({page, owner}) => {
+  const shootId = await createPlannedShoot(owner);
+  await openPlan(page, shootId);
+  const slider = page.getByRole('slider', {name: 'Teleprompter pace'});
+  const {x, y, height} = await slider.boundingBox();
+
+  await slider.hover();
+  await page.mouse.down();
+  await page.mouse.move(x, y + height / 2, {steps: 4});
+  await page.mouse.up();
+
+  await expect(page.getByText('0:39')).toBeVisible();
+  await pollShoot(owner, shootId).toMatchObject({paceWpm: 80});
+});
