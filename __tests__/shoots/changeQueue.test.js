@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {ApiError, createOfflineError} from '../../tools/api/errors';
+import {getShootListKey} from '../../tools/api/shoots';
 import {
   createFakeServices,
   listBodies,
@@ -51,6 +52,17 @@ test('flushing an untouched draft creates it', async () => {
   await changeQueue.flushShoot(SHOOT_ID);
 
   expect(listBodies(api.PUT)).toEqual([{paceWpm: 140, isRecap: false}]);
+});
+
+test('a listed shoot that was never opened is not treated as new', async () => {
+  const {queryClient, changeQueue} = await startQueues();
+  queryClient.setQueryData(getShootListKey('all'), {
+    pages: [{items: [{id: 'listed'}]}],
+  });
+
+  changeQueue.updateShoot('listed', {title: 'Renamed'});
+
+  expect(changeQueue.store.getRecord('listed').isNew).toBe(false);
 });
 
 test.each([

@@ -15,12 +15,12 @@ const createRecord = (id, body, fields) => ({
   ...fields,
 });
 
-const listTitles = (records, filter = 'all') =>
+const listTitles = (records, {filter = 'all', uploads = []} = {}) =>
   mergeShootList({
     items: [ITEM],
     filter,
     records,
-    uploads: [],
+    uploads,
     getCachedShoot: () => undefined,
   }).map(shoot => shoot.title);
 
@@ -45,6 +45,17 @@ test('an unsent deletion hides its shoot', () => {
 
 test('an unsent recap does not wait for a take', () => {
   expect(
-    listTitles([createRecord('new', {isRecap: true})], 'to_record'),
+    listTitles([createRecord('new', {isRecap: true})], {filter: 'to_record'}),
   ).toEqual(['Listed']);
+});
+
+test('a failed upload keeps a shoot listed after another phone deleted it', () => {
+  const upload = {
+    id: 'take',
+    state: 'failed',
+    request: {id: 'take', shootId: 'deleted'},
+    createdAt: '2027-01-02T09:00:00Z',
+  };
+
+  expect(listTitles([], {uploads: [upload]})).toEqual(['', 'Listed']);
 });

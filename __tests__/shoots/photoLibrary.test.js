@@ -5,6 +5,7 @@ import {ImageManipulator} from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import {photoLibrary} from '../../tools/device/photoLibrary';
+import {getFileError} from '../../tools/uploads/limits';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -101,6 +102,16 @@ test('a video without a name or size takes them from its file', async () => {
   expect(await photoLibrary.pickFiles(REQUEST)).toMatchObject([
     {kind: 'video', fileName: 'clip.mp4', sizeBytes: 6, durationMs: 1500},
   ]);
+});
+
+test('an item without a type is rejected', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{uri: writeCacheFile('notes', 'text'), type: null}],
+  });
+
+  const [file] = await photoLibrary.pickFiles(REQUEST);
+
+  expect(getFileError(file)).toBe("This file isn't a video or a photo.");
 });
 
 test('an opaque HEIC photo becomes a JPEG', async () => {

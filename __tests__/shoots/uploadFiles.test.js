@@ -3,6 +3,9 @@ import {File, Paths} from 'expo-file-system';
 import {uploadFiles} from '../../tools/device/uploadFiles';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-video-thumbnails', () => ({
+  getThumbnailAsync: async uri => ({uri: `${uri}.jpg`, width: 9, height: 16}),
+}));
 
 const createCacheFile = () => {
   const file = new File(Paths.cache, 'take.mov');
@@ -41,6 +44,12 @@ test('deleteFile is idempotent', async () => {
   await uploadFiles.deleteFile('deleted.mov');
 
   expect(await uploadFiles.getFileUri('deleted.mov')).toBeNull();
+});
+
+test("createThumbnail resolves with the image's URI", async () => {
+  expect(await uploadFiles.createThumbnail('file:///take.mov')).toBe(
+    'file:///take.mov.jpg',
+  );
 });
 
 test('sendPart PUTs only the requested range', async () => {

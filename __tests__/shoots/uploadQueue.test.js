@@ -202,15 +202,40 @@ test.each([
   expect(uploadFiles.deleteFile).toHaveBeenCalledTimes(expectedDeletionCount);
 });
 
-test('a launch deletes the uploaded files of shoots that were not opened again', async () => {
-  const firstLaunch = await startQueues();
-  await firstLaunch.uploadQueue.enqueueUpload({...TAKE, isKept: true});
-  await runQueues();
-  firstLaunch.stopQueues();
+describe('at the launch after an upload', () => {
+  let services;
+  let assetId;
 
-  const {uploadFiles} = await startQueues();
+  const mockServerAsset = state =>
+    services.api.GET.mockResolvedValue({
+      data: {id: SHOOT_ID, assets: [{id: assetId, state, isKept: true}]},
+    });
 
-  expect(uploadFiles.deleteFile).toHaveBeenCalledTimes(1);
+  beforeEach(async () => {
+    services = createFakeServices();
+    const {uploadQueue, stopQueues} = await startQueues(services);
+    assetId = await uploadQueue.enqueueUpload({...TAKE, isKept: true});
+    await runQueues();
+    stopQueues();
+  });
+
+  test('a ready take is deleted without its shoot being opened', async () => {
+    mockServerAsset('ready');
+
+    await startQueues(services);
+    await runQueues();
+
+    expect(services.uploadFiles.deleteFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('a take that the server failed to process stays', async () => {
+    mockServerAsset('failed');
+
+    await startQueues(services);
+    await runQueues();
+
+    expect(services.uploadFiles.deleteFile).not.toHaveBeenCalled();
+  });
 });
 
 test('a queued file that is missing at launch fails without Retry', async () => {

@@ -1,5 +1,6 @@
 import {QueryClient} from '@tanstack/react-query';
 
+import {createOfflineError} from '../../tools/api/errors';
 import {getShootKey} from '../../tools/api/shoots';
 import {createChangeQueue} from '../../tools/shoots/changeQueue';
 import {createRecordStore} from '../../tools/shoots/recordStore';
@@ -20,6 +21,7 @@ export const createFakeServices = () => {
       url: `${assetId}/${partNumber}`,
     })).filter(part => !storedPartUrls.has(part.url));
   const api = {
+    GET: jest.fn().mockRejectedValue(createOfflineError()),
     PUT: jest.fn(async () => ({})),
     PATCH: jest.fn(async () => ({})),
     DELETE: jest.fn(async () => ({})),
@@ -79,6 +81,7 @@ export const startQueues = async (
     [changeQueue, uploadQueue].forEach(queue => queue.stopQueue());
   return {
     ...services,
+    queryClient,
     changeQueue,
     uploadQueue,
     onRejection,

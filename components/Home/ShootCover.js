@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {applyOpacity, colors, radii, spacing} from '../../constants/theme';
 import {getImageSource} from '../../tools/api/assets';
 import {getScriptLines} from '../../tools/shoots/script';
+import {useThumbnailUri} from '../../tools/uploads/useThumbnailUri';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
@@ -15,8 +16,11 @@ const SHADE_COLORS = [0, 0.75].map(opacity =>
   applyOpacity(colors.background, opacity),
 );
 
-const getCoverUri = ({thumbnailUrl, assets = []}) =>
-  thumbnailUrl ?? assets.find(asset => asset.kind === 'photo')?.localUri;
+const useCoverUri = ({thumbnailUrl, assets = []}) =>
+  useThumbnailUri({
+    ...assets.find(asset => asset.localUri && !asset.isArchived),
+    thumbnailUrl,
+  });
 
 const getCoverIcon = ({isRecap, script}) => {
   if (isRecap) {
@@ -27,7 +31,7 @@ const getCoverIcon = ({isRecap, script}) => {
 
 /** The shoot's thumbnail. Until it has one, a grid tile shows the opening line. */
 const ShootCover = ({shoot, isGrid, children}) => {
-  const uri = getCoverUri(shoot);
+  const uri = useCoverUri(shoot);
   const [openingLine] = getScriptLines(shoot.script);
   return (
     <LinearGradient

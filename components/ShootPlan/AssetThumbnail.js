@@ -5,6 +5,7 @@ import Svg, {Defs, Path, Pattern, Rect} from 'react-native-svg';
 
 import {colors, radii} from '../../constants/theme';
 import {getImageSource} from '../../tools/api/assets';
+import {useThumbnailUri} from '../../tools/uploads/useThumbnailUri';
 import ColorLayers from '../common/ColorLayers';
 import Icon from '../common/Icon';
 
@@ -28,7 +29,7 @@ const Checkerboard = () => {
 
 const AssetThumbnail = ({asset, style, children}) => {
   const isPhoto = asset.kind === 'photo';
-  const uri = asset.thumbnailUrl ?? (isPhoto ? asset.localUri : null);
+  const uri = useThumbnailUri(asset);
   return (
     <View style={[styles.frame, style]}>
       {asset.hasAlpha ? (

@@ -4,8 +4,8 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {getShootKey} from '../../tools/api/shoots';
 import {useUploads} from '../../tools/uploads/UploadsContext';
 
-const isShootBlank = ({title, script, assets, latestRender, isPartial}) =>
-  !title && !script && assets.length === 0 && !latestRender && !isPartial;
+const isShootBlank = ({title, script, assets, latestRender}) =>
+  !title && !script && assets.length === 0 && !latestRender;
 
 /** When the plan closes, forgets an untouched draft, and deletes a new shoot that the owner emptied again. */
 export const useBlankShootCleanup = shoot => {

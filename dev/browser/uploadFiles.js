@@ -22,6 +22,15 @@ const runTransaction = async createRequest => {
 
 const readBlob = async blobUrl => (await fetch(blobUrl)).blob();
 
+const loadFirstFrame = uri =>
+  new Promise((resolve, reject) => {
+    const video = document.createElement('video');
+    video.requestVideoFrameCallback(() => resolve(video));
+    video.onerror = () => reject(new Error(video.error.message));
+    video.preload = 'auto';
+    video.src = uri;
+  });
+
 /** Takes blob: URLs, and keeps the bytes in IndexedDB so that they survive a reload. */
 export const uploadFiles = {
   getFileSize: async uri => (await readBlob(uri)).size,
@@ -38,6 +47,15 @@ export const uploadFiles = {
   },
 
   deleteFile: name => runTransaction(store => store.delete(name)),
+
+  createThumbnail: async videoUri => {
+    const video = await loadFirstFrame(videoUri);
+    const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+    canvas.getContext('2d').drawImage(video, 0, 0);
+    return URL.createObjectURL(
+      await canvas.convertToBlob({type: 'image/jpeg'}),
+    );
+  },
 
   sendPart: async ({uri, url, offsetBytes, sizeBytes, signal, onProgress}) => {
     const blob = await readBlob(uri);

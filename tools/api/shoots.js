@@ -1,4 +1,8 @@
-import {createDraftShoot, isShootBusy} from '../shoots/shootModel';
+import {
+  createDraftShoot,
+  createListedShoot,
+  isShootBusy,
+} from '../shoots/shootModel';
 
 // Socket.IO events normally arrive first. Polling covers a lost connection.
 const BUSY_REFETCH_INTERVAL_MS = 5000;
@@ -17,35 +21,27 @@ export const putShoot = (api, shootId, body) =>
 export const deleteShoot = (api, shootId) =>
   api.DELETE('/shoots/{shoot_id}', {params: getShootParams(shootId)});
 
-const findListedShoot = (queryClient, shootId) =>
-  queryClient
+/** Returns the shoot as far as the cached lists describe it, or undefined. */
+export const findListedShoot = (queryClient, shootId) => {
+  const item = queryClient
     .getQueriesData({queryKey: SHOOT_LISTS_KEY})
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap(page => page.items)
     .find(shoot => shoot.id === shootId);
+  return item && createListedShoot(item);
+};
 
-/**
- * An id that the server does not have resolves with a draft. Offline, a shoot that was
- * never opened resolves with its list item, marked `isPartial` because that has no assets.
- */
+/** An id that the server does not have resolves with a draft. */
 const fetchShoot = async (api, queryClient, shootId) => {
   try {
     const params = getShootParams(shootId);
     return (await api.GET('/shoots/{shoot_id}', {params})).data;
   } catch (error) {
+    if (error.status !== 404) {
+      throw error;
+    }
     const cachedShoot = queryClient.getQueryData(getShootKey(shootId));
-    if (error.status === 404) {
-      return cachedShoot?.isDraft ? cachedShoot : createDraftShoot(shootId);
-    }
-    const listedShoot = findListedShoot(queryClient, shootId);
-    if (error.code === 'offline' && !cachedShoot && listedShoot) {
-      return createDraftShoot(shootId, {
-        ...listedShoot,
-        isDraft: false,
-        isPartial: true,
-      });
-    }
-    throw error;
+    return cachedShoot?.isDraft ? cachedShoot : createDraftShoot(shootId);
   }
 };
 

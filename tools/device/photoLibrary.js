@@ -9,9 +9,12 @@ const JPEG_QUALITY = 0.92;
 // Decoding takes 4 bytes a pixel, so the server converts larger photos.
 const MAX_CONVERTED_PIXEL_COUNT = 25_000_000;
 
+// Android gives an unrecognised item no type and its original URI, which must never be moved.
+const KINDS_BY_TYPE = {image: 'photo', video: 'video'};
+
 const createPickedFile = asset => ({
   uri: asset.uri,
-  kind: asset.type === 'video' ? 'video' : 'photo',
+  kind: KINDS_BY_TYPE[asset.type],
   mime: asset.mimeType ?? 'application/octet-stream',
   fileName: asset.fileName ?? new File(asset.uri).name,
   sizeBytes: new File(asset.uri).size,

@@ -1,7 +1,10 @@
 import {randomUUID} from 'expo-crypto';
 import {Directory, File, Paths} from 'expo-file-system';
+import {getThumbnailAsync} from 'expo-video-thumbnails';
 
 import {readFileRange} from './readFileRange';
+
+const THUMBNAIL_QUALITY = 0.6;
 
 // The system may empty the cache directory, but never the document directory.
 const getUploadDirectory = () => new Directory(Paths.document, 'uploads');
@@ -32,6 +35,10 @@ export const uploadFiles = {
   },
 
   deleteFile: async name => deleteExistingFile(getStoredFile(name)),
+
+  // expo-video would need a player, which on iOS can silence the camera's microphone.
+  createThumbnail: async videoUri =>
+    (await getThumbnailAsync(videoUri, {quality: THUMBNAIL_QUALITY})).uri,
 
   /** PUTs a byte range and resolves with the HTTP status. */
   sendPart: async ({uri, url, offsetBytes, sizeBytes, signal, onProgress}) => {

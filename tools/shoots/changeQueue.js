@@ -1,4 +1,9 @@
-import {getShootKey, refetchShoot, updateCachedShoot} from '../api/shoots';
+import {
+  findListedShoot,
+  getShootKey,
+  refetchShoot,
+  updateCachedShoot,
+} from '../api/shoots';
 import {appendOperation, applyOperation, sendOperation} from './operations';
 import {getBackoffMs, isPermanentError} from './retry';
 
@@ -89,7 +94,8 @@ export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
   };
 
   const getCachedShoot = shootId =>
-    queryClient.getQueryData(getShootKey(shootId));
+    queryClient.getQueryData(getShootKey(shootId)) ??
+    findListedShoot(queryClient, shootId);
 
   /** A draft's first operation creates it on the server. */
   const createRecord = shootId => {

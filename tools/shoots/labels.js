@@ -94,13 +94,16 @@ export const getAssetBadge = asset => {
   if (isUnreviewedTake(asset)) {
     return {text: 'Review', color: 'accentText'};
   }
-  if (asset.status === 'uploading' && asset.localUri) {
-    return {text: 'Uploading', color: 'warning', progress: asset.progress};
+  if (asset.status === 'uploading') {
+    // Without a local file, the upload belongs to another phone.
+    return asset.localUri
+      ? {text: 'Uploading', color: 'warning', progress: asset.progress}
+      : {text: 'Not sent', color: 'textSecondary'};
   }
   if (asset.status === 'processing') {
     return SHOOT_BADGES.processing;
   }
-  if (asset.status !== 'ready') {
+  if (asset.status === 'queued') {
     return QUEUED_BADGE;
   }
   return asset.role === 'main' && asset.speechState === 'no_speech'

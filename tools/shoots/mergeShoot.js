@@ -38,7 +38,9 @@ export const mergeShoot = (shoot, operations, uploads) => {
   return {
     ...merged,
     status: getStatus(merged),
-    assetCount: merged.assets.filter(asset => !asset.isArchived).length,
+    assetCount: shoot.isPartial
+      ? shoot.assetCount
+      : merged.assets.filter(asset => !asset.isArchived).length,
     assets: merged.assets.map(asset =>
       mergeAsset(asset, uploadsById.get(asset.id)),
     ),

@@ -1,5 +1,5 @@
 import {mergeShoot} from './mergeShoot';
-import {createDraftShoot} from './shootModel';
+import {createDraftShoot, createListedShoot} from './shootModel';
 
 // The server filters its own shoots. These apply to shoots that only the phone knows.
 export const SHOOT_FILTERS = {
@@ -26,19 +26,25 @@ export const mergeShootList = ({
   for (const shootId of changedIds) {
     const item = shootsById.get(shootId);
     const record = records.find(({id}) => id === shootId);
-    const cachedShoot =
-      getCachedShoot(shootId) ?? createDraftShoot(shootId, item);
+    const shootUploads = uploads.filter(
+      upload => upload.request.shootId === shootId,
+    );
+    const cachedShoot = {
+      updatedAt: shootUploads[0]?.createdAt,
+      ...(getCachedShoot(shootId) ??
+        (item ? createListedShoot(item) : createDraftShoot(shootId))),
+    };
     // While a record exists, the cached shoot holds sent changes that the item may lack.
     const shoot = mergeShoot(
       record
         ? {...cachedShoot, updatedAt: record.updatedAt}
         : {...cachedShoot, ...item},
       record?.operations ?? [],
-      uploads.filter(upload => upload.request.shootId === shootId),
+      shootUploads,
     );
     if (record?.isDeleted) {
       shootsById.delete(shootId);
-    } else if (item || (record && SHOOT_FILTERS[filter](shoot))) {
+    } else if (item || SHOOT_FILTERS[filter](shoot)) {
       shootsById.set(shootId, shoot);
     }
   }

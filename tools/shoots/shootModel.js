@@ -21,6 +21,14 @@ export const createDraftShoot = (id, fields) => ({
   ...fields,
 });
 
+/** Completes the list item `item`, which has no assets. `isPartial` means that the shoot has some. */
+export const createListedShoot = item =>
+  createDraftShoot(item.id, {
+    ...item,
+    isDraft: false,
+    isPartial: item.assetCount > 0,
+  });
+
 /** The asset that the server will create for the POST /assets body `request`. */
 export const createPendingAsset = request => ({
   state: 'uploading',

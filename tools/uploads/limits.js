@@ -32,6 +32,9 @@ const getPhotoError = ({sizeBytes, width, height}) => {
 
 /** Returns why the picked `file` cannot be imported, in the owner's words, or null. */
 export const getFileError = file => {
+  if (!file.kind) {
+    return "This file isn't a video or a photo.";
+  }
   if (file.sizeBytes === 0) {
     return 'This file is empty.';
   }

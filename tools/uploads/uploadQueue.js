@@ -1,7 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 
 import {reprocessAsset} from '../api/assets';
-import {getShootKey, refetchShoot} from '../api/shoots';
+import {getShootKey, getShootQueryOptions, refetchShoot} from '../api/shoots';
 import {mergeShoot} from '../shoots/mergeShoot';
 import {createDraftShoot, isUnreviewedTake} from '../shoots/shootModel';
 import {createUploadWorker} from './uploadWorker';
@@ -20,6 +20,15 @@ const getResumeChanges = ({state, localUri}) => {
     return {state: 'failed', error: MISSING_FILE_MESSAGE};
   }
   return {state: state === 'failed' ? 'failed' : 'queued'};
+};
+
+// The local file is shown until the server's copy is ready, and throughout take review.
+const isFileRedundant = ({id, state, request}, shoot) => {
+  if (state !== 'uploaded' || request.shootId !== shoot.id || shoot.isPartial) {
+    return false;
+  }
+  const asset = shoot.assets.find(item => item.id === id);
+  return !asset || (asset.state === 'ready' && !isUnreviewedTake(asset));
 };
 
 /**
@@ -43,21 +52,10 @@ export const createUploadQueue = dependencies => {
         }),
     );
 
-  // The local file is shown until the server's copy is ready, and throughout take review.
-  const isFileRedundant = ({id, state, request}) => {
-    if (state !== 'uploaded') {
-      return false;
-    }
-    const asset = queryClient
-      .getQueryData(getShootKey(request.shootId))
-      ?.assets.find(item => item.id === id);
-    return !asset || (asset.state === 'ready' && !isUnreviewedTake(asset));
-  };
-
   const handleCacheEvent = ({type, action, query}) => {
     const isShootQuery = query.queryKey[0] === 'shoot';
     if (isShootQuery && type === 'updated' && action.type === 'success') {
-      discardUploads(isFileRedundant);
+      discardUploads(upload => isFileRedundant(upload, query.state.data));
     }
   };
 
@@ -65,14 +63,15 @@ export const createUploadQueue = dependencies => {
   const enqueueUpload = async ({uri, durationMs = null, ...fields}) => {
     const id = randomUUID();
     const storedName = id + getExtension(uri);
-    const localUri = await uploadFiles.storeFile(uri, storedName);
     const request = {
       id,
       fileName: storedName,
       isKept: true,
-      sizeBytes: await uploadFiles.getFileSize(localUri),
+      sizeBytes: await uploadFiles.getFileSize(uri),
       ...fields,
     };
+    // No step after the move rejects, so after a rejection the file is still at `uri`.
+    const localUri = await uploadFiles.storeFile(uri, storedName);
     const sequenceNumbers = store
       .listRecords()
       .map(item => item.sequenceNumber);
@@ -85,6 +84,7 @@ export const createUploadQueue = dependencies => {
       state: 'queued',
       progress: 0,
       attemptCount: 0,
+      createdAt: new Date().toISOString(),
       sequenceNumber: Math.max(0, ...sequenceNumbers) + 1,
     });
     await changeQueue.addOperation(request.shootId, {
@@ -131,16 +131,23 @@ export const createUploadQueue = dependencies => {
 
   const loadQueue = async () => {
     await store.loadRecords();
-    await discardUploads(
-      ({state, request, isArchived}) =>
-        state === 'uploaded' && (request.isKept || isArchived),
-    );
     for (const record of store.listRecords()) {
       const localUri = await uploadFiles.getFileUri(record.storedName);
       const upload = {...record, localUri};
       store.setRecord({...upload, ...getResumeChanges(upload)});
     }
   };
+
+  // Without this, the files of a shoot that is never opened again would stay.
+  const fetchUploadedShoots = () =>
+    Promise.allSettled(
+      store
+        .listRecords()
+        .filter(upload => upload.state === 'uploaded')
+        .map(({request}) =>
+          queryClient.query(getShootQueryOptions(api, request.shootId)),
+        ),
+    );
 
   return {
     store,
@@ -170,6 +177,7 @@ export const createUploadQueue = dependencies => {
       unsubscribeFromCache ??= queryClient
         .getQueryCache()
         .subscribe(handleCacheEvent);
+      fetchUploadedShoots();
       worker.resumeWorker();
     },
     stopQueue: () => {
