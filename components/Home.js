@@ -1,7 +1,8 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {colors, radii, spacing} from '../constants/theme';
+import {useNewShoot} from '../tools/shoots/useNewShoot';
 import {usePreference} from '../tools/usePreference';
 import FailedPostNotice from './Calendar/FailedPostNotice';
 import PostNextCard from './Calendar/PostNextCard';
@@ -11,7 +12,6 @@ import IconButton from './common/IconButton';
 import Screen from './common/Screen';
 import UnderlineTabs from './common/UnderlineTabs';
 import ShootList from './Home/ShootList';
-import {useShootStarter} from './Home/useShootStarter';
 
 const FILTER_TABS = [
   {key: 'all', title: 'All'},
@@ -37,10 +37,10 @@ const EMPTY_STATES = {
   },
 };
 
-const Home = () => {
+const Home = ({navigation}) => {
   const [filter, setFilter] = useState('all');
   const [layout, setLayout] = usePreference('shootLayout', 'grid');
-  const {startShoot, startRecap, isImporting, importSheet} = useShootStarter();
+  const createShoot = useNewShoot();
   const otherLayout = layout === 'grid' ? 'list' : 'grid';
 
   const header = (
@@ -72,24 +72,14 @@ const Home = () => {
         header={header}
         emptyState={EMPTY_STATES[filter]}
       />
-      <View style={styles.floatingRow}>
-        <Button
-          title="Recap"
-          label="Photo recap"
-          icon="images-outline"
-          variant="tonal"
-          isLoading={isImporting}
-          onPress={startRecap}
-          style={styles.floatingButton}
-        />
-        <Button
-          title="New shoot"
-          icon="add"
-          onPress={startShoot}
-          style={styles.floatingButton}
-        />
-      </View>
-      {importSheet}
+      <Button
+        title="New shoot"
+        icon="add"
+        onPress={() =>
+          navigation.navigate('ShootPlan', {shootId: createShoot()})
+        }
+        style={styles.floatingButton}
+      />
     </Screen>
   );
 };
@@ -97,14 +87,10 @@ const Home = () => {
 const styles = StyleSheet.create({
   card: {marginHorizontal: spacing.lg, marginVertical: spacing.xs},
   layoutButton: {marginRight: spacing.xs},
-  floatingRow: {
+  floatingButton: {
     position: 'absolute',
     right: spacing.lg,
     bottom: spacing.lg,
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
-  floatingButton: {
     paddingHorizontal: spacing.lg,
     borderRadius: radii.full,
     boxShadow: `0 6px 20px ${colors.scrim}`,

@@ -1,39 +1,58 @@
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {colors, radii, spacing} from '../constants/theme';
+import {colors, radii, sizes, spacing} from '../constants/theme';
+import {useNewShoot} from '../tools/shoots/useNewShoot';
 import AppText from './common/AppText';
 import BrandBar from './common/BrandBar';
-import Card from './common/Card';
 import Icon from './common/Icon';
 import Screen from './common/Screen';
-import Touchable from './common/Touchable';
 import ShootList from './Home/ShootList';
-import {useShootStarter} from './Home/useShootStarter';
+import {useImport} from './Import/useImport';
+import StartCard from './RecordQueue/StartCard';
 
 const EMPTY_STATE = {
   icon: 'videocam-outline',
   title: 'Nothing to record',
-  message: 'Shoots that are waiting for a take appear here.',
+  message: 'Pick an idea to get your next script.',
 };
 
-const RecordQueue = () => {
-  const {startShoot} = useShootStarter();
+const RecordQueue = ({navigation}) => {
+  const createShoot = useNewShoot();
+  const {startImport, isImporting, importSheet} = useImport({
+    mediaTypes: ['images'],
+  });
+
+  const openPlan = shootId => navigation.navigate('ShootPlan', {shootId});
+  const startRecap = () => {
+    const shootId = createShoot({isRecap: true});
+    startImport({shootId, onImported: () => openPlan(shootId)});
+  };
+
   const header = (
     <View style={styles.header}>
-      <Touchable label="New shoot" onPress={startShoot}>
-        <Card hasGradient style={styles.card}>
-          <View style={styles.shutterRing}>
+      <View style={styles.cards}>
+        <StartCard
+          title="New shoot"
+          message="Script it, or just talk"
+          onPress={() => openPlan(createShoot())}>
+          <View style={[styles.ring, styles.shutterRing]}>
             <View style={styles.shutterDisc} />
           </View>
-          <View style={styles.cardText}>
-            <AppText variant="heading">New shoot</AppText>
-            <AppText variant="detail" color="textSecondary">
-              Bring your own script, or just talk.
-            </AppText>
+        </StartCard>
+        <StartCard
+          title="Photo recap"
+          message="A video from photos"
+          isDisabled={isImporting}
+          onPress={startRecap}>
+          <View style={styles.ring}>
+            {isImporting ? (
+              <ActivityIndicator aria-hidden color={colors.accentText} />
+            ) : (
+              <Icon name="images-outline" color="accentText" />
+            )}
           </View>
-          <Icon name="chevron-forward" size={18} color="textMuted" />
-        </Card>
-      </Touchable>
+        </StartCard>
+      </View>
       <AppText role="heading" variant="label" color="textMuted">
         Waiting for a take
       </AppText>
@@ -48,6 +67,7 @@ const RecordQueue = () => {
         header={header}
         emptyState={EMPTY_STATE}
       />
+      {importSheet}
     </Screen>
   );
 };
@@ -58,17 +78,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  cardText: {flex: 1},
-  shutterRing: {
-    padding: 3,
+  cards: {flexDirection: 'row', gap: spacing.md},
+  ring: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.full,
-    borderWidth: 3,
-    borderColor: colors.recording,
+    borderWidth: 1,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.accentSurface,
   },
+  shutterRing: {borderWidth: 3, borderColor: colors.recording},
   shutterDisc: {
-    width: 40,
-    height: 40,
+    width: 32,
+    height: 32,
     borderRadius: radii.full,
     backgroundColor: colors.text,
   },

@@ -11,10 +11,13 @@ const {
   getButton,
   getMediaPath,
   listShoots,
+  LONGEST_TITLE,
+  openEmptyHome,
   pickFiles,
   pollShoot,
   pressButton,
   selectTab,
+  setSlowestPace,
 } = require('./support/shoots');
 
 const LIST_URL = /\/shoots\?/;
@@ -29,14 +32,23 @@ test('acceptance check 1: empty start', async ({page, owner}) => {
   await expect(page).toHaveURL(/\/ideas$/);
 });
 
-test('a failed list loads after Retry', async ({page, owner}) => {
-  await createPlannedShoot(owner);
+test('a list without an answer times out after 15 s', async ({page, owner}) => {
+  await page.clock.install();
   await page.route(LIST_URL, () => {});
-  await page.goto('/home');
+  await Promise.all([page.waitForRequest(LIST_URL), page.goto('/home')]);
   await expect(page.getByLabel('Loading shoots')).toBeVisible();
   await captureScreen(page, 'home-loading');
+
+  await page.clock.fastForward(15_000);
+
+  await expect(page.getByText('No answer yet')).toBeVisible();
+  await captureScreen(page, 'home-timeout');
+});
+
+test('a failed list loads after Retry', async ({page, owner}) => {
+  await createPlannedShoot(owner);
   await page.route(LIST_URL, route => route.fulfill({status: 503, json: {}}));
-  await page.reload();
+  await page.goto('/home');
   await expect(page.getByText("That didn't load")).toBeVisible();
   await captureScreen(page, 'home-error');
 
@@ -48,7 +60,7 @@ test('a failed list loads after Retry', async ({page, owner}) => {
 
 test('each list shows the shoots of its status', async ({page, owner}) => {
   await createPlannedShoot(owner, {
-    title: 'Why we sell out by ten',
+    title: LONGEST_TITLE,
     script: '',
   });
   await createPlannedShoot(owner, {title: 'What 4 a.m. looks like here'});
@@ -179,11 +191,27 @@ test('a new shoot inherits the last pace', async ({page, owner}) => {
   await expect(page.getByText('175 words a minute')).toBeVisible();
 });
 
+test('a new shoot inherits a pace that is not sent yet', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await openEmptyHome(page);
+  await context.setOffline(true);
+  await pressButton(page, 'New shoot');
+  await setSlowestPace(page);
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'New shoot');
+
+  await expect(page.getByText('80 words a minute')).toBeVisible();
+});
+
 test('a recap keeps the picked photos in the picked order', async ({
   page,
   owner,
 }) => {
-  await page.goto('/home');
+  await page.goto('/record');
 
   await pickFiles(page, 'Photo recap', [
     getMediaPath('opaque.heic'),

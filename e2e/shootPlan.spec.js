@@ -1,3 +1,4 @@
+const {API_URL} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {
   createPlannedShoot,
@@ -8,11 +9,13 @@ const {
 const {captureScreen} = require('./support/screens');
 const {
   getButton,
+  LONGEST_TITLE,
   openPlan,
   pickFiles,
   pollShoot,
   pressButton,
   selectTab,
+  setSlowestPace,
 } = require('./support/shoots');
 
 const getScriptInput = page => page.getByRole('textbox', {name: 'Script'});
@@ -31,6 +34,26 @@ const uploadPhoto = (owner, shootId, fields) =>
     role: 'broll',
     ...fields,
   });
+
+test('a failed plan loads after Retry', async ({page, owner}) => {
+  const shootId = await createPlannedShoot(owner);
+  const isShootUrl = url => url.href.startsWith(`${API_URL}/shoots`);
+  await page.route(isShootUrl, () => {});
+  await page.goto(`/shoots/${shootId}`);
+  await expect(page.getByLabel('Loading the shoot')).toBeVisible();
+  await captureScreen(page, 'plan-loading');
+  await page.route(isShootUrl, route => route.fulfill({status: 503, json: {}}));
+  await page.reload();
+  await expect(
+    page.getByRole('heading', {name: "That didn't load"}),
+  ).toBeVisible();
+  await captureScreen(page, 'plan-error');
+
+  await page.unroute(isShootUrl);
+  await pressButton(page, 'Retry');
+
+  await expect(getButton(page, 'Record')).toBeVisible();
+});
 
 test('a pasted script is saved as clean lines', async ({page, owner}) => {
   const shootId = await createPlannedShoot(owner, {script: ''});
@@ -80,9 +103,10 @@ test('a script over the limit asks before it is discarded', async ({
 });
 
 test('a shot is added over the chosen line', async ({page, owner}) => {
-  const title =
-    'Why we get up at four every morning to bake the bread you will eat at breakfast';
-  const shootId = await createPlannedShoot(owner, {title, shotList: []});
+  const shootId = await createPlannedShoot(owner, {
+    title: LONGEST_TITLE,
+    shotList: [],
+  });
   await openPlan(page, shootId);
   await selectTab(page, 'Shot list');
   await captureScreen(page, 'plan-shots-empty');
@@ -189,6 +213,19 @@ test('a clip moves within its group', async ({page, owner}) => {
   });
 });
 
+test('an imported clip plays from its tile', async ({page, owner}) => {
+  const shootId = await createPlannedShoot(owner);
+  await uploadAsset(owner, getDemoPath('oven.mp4'), {shootId, role: 'broll'});
+  await openPlan(page, shootId);
+  await pressButton(page, 'oven.mp4');
+  await pressButton(page, 'Watch clip');
+  await captureScreen(page, 'plan-clip-player');
+
+  await pressButton(page, 'Play');
+
+  await expect(page.locator('video')).toHaveJSProperty('played.length', 1);
+});
+
 test('main footage can become b-roll', async ({page, owner}) => {
   const shootId = await createPlannedShoot(owner);
   await uploadSilentTake(owner, shootId);
@@ -203,13 +240,8 @@ test('main footage can become b-roll', async ({page, owner}) => {
 test('the pace changes the length and is saved', async ({page, owner}) => {
   const shootId = await createPlannedShoot(owner);
   await openPlan(page, shootId);
-  const slider = page.getByRole('slider', {name: 'Teleprompter pace'});
-  const {x, y, height} = await slider.boundingBox();
 
-  await slider.hover();
-  await page.mouse.down();
-  await page.mouse.move(x, y + height / 2, {steps: 4});
-  await page.mouse.up();
+  await setSlowestPace(page);
 
   await expect(page.getByText('0:39')).toBeVisible();
   await pollShoot(owner, shootId).toMatchObject({paceWpm: 80});

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   header: {marginBottom: spacing.sm},
   notice: {marginHorizontal: spacing.lg, marginTop: spacing.md},
   gridRow: {paddingHorizontal: 10},
-  // Keeps the last row clear of Home's floating buttons.
+  // Keeps the last row clear of Home's floating button.
   footer: {
     paddingHorizontal: spacing.lg,
     paddingBottom: sizes.control + spacing.xl,

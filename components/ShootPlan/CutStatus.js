@@ -4,11 +4,8 @@ import {colors, spacing} from '../../constants/theme';
 import {useIsOnline} from '../../tools/connectivity';
 import {formatPercent} from '../../tools/editing/labels';
 import {getUploadProgress} from '../../tools/shoots/labels';
-import {hasCut} from '../../tools/shoots/shootModel';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-
-const SUCCESS = {icon: 'checkmark-circle', color: 'success'};
 
 /** Returns {text, icon, color}, without an icon while work is in progress, or null. */
 const describeProgress = (shoot, isOnline) => {
@@ -43,12 +40,7 @@ const describeProgress = (shoot, isOnline) => {
       color: 'danger',
     };
   }
-  if (shoot.status === 'ready') {
-    return {text: 'Exported and ready to post', ...SUCCESS};
-  }
-  return hasCut(shoot)
-    ? {text: `Your ${shoot.isRecap ? 'recap' : 'cut'} is ready`, ...SUCCESS}
-    : null;
+  return null;
 };
 
 const CutStatus = ({shoot}) => {

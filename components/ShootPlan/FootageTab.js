@@ -3,10 +3,12 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {listFootageGroups} from '../../tools/shoots/footageGroups';
 import {getAssetName} from '../../tools/shoots/labels';
+import {hasCut} from '../../tools/shoots/shootModel';
 import AppText from '../common/AppText';
 import EmptyState from '../common/EmptyState';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
+import CutCard from './CutCard';
 import FootageTile, {TILE_ASPECT_RATIO} from './FootageTile';
 import PlanList from './PlanList';
 import {useAssetMenu} from './useAssetMenu';
@@ -82,8 +84,9 @@ const FootageTab = ({shoot, onImport, ...listProps}) => {
       <AddTile group={group} onImport={onImport} />
     );
 
-  const renderRow = ({group, isFirst, cells}) => (
+  const renderRow = ({group, isFirst, cells}, rowIndex) => (
     <View>
+      {rowIndex === 0 && hasCut(shoot) && <CutCard shoot={shoot} />}
       {isFirst && (
         <AppText
           role="heading"

@@ -48,6 +48,7 @@ const PlanContent = ({shoot, query}) => {
   const closeSheet = () => setSheet(null);
   const listProps = {
     header: <PlanSummary shoot={shoot} query={query} />,
+    onRefresh: query.refetch,
     tabBar: shoot.isRecap ? null : (
       <UnderlineTabs tabs={TABS} selectedKey={tab} onSelect={setTab} />
     ),

@@ -1,9 +1,10 @@
 import {SectionList, StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../../constants/theme';
+import PullToRefresh from '../common/PullToRefresh';
 
 /** Scrolls a tab's `rows` together with the plan's `header`, under a sticky `tabBar`. */
-const PlanList = ({header, tabBar, rows, renderRow, footer}) => (
+const PlanList = ({header, tabBar, rows, renderRow, footer, onRefresh}) => (
   <SectionList
     sections={[{data: rows}]}
     keyExtractor={(row, index) => String(index)}
@@ -14,6 +15,7 @@ const PlanList = ({header, tabBar, rows, renderRow, footer}) => (
     ListFooterComponent={footer}
     ListFooterComponentStyle={styles.footer}
     contentContainerStyle={styles.content}
+    refreshControl={<PullToRefresh onRefresh={onRefresh} />}
     keyboardShouldPersistTaps="handled"
     initialNumToRender={14}
     windowSize={7}

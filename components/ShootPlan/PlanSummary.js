@@ -8,6 +8,7 @@ import {formatDuration} from '../../tools/format';
 import {getAssetName} from '../../tools/shoots/labels';
 import {countWords, getSpokenDurationMs} from '../../tools/shoots/script';
 import {isUnreviewedTake} from '../../tools/shoots/shootModel';
+import SourceMark from '../Assistant/SourceMark';
 import AppText from '../common/AppText';
 import FigureTile from '../common/FigureTile';
 import Notice from '../common/Notice';
@@ -19,14 +20,14 @@ const RECAP_PHOTO_DURATION_MS = (PHOTO_FRAME_COUNT / FRAME_RATE) * 1000;
 const ScriptFigures = ({shoot: {script, paceWpm, shotList}}) => {
   const wordCount = useMemo(() => countWords(script), [script]);
   return (
-    <>
+    <View style={styles.figures}>
       <FigureTile label="Words" value={wordCount} />
       <FigureTile
         label="Length"
         value={formatDuration(getSpokenDurationMs(wordCount, paceWpm))}
       />
       <FigureTile label="Shots" value={shotList.length} />
-    </>
+    </View>
   );
 };
 
@@ -35,13 +36,13 @@ const RecapFigures = ({shoot}) => {
     asset => asset.kind === 'photo' && asset.status !== 'failed',
   ).length;
   return (
-    <>
+    <View style={styles.figures}>
       <FigureTile label="Photos" value={photoCount} />
       <FigureTile
         label="Length"
         value={formatDuration(photoCount * RECAP_PHOTO_DURATION_MS)}
       />
-    </>
+    </View>
   );
 };
 
@@ -57,19 +58,15 @@ const PlanSummary = ({shoot, query}) => {
     <View style={styles.summary}>
       <View>
         <TitleField shoot={shoot} />
+        <SourceMark item={shoot} style={styles.idea} />
         {Boolean(shoot.idea?.summary) && (
           <AppText variant="detail" color="textSecondary" style={styles.idea}>
             {shoot.idea.summary}
           </AppText>
         )}
       </View>
-      <View style={styles.figures}>
-        {shoot.isRecap ? (
-          <RecapFigures shoot={shoot} />
-        ) : (
-          <ScriptFigures shoot={shoot} />
-        )}
-      </View>
+      {shoot.isRecap && <RecapFigures shoot={shoot} />}
+      {Boolean(shoot.script) && <ScriptFigures shoot={shoot} />}
       <SyncNotice query={query} />
       {unreviewedTake && (
         <Notice

@@ -8,6 +8,7 @@ import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
 import {useWritingJob} from '../../tools/writing/useWritingJob';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import EmptyState from '../common/EmptyState';
 import Touchable from '../common/Touchable';
 import RewriteScriptSheet from '../Writing/RewriteScriptSheet';
 import WriteScriptButton from '../Writing/WriteScriptButton';
@@ -18,13 +19,12 @@ const EmptyScript = ({shootId, onEdit}) => {
   return (
     <View style={styles.empty}>
       {!isWriting && (
-        <View>
-          <AppText role="heading" variant="heading" isCentered>
-            What will you say?
-          </AppText>
-          <AppText variant="detail" color="textSecondary" isCentered>
-            Your script scrolls by the lens as you record.
-          </AppText>
+        <View style={styles.emptyMessage}>
+          <EmptyState
+            icon="document-text-outline"
+            title="What will you say?"
+            message="Your script scrolls by the lens."
+          />
         </View>
       )}
       <WriteScriptButton shootId={shootId} />
@@ -130,10 +130,10 @@ const styles = StyleSheet.create({
   empty: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.lg,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
   },
+  emptyMessage: {marginHorizontal: -spacing.xxl, marginVertical: -spacing.md},
 });
 
 export default ScriptTab;

@@ -13,6 +13,7 @@ import ConfirmSheet from '../common/ConfirmSheet';
 import MenuSheet from '../common/MenuSheet';
 import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
+import AssetPlayer, {getVideoUri} from './AssetPlayer';
 
 /** Handles a press on a footage tile. Render `assetSheet`. */
 export const useAssetMenu = shoot => {
@@ -20,15 +21,18 @@ export const useAssetMenu = shoot => {
   const uploads = useUploads();
   const {updateShoot} = useShootChanges();
   const {showToast} = useToast();
-  // {assetId, isRemoving}, or null while no sheet is open.
+  // {assetId, isRemoving, isPlaying}, or null while no sheet is open.
   const [selection, setSelection] = useState(null);
   const selectedAsset = shoot.assets.find(({id}) => id === selection?.assetId);
 
   const closeSheet = () => setSelection(null);
   const confirmRemoval = asset =>
     setSelection({assetId: asset.id, isRemoving: true});
-  const reviewTake = asset =>
+  const playClip = asset => setSelection({assetId: asset.id, isPlaying: true});
+  const reviewTake = asset => {
+    closeSheet();
     navigation.navigate('TakeReview', {shootId: shoot.id, assetId: asset.id});
+  };
   const retryAsset = asset => {
     closeSheet();
     uploads
@@ -39,6 +43,14 @@ export const useAssetMenu = shoot => {
     isUnreviewedTake(asset) && asset.status !== 'failed'
       ? reviewTake(asset)
       : setSelection({assetId: asset.id});
+
+  const createWatchItem = asset =>
+    getVideoUri(asset) && {
+      icon: 'play-outline',
+      ...(asset.kind === 'take'
+        ? {title: 'Watch take', onPress: () => reviewTake(asset)}
+        : {title: 'Watch clip', onPress: () => playClip(asset)}),
+    };
 
   const listItems = asset => {
     const createUpdateItem = (title, icon, changes) => ({
@@ -84,11 +96,7 @@ export const useAssetMenu = shoot => {
             }),
         ];
     return [
-      isTake && {
-        title: 'Watch take',
-        icon: 'play-outline',
-        onPress: () => reviewTake(asset),
-      },
+      createWatchItem(asset),
       ...changeItems,
       {
         title: 'Remove',
@@ -116,7 +124,15 @@ export const useAssetMenu = shoot => {
         />
       );
     }
+    if (selection.isPlaying) {
+      return (
+        <Sheet title={name} onClose={closeSheet}>
+          <AssetPlayer asset={asset} />
+        </Sheet>
+      );
+    }
     if (asset.status === 'failed') {
+      const watchItem = asset.kind === 'take' && createWatchItem(asset);
       return (
         <Sheet title={name} onClose={closeSheet}>
           <Notice message={asset.error} />
@@ -127,6 +143,7 @@ export const useAssetMenu = shoot => {
               onPress={() => retryAsset(asset)}
             />
           )}
+          {watchItem && <Button variant="secondary" {...watchItem} />}
           <Button
             title="Remove"
             variant="danger"

@@ -54,7 +54,7 @@ export const getShootBadge = ({status, renderProgress, assets = []}) => {
     : SHOOT_BADGES[status];
 };
 
-const formatAge = (date, now) => {
+export const formatAge = (date, now) => {
   if (now - date < RECENT_AGE_MS) {
     return 'just now';
   }

@@ -1,0 +1,67 @@
+import {StyleSheet, View} from 'react-native';
+
+import {BRAND_FONTS} from '../../constants/brandFonts';
+import {colors, spacing} from '../../constants/theme';
+import {useBrand} from '../../tools/api/brand';
+import {getScriptLines} from '../../tools/shoots/script';
+import {getContrast} from '../../tools/timeline/graphics/palette';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+
+const getCoverIcon = ({isRecap, script}) => {
+  if (isRecap) {
+    return 'images-outline';
+  }
+  return script ? 'document-text-outline' : 'videocam-outline';
+};
+
+// Derived from the id, so that a shoot keeps its colour as the list changes.
+const getCoverColor = (brandColors, shootId) =>
+  brandColors[parseInt(shootId.slice(-2), 16) % brandColors.length] ??
+  colors.accentBorder;
+
+const getContentColor = background =>
+  getContrast(colors.text, background) >=
+  getContrast(colors.background, background)
+    ? 'text'
+    : 'background';
+
+/** Fills the cover of a shoot without footage: its opening line in the brand's colour and font. */
+const BrandCover = ({shoot, isGrid}) => {
+  const brand = useBrand().data;
+  if (!brand) {
+    return null;
+  }
+  const backgroundColor = getCoverColor(brand.colors, shoot.id);
+  const color = getContentColor(backgroundColor);
+  const icon = getCoverIcon(shoot);
+  const [openingLine] = getScriptLines(shoot.script);
+  if (!isGrid || !openingLine) {
+    return (
+      <View
+        style={[StyleSheet.absoluteFill, styles.iconCover, {backgroundColor}]}>
+        <Icon name={icon} size={isGrid ? 36 : 24} color={color} />
+      </View>
+    );
+  }
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.textCover, {backgroundColor}]}>
+      <Icon name={icon} size={20} color={color} />
+      <AppText
+        color={color}
+        numberOfLines={4}
+        allowFontScaling={false}
+        style={{fontFamily: BRAND_FONTS[brand.headingFont].headingFace}}>
+        {openingLine}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  iconCover: {alignItems: 'center', justifyContent: 'center'},
+  textCover: {gap: 6, padding: spacing.md},
+});
+
+export default BrandCover;
