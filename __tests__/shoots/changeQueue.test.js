@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {ApiError, createOfflineError} from '../../tools/api/errors';
-import {getShootListKey} from '../../tools/api/shoots';
+import {getShootKey, getShootListKey} from '../../tools/api/shoots';
 import {
   createFakeServices,
   listBodies,
@@ -21,6 +21,20 @@ test('consecutive changes are sent as one request', async () => {
   await runQueues();
 
   expect(listBodies(api.PUT)).toEqual([{title: 'Rye', paceWpm: 160}]);
+});
+
+test("a rename does not overwrite another phone's pace", async () => {
+  const {api, queryClient, changeQueue} = await startQueues();
+  queryClient.setQueryData(getShootKey(SHOOT_ID), {
+    id: SHOOT_ID,
+    paceWpm: 100,
+    assets: [],
+  });
+
+  changeQueue.updateShoot(SHOOT_ID, {title: 'Rye'});
+  await runQueues();
+
+  expect(listBodies(api.PUT)).toEqual([{title: 'Rye'}]);
 });
 
 test('a sent change leaves nothing in storage', async () => {

@@ -99,7 +99,11 @@ export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
 
   /** A draft's first operation creates it on the server. */
   const createRecord = shootId => {
-    const {isDraft = true, paceWpm, isRecap} = getCachedShoot(shootId) ?? {};
+    const {
+      isDraft = false,
+      paceWpm,
+      isRecap,
+    } = getCachedShoot(shootId) ?? {isDraft: true};
     const creation = {type: 'updateShoot', body: {paceWpm, isRecap}};
     return {id: shootId, isNew: isDraft, operations: isDraft ? [creation] : []};
   };
