@@ -6,6 +6,9 @@ from takelark.assets import routes as assets_routes
 from takelark.assets import tasks as assets_tasks
 from takelark.assistant import routes as assistant_routes
 from takelark.assistant import tasks as assistant_tasks
+from takelark.assistant.mcp import routes as mcp_routes
+from takelark.assistant.oauth import consent
+from takelark.assistant.oauth import routes as oauth_routes
 from takelark.billing import routes as billing_routes
 from takelark.billing import tasks as billing_tasks
 from takelark.brands import routes as brands_routes
@@ -29,9 +32,12 @@ BLUEPRINTS = (
     billing_routes.blueprint,
     brands_routes.blueprint,
     connections_routes.blueprint,
+    consent.blueprint,
     edits_routes.blueprint,
     health_routes.blueprint,
     ideas_routes.blueprint,
+    mcp_routes.blueprint,
+    oauth_routes.blueprint,
     posts_routes.blueprint,
     renders_routes.blueprint,
     shoots_routes.blueprint,

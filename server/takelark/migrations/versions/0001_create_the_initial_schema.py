@@ -41,6 +41,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "assistant_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "client",
+            sa.Enum("claude", "chatgpt", "desktop", name="assistant", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_assistant_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_links")),
+    )
+    op.create_index(
+        op.f("ix_assistant_links_user_id"), "assistant_links", ["user_id"], unique=False
+    )
+    op.create_table(
         "connection_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -71,6 +92,22 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_connection_attempts_user_id"), "connection_attempts", ["user_id"], unique=False
+    )
+    op.create_table(
+        "connector_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_connector_codes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connector_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_connector_codes_code_hash")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_connector_codes_user_id")),
+    )
+    op.create_index(
+        op.f("ix_connector_codes_user_id"), "connector_codes", ["user_id"], unique=False
     )
     op.create_table(
         "ideas",
@@ -207,6 +244,27 @@ def upgrade() -> None:
         op.f("ix_social_accounts_user_id"), "social_accounts", ["user_id"], unique=False
     )
     op.create_table(
+        "tool_calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("tool_name", sa.Text(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("arguments_hash", sa.Text(), nullable=False),
+        sa.Column("result", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tool_calls_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tool_calls")),
+        sa.UniqueConstraint(
+            "user_id",
+            "tool_name",
+            "idempotency_key",
+            name=op.f("uq_tool_calls_user_id_tool_name_idempotency_key"),
+        ),
+    )
+    op.create_index(op.f("ix_tool_calls_user_id"), "tool_calls", ["user_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -217,6 +275,62 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "assistant_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column("access_token_hash", sa.Text(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["link_id"],
+            ["assistant_links.id"],
+            name=op.f("fk_assistant_tokens_link_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_tokens")),
+        sa.UniqueConstraint(
+            "access_token_hash", name=op.f("uq_assistant_tokens_access_token_hash")
+        ),
+        sa.UniqueConstraint(
+            "refresh_token_hash", name=op.f("uq_assistant_tokens_refresh_token_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_assistant_tokens_link_id"), "assistant_tokens", ["link_id"], unique=False
+    )
+    op.create_table(
+        "authorization_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("redirect_uri", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["link_id"],
+            ["assistant_links.id"],
+            name=op.f("fk_authorization_codes_link_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_authorization_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_authorization_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_codes_code_hash")),
+    )
+    op.create_index(
+        op.f("ix_authorization_codes_link_id"), "authorization_codes", ["link_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_authorization_codes_user_id"), "authorization_codes", ["user_id"], unique=False
+    )
     op.create_table(
         "credit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -792,8 +906,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_credit_entries_user_id"), table_name="credit_entries")
     op.drop_index(op.f("ix_credit_entries_plan_period_id"), table_name="credit_entries")
     op.drop_table("credit_entries")
+    op.drop_index(op.f("ix_authorization_codes_user_id"), table_name="authorization_codes")
+    op.drop_index(op.f("ix_authorization_codes_link_id"), table_name="authorization_codes")
+    op.drop_table("authorization_codes")
+    op.drop_index(op.f("ix_assistant_tokens_link_id"), table_name="assistant_tokens")
+    op.drop_table("assistant_tokens")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_tool_calls_user_id"), table_name="tool_calls")
+    op.drop_table("tool_calls")
     op.drop_index(op.f("ix_social_accounts_user_id"), table_name="social_accounts")
     op.drop_index(op.f("ix_social_accounts_remote_id"), table_name="social_accounts")
     op.drop_index(op.f("ix_social_accounts_checked_at"), table_name="social_accounts")
@@ -807,8 +928,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ideas_user_id_created_at_id"), table_name="ideas")
     op.drop_index(op.f("ix_ideas_user_id"), table_name="ideas")
     op.drop_table("ideas")
+    op.drop_index(op.f("ix_connector_codes_user_id"), table_name="connector_codes")
+    op.drop_table("connector_codes")
     op.drop_index(op.f("ix_connection_attempts_user_id"), table_name="connection_attempts")
     op.drop_table("connection_attempts")
+    op.drop_index(op.f("ix_assistant_links_user_id"), table_name="assistant_links")
+    op.drop_table("assistant_links")
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_mailbox"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
