@@ -1,3 +1,4 @@
+import AssistantSection from './Assistant/AssistantSection';
 import Screen from './common/Screen';
 import ScrollBody from './common/ScrollBody';
 import TopBar from './common/TopBar';
@@ -8,6 +9,7 @@ const Connections = () => (
     <TopBar title="Connections" />
     <ScrollBody>
       <SocialAccounts />
+      <AssistantSection />
     </ScrollBody>
   </Screen>
 );
