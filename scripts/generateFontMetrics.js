@@ -1,9 +1,9 @@
-// Writes the glyph measurements of every brand font, in hundredths of an em.
+// Writes the glyph measurements of every bundled font, in hundredths of an em.
 const fs = require('node:fs');
 
 const fontkit = require('fontkit');
 
-const BRAND_FONTS_PATH = 'constants/brandFonts.js';
+const FONT_FILES_PATH = 'constants/fontFiles.js';
 const OUTPUT_PATH = 'constants/generated/fontMetrics.json';
 // Latin, Greek and Cyrillic, Vietnamese, punctuation. Bounds are inclusive.
 const CODE_POINT_RANGES = [
@@ -12,14 +12,6 @@ const CODE_POINT_RANGES = [
   [0x1ea0, 0x1ef9],
   [0x2010, 0x2026],
 ];
-
-const resolveFontPath = fontFace => {
-  const [family, variant] = fontFace.split('_');
-  const packageName = family.replace(/\B([A-Z])/g, '-$1').toLowerCase();
-  return require.resolve(
-    `@expo-google-fonts/${packageName}/${variant}/${fontFace}.ttf`,
-  );
-};
 
 const measureFont = font => {
   const normalize = length => Math.round((100 * length) / font.unitsPerEm);
@@ -42,13 +34,15 @@ const measureFont = font => {
   };
 };
 
-const fontFaces = fs
-  .readFileSync(BRAND_FONTS_PATH, 'utf8')
-  .match(/\w+_\d00\w+/g);
+const fontImports = fs
+  .readFileSync(FONT_FILES_PATH, 'utf8')
+  .matchAll(/import {(\w+)} from '(.+)'/g);
 const metrics = Object.fromEntries(
-  fontFaces.map(fontFace => [
+  Array.from(fontImports, ([, fontFace, modulePath]) => [
     fontFace,
-    measureFont(fontkit.openSync(resolveFontPath(fontFace))),
+    measureFont(
+      fontkit.openSync(require.resolve(`${modulePath}/${fontFace}.ttf`)),
+    ),
   ]),
 );
 fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(metrics)}\n`);

@@ -109,10 +109,14 @@ export const deleteWords =
 export const listRanges = ranges =>
   ranges.map(range => [range.startFrame, range.startFrame + range.frameCount]);
 
+const isShadow = element =>
+  element.outlineWidth > 0 && element.color === element.outlineColor;
+
+/** Leaves out the shadows, which repeat each caption word. */
 export const listElementsAt = ({timeline}, frame) =>
-  getVisibleGraphics(timeline.graphics, frame).flatMap(
-    graphic => graphic.elements,
-  );
+  getVisibleGraphics(timeline.graphics, frame)
+    .flatMap(graphic => graphic.elements)
+    .filter(element => !isShadow(element));
 
 export const getTextAt = (composition, frame) =>
   listElementsAt(composition, frame)

@@ -179,7 +179,7 @@ describe('placed b-roll', () => {
     });
   });
 
-  test('at the smallest scale, it sits on the brand colour', () => {
+  test('at the smallest scale, it sits on the darkest brand colour', () => {
     const {timeline} = applyOperations(
       INPUTS,
       addShotAt(0),
@@ -188,7 +188,7 @@ describe('placed b-roll', () => {
 
     expect(timeline.broll[0]).toMatchObject({
       rect: {x: 0, y: 656, width: 1080, height: 608},
-      backgroundColor: '#F2B33D',
+      backgroundColor: '#24423A',
     });
   });
 

@@ -240,7 +240,8 @@ describe('with any brand, style and text', () => {
   test.each([
     ['onPrimary', 'primary'],
     ['onAccent', 'accent'],
-    ['onBackground', 'background'],
+    ['onLightAccent', 'lightAccent'],
+    ['onDarkAccent', 'darkAccent'],
     ['bright', 'dark'],
     ['resting', 'dark'],
   ])('%s text on %s has a contrast of 3.5', (textKey, surfaceKey) => {

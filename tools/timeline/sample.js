@@ -48,6 +48,6 @@ export const buildSampleGraphics = ({
   });
   return getVisibleGraphics(
     graphics,
-    Math.min(WORD_FRAME_COUNT, frameCount - 1),
+    Math.min(2 * WORD_FRAME_COUNT, frameCount) - 1,
   );
 };

@@ -4,7 +4,7 @@ import {roundRect} from './elements';
 import {createTextBlock} from './textBlock';
 
 const MAX_WIDTH = 640;
-const NAME_SIZE_RATIO = 0.3;
+const NAME_SIZE_RATIO = 0.28;
 const OPAQUE_LOGO_RADIUS_RATIO = 0.2;
 
 /** A wide logo gets the area of a square one, so that a wordmark stays legible. */
@@ -39,6 +39,7 @@ const createBrandBlock = ({logo, name, fonts, palette}, sizePx) =>
         font: fonts.heading,
         color: palette.primary,
         plateColor: palette.onPrimary,
+        plateShape: 'capsule',
         maxSizePx: Math.round(sizePx * NAME_SIZE_RATIO),
         maxWidth: MAX_WIDTH,
         maxLineCount: 1.6,

@@ -11,22 +11,18 @@ export const buildGraphics = ({spans, frameCount, edit, kit, memoize}) => {
     freeArea,
     videoFrameCount: frameCount,
   });
-  const cardRange = card && {
-    startFrame: card.startFrame,
-    frameCount: card.frameCount,
-  };
   const {captions} = edit;
   return {
-    textCard: card && {...cardRange, position: card.position},
+    textCard: card && {...card.range, position: card.position},
     graphics: [
-      ...(card ? [{...cardRange, elements: card.elements}] : []),
+      ...(card?.graphics ?? []),
       ...(captions.isOn
         ? buildCaptions({
             spans,
             captions,
             kit,
             freeArea,
-            textCard: card,
+            textCard: card && card.reserved,
             memoize,
           })
         : []),

@@ -1,26 +1,29 @@
 import {
   CAPTION_STYLES,
+  FONT_SIZE_RATIOS,
   SCRIPT_FONT_FACES,
 } from '../../../constants/captionStyles';
 import {FRAME_WIDTH, SAFE_CENTERED_WIDTH} from '../../../constants/video';
-import {clamp, createRange, hasFrames} from '../frames';
-import {createBox, createTextElements} from './elements';
+import {clamp, createRange} from '../frames';
+import {drawWord} from './captionWord';
+import {createBox, padRect, mergeSimilarRects} from './elements';
 import {getLineMetrics, getLineWidthEm, wrapWords} from './text';
 
 const PX_PER_PT = 3;
 const MAX_LINE_WIDTH_EM = 13;
-// Room around the text for its plate, pill or outline.
+// Room around the text for its plate, pill, outline or pop.
 const PADDING_EM = {x: 0.38, y: 0.14};
 // Covers the plate's padding, and the thickest outline with its shadow.
 const VERTICAL_CLEARANCE_EM = 0.24;
-const PILL_PADDING_EM = 0.17;
-const CORNER_RADIUS_EM = 0.24;
+const PLATE_RADIUS_EM = 0.34;
 
 /** Resolves the Edit's caption settings to what pages are measured and drawn with. */
 export const createFormat = ({style: styleId, sizePt}, {fonts, palette}) => {
   const style = CAPTION_STYLES[styleId];
   const font = fonts[style.font];
-  const maxSizePx = Math.round(sizePt * PX_PER_PT * style.sizeRatio);
+  const maxSizePx = Math.round(
+    sizePt * PX_PER_PT * style.sizeRatio * (FONT_SIZE_RATIOS[font.face] ?? 1),
+  );
   const {heightEm, baselineEm} = getLineMetrics(font);
   return {
     style,
@@ -41,13 +44,6 @@ export const createFormat = ({style: styleId, sizePt}, {fonts, palette}) => {
   };
 };
 
-const padRect = ({x, y, width, height}, paddingX, paddingY) => ({
-  x: x - paddingX,
-  y: y - paddingY,
-  width: width + 2 * paddingX,
-  height: height + 2 * paddingY,
-});
-
 const createCenteredRect = (y, width, height) => ({
   x: (FRAME_WIDTH - width) / 2,
   y,
@@ -61,68 +57,18 @@ const createPlates = (lineRects, sizePx, {style: {plate}, palette}) => {
     Math.max(...lineRects.map(rect => rect.width)),
     lineRects.length * lineRects[0].height,
   );
-  return (plate.isPerLine ? lineRects : [pageRect]).map(rect =>
+  const cornerRadius = PLATE_RADIUS_EM * sizePx;
+  const rects = plate.isPerLine
+    ? mergeSimilarRects(lineRects, cornerRadius)
+    : [pageRect];
+  return rects.map(rect =>
     createBox({
       rect: padRect(rect, PADDING_EM.x * sizePx, PADDING_EM.y * sizePx),
       color: palette[plate.color],
       opacity: plate.opacity,
-      cornerRadius: CORNER_RADIUS_EM * sizePx,
+      cornerRadius,
     }),
   );
-};
-
-const createPill = (wordRect, sizePx, range, palette) =>
-  createBox({
-    rect: padRect(wordRect, PILL_PADDING_EM * sizePx, 0),
-    color: palette.accent,
-    cornerRadius: CORNER_RADIUS_EM * sizePx,
-    range,
-  });
-
-/** `phases` holds the word's upcoming, active and spoken ranges within its page. */
-const drawWord = ({token, rect, sizePx, phases}, format) => {
-  const {style, font, palette} = format;
-  const position = {
-    font,
-    sizePx,
-    left: rect.x,
-    baselineY: rect.y + format.baselineEm * sizePx,
-  };
-  const outlineColor = palette.dark;
-  const outlineWidth = Math.round(style.outlineEm * sizePx);
-  const elements = [];
-  if (style.shadowEm > 0) {
-    const shadowPosition = {
-      ...position,
-      baselineY: position.baselineY + style.shadowEm * sizePx,
-    };
-    elements.push(
-      ...createTextElements(token, shadowPosition, {
-        color: outlineColor,
-        outlineColor,
-        outlineWidth,
-      }).filter(element => element.type === 'text'),
-    );
-  }
-  for (const phase in phases) {
-    const range = phases[phase];
-    if (!hasFrames(range)) {
-      continue;
-    }
-    const hasPill = phase === 'active' && style.hasPill;
-    if (hasPill) {
-      elements.push(createPill(rect, sizePx, range, palette));
-    }
-    elements.push(
-      ...createTextElements(token, position, {
-        color: palette[style.colors[phase]],
-        outlineColor,
-        outlineWidth: hasPill ? 0 : outlineWidth,
-        range,
-      }),
-    );
-  }
-  return elements;
 };
 
 /** A word stays active until the next one is spoken, so the highlight never blinks off. */

@@ -12,6 +12,29 @@ export const roundRect = ({x, y, width, height}) => ({
   height: Math.max(1, Math.round(y + height) - Math.round(y)),
 });
 
+export const padRect = ({x, y, width, height}, paddingX, paddingY) => ({
+  x: x - paddingX,
+  y: y - paddingY,
+  width: width + 2 * paddingX,
+  height: height + 2 * paddingY,
+});
+
+/** Joins neighbours of nearly one width among centred `rects`, because a slight step looks like a flaw. */
+export const mergeSimilarRects = (rects, cornerRadius) => {
+  const merged = [];
+  for (const rect of rects) {
+    const previous = merged[merged.length - 1];
+    if (previous && Math.abs(previous.x - rect.x) < 1.5 * cornerRadius) {
+      previous.x = Math.min(previous.x, rect.x);
+      previous.width = Math.max(previous.width, rect.width);
+      previous.height = rect.y + rect.height - previous.y;
+    } else {
+      merged.push({...rect});
+    }
+  }
+  return merged;
+};
+
 /** `range` is relative to the graphic. Without it, an element lasts as long as its graphic. */
 export const createBox = ({
   rect,
@@ -74,6 +97,33 @@ export const createTextElements = (
     }
   }
   return elements;
+};
+
+/** Returns a copy of `element`, scaled about the point `origin`. */
+export const scaleElement = (element, scale, origin) => {
+  const scaleX = x => origin.x + (x - origin.x) * scale;
+  const scaleY = y => origin.y + (y - origin.y) * scale;
+  const scaleLength = length => length && Math.round(length * scale);
+  if (element.type === 'text') {
+    return {
+      ...element,
+      sizePx: scaleLength(element.sizePx),
+      centerX: Math.round(scaleX(element.centerX)),
+      baselineY: Math.round(scaleY(element.baselineY)),
+      outlineWidth: scaleLength(element.outlineWidth),
+    };
+  }
+  const {x, y, width, height} = element.rect;
+  return {
+    ...element,
+    rect: roundRect({
+      x: scaleX(x),
+      y: scaleY(y),
+      width: width * scale,
+      height: height * scale,
+    }),
+    cornerRadius: scaleLength(element.cornerRadius),
+  };
 };
 
 const isTimed = element => element.frameCount !== undefined;

@@ -100,7 +100,7 @@ export const measureWords = (text, font, maxWidthEm) => {
   return words;
 };
 
-const wrapGreedily = (
+export const wrapGreedily = (
   words,
   maxWidthEm,
   {gapEm, maxWordsPerLine = Infinity},

@@ -1,5 +1,5 @@
 // A block is {width, height, draw(x, y)}. It is measured first and positioned afterwards.
-import {createBox, createTextElements} from './elements';
+import {createBox, createTextElements, mergeSimilarRects} from './elements';
 import {
   getLineMetrics,
   measureText,
@@ -11,9 +11,13 @@ import {
 const MIN_SIZE_PX = 20;
 const SHRINK_RATIO = 0.94;
 const MAX_WORD_WIDTH_EM = 20;
-const LINE_PADDING_EM = 0.13;
-const PLATE_PADDING_EM = {x: 0.42, y: 0.16};
-const PLATE_RADIUS_EM = 0.28;
+const LINE_PADDING_EM = 0.11;
+// Padding and corner radius, in ems.
+const PLATE_SHAPES = {
+  none: {x: 0, y: 0, radius: 0},
+  label: {x: 0.4, y: 0.18, radius: 0.28},
+  capsule: {x: 0.7, y: 0.28, radius: 0.9},
+};
 
 /** Shrinks from `maxSizePx` until the text, with `paddingEm` on each side, fits the limits. */
 const fitText = (
@@ -46,18 +50,18 @@ export const createTextBlock = options => {
     color,
     plateColor,
     isCentered = true,
-    hasPlatePerLine = false,
+    plateShape = 'none',
   } = options;
-  const paddingEm = plateColor ? PLATE_PADDING_EM : {x: 0, y: 0};
-  const {lines, sizePx} = fitText(options, paddingEm.x);
+  const shapeEm = PLATE_SHAPES[plateShape];
+  const {lines, sizePx} = fitText(options, shapeEm.x);
   if (lines.length === 0) {
     return null;
   }
   const {heightEm, baselineEm} = getLineMetrics(font);
   const lineHeight = (heightEm + 2 * LINE_PADDING_EM) * sizePx;
-  const getPaddedWidth = line => (line.widthEm + 2 * paddingEm.x) * sizePx;
+  const getPaddedWidth = line => (line.widthEm + 2 * shapeEm.x) * sizePx;
   const getPaddedHeight = lineCount =>
-    lineCount * lineHeight + 2 * paddingEm.y * sizePx;
+    lineCount * lineHeight + 2 * shapeEm.y * sizePx;
   const width = Math.max(...lines.map(getPaddedWidth));
   const height = getPaddedHeight(lines.length);
 
@@ -68,19 +72,21 @@ export const createTextBlock = options => {
       width: getPaddedWidth(line),
       height: getPaddedHeight(1),
     }));
-    const plateRects = hasPlatePerLine ? lineRects : [{x, y, width, height}];
-    const cornerRadius = PLATE_RADIUS_EM * sizePx;
+    const cornerRadius = shapeEm.radius * sizePx;
+    const plateRects = {
+      none: [],
+      label: mergeSimilarRects(lineRects, cornerRadius),
+      capsule: [{x, y, width, height}],
+    }[plateShape];
     return [
-      ...(plateColor
-        ? plateRects.map(rect =>
-            createBox({rect, color: plateColor, cornerRadius}),
-          )
-        : []),
+      ...plateRects.map(rect =>
+        createBox({rect, color: plateColor, cornerRadius}),
+      ),
       ...lines.flatMap((line, index) => {
-        const left = lineRects[index].x + paddingEm.x * sizePx;
+        const left = lineRects[index].x + shapeEm.x * sizePx;
         const baselineY =
           lineRects[index].y +
-          (paddingEm.y + LINE_PADDING_EM + baselineEm) * sizePx;
+          (shapeEm.y + LINE_PADDING_EM + baselineEm) * sizePx;
         return createTextElements(
           line,
           {font, sizePx, left, baselineY},
