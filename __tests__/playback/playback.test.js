@@ -230,6 +230,19 @@ test('a seek shows the source frame after the cut', () => {
   expect(Math.floor(getVisiblePlayer().currentTime * 30)).toBe(42);
 });
 
+test('two seeks to one frame differ, so that iOS ignores neither', () => {
+  const {playback, advanceTime, getVisiblePlayer} = createHarnessWithCut();
+
+  const [firstTime, , secondTime] = [5, 10, 5].map(frame => {
+    playback.seek(frame);
+    advanceTime(200);
+    return getVisiblePlayer().currentTime;
+  });
+
+  expect(secondTime).not.toBe(firstTime);
+  expect(Math.floor(secondTime * 30)).toBe(5);
+});
+
 test('a paused preview stops ticking', () => {
   expect(createHarnessWithCut().isTicking()).toBe(false);
 });

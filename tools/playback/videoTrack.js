@@ -6,6 +6,9 @@ import {getSourceFrame} from './segments';
 const SEEK_DURATION_MS = 80;
 // A seek aims inside the frame, because its exact start can round down to the previous one.
 const SEEK_OFFSET_FRAMES = 0.1;
+// While scrubbing, iOS ignores a seek to the time of its previous scrubbing seek, even if it has
+// played since. Each seek therefore aims at one of many slightly different times in the frame.
+const SEEK_VARIATION = {count: 1000, stepFrames: 0.0001};
 // A cut is made this much early, because a player takes a moment to fall silent.
 const CUT_LEAD_FRAMES = 0.5;
 const START_TIMEOUT_MS = 1000;
@@ -16,6 +19,7 @@ const createSlot = () => ({
   isLoaded: false,
   sourceFrame: null,
   seekTimeMs: 0,
+  seekCount: 0,
 });
 
 const isSettled = (slot, nowMs) =>
@@ -39,8 +43,11 @@ const cueSlot = (slot, segment, frame, nowMs) => {
   if (slot.isLoaded && !isCued(slot, segment, frame)) {
     slot.sourceFrame = getSourceFrame(segment, frame);
     slot.seekTimeMs = nowMs;
+    slot.seekCount += 1;
+    const variation =
+      (slot.seekCount % SEEK_VARIATION.count) * SEEK_VARIATION.stepFrames;
     slot.player.currentTime =
-      (slot.sourceFrame + SEEK_OFFSET_FRAMES) / FRAME_RATE;
+      (slot.sourceFrame + SEEK_OFFSET_FRAMES + variation) / FRAME_RATE;
   }
 };
 
