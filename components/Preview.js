@@ -9,13 +9,15 @@ import TransportBar from './Preview/TransportBar';
 
 /**
  * Plays `timeline`, which may be null, in the free space of its parent. `actions` are extra
- * buttons for the transport bar. For full screen, the parent hides its other content.
+ * buttons for the transport bar. Full screen always has the seek bar, and the parent hides its
+ * other content.
  */
 const Preview = ({
   playback,
   timeline,
   assets,
   brand,
+  hasSeekBar = false,
   isFullScreen,
   onToggleFullScreen,
   actions,
@@ -50,7 +52,9 @@ const Preview = ({
           <StageMessage icon="film-outline" message="Nothing to play" />
         )}
       </PortraitFrame>
-      {isFullScreen && <SeekBar playback={playback} frameCount={frameCount} />}
+      {(hasSeekBar || isFullScreen) && (
+        <SeekBar playback={playback} frameCount={frameCount} />
+      )}
       <TransportBar
         playback={playback}
         frameCount={frameCount}

@@ -68,6 +68,8 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     justifyContent: 'center',
     marginHorizontal: spacing.xl,
+    // The touch target is much taller than the track, so it overlaps its neighbours.
+    marginVertical: -spacing.sm,
   },
   track: {
     height: 4,

@@ -1,7 +1,8 @@
 import {useMemo, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
-import {FRAME_WIDTH} from '../../constants/video';
+import {colors} from '../../constants/theme';
+import {FRAME_HEIGHT, FRAME_WIDTH} from '../../constants/video';
 import {useIsOnline} from '../../tools/connectivity';
 import {listSegments} from '../../tools/playback/segments';
 import {useProxies} from '../../tools/playback/useProxies';
@@ -15,6 +16,10 @@ import FrameGraphics from './FrameGraphics';
 import StageMessage from './StageMessage';
 import {usePlaybackState} from './usePreviewPlayback';
 import ZoomView from './ZoomView';
+
+// Layout rounds each edge, so a picture scaled by the width alone can fall a pixel short.
+const getCoveringWidth = ({width, height}) =>
+  Math.max(width, (height * FRAME_WIDTH) / FRAME_HEIGHT);
 
 const GraphicsLayer = ({playback, graphics, logo, width}) => {
   const frame = usePlaybackState(playback, state =>
@@ -98,7 +103,9 @@ const Stage = ({playback, timeline, assets, logo}) => {
         aria-hidden
         testID="preview-stage"
         onPress={playback.togglePlaying}
-        onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+        onLayout={({nativeEvent}) =>
+          setWidth(getCoveringWidth(nativeEvent.layout))
+        }
         style={[
           StyleSheet.absoluteFill,
           {backgroundColor: timeline.backgroundColor},
@@ -126,7 +133,9 @@ const Stage = ({playback, timeline, assets, logo}) => {
         </View>
       </Pressable>
       {isLoading && (
-        <LoadingMessage hasFailed={hasFailed} onRetry={retryDownloads} />
+        <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <LoadingMessage hasFailed={hasFailed} onRetry={retryDownloads} />
+        </View>
       )}
     </>
   );
@@ -134,6 +143,7 @@ const Stage = ({playback, timeline, assets, logo}) => {
 
 const styles = StyleSheet.create({
   layers: {pointerEvents: 'none'},
+  scrim: {backgroundColor: colors.scrim},
 });
 
 export default Stage;

@@ -5,7 +5,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Icon from '../common/Icon';
 
-/** Covers the picture with `message`. Without an `icon` it shows a spinner. */
+/** Fills the frame with `message`. Without an `icon` it shows a spinner. */
 const StageMessage = ({icon, message, onRetry}) => (
   <View role="status" style={[StyleSheet.absoluteFill, styles.container]}>
     {icon ? (
@@ -28,7 +28,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
-    backgroundColor: colors.scrim,
   },
 });
 

@@ -1,10 +1,11 @@
 import {CAPTION_CENTER_Y} from '../../constants/captionStyles';
-import {FRAME_RATE} from '../../constants/video';
+import {FRAME_RATE, SAFE_AREA} from '../../constants/video';
 import {createDefaultEdit} from './edit';
 import {convertFramesToMs} from './frames';
 import {createBrandKit} from './graphics/brandKit';
 import {buildGraphics} from './graphics/buildGraphics';
 import {getVisibleGraphics} from './graphics/elements';
+import {layOutTextCard} from './graphics/textCard';
 import {createMemoizer} from './memo';
 
 const WORD_FRAME_COUNT = FRAME_RATE / 3;
@@ -50,4 +51,15 @@ export const buildSampleGraphics = ({
     graphics,
     Math.min(2 * WORD_FRAME_COUNT, frameCount) - 1,
   );
+};
+
+/** Returns the `graphics` of the text card of `edit`, which must have text, and the `rect` that they occupy. */
+export const buildCardSample = ({brand, edit}) => {
+  const {graphics, rect} = layOutTextCard({
+    edit,
+    kit: createBrandKit(brand),
+    freeArea: SAFE_AREA,
+    videoFrameCount: 1,
+  });
+  return {graphics, rect};
 };

@@ -133,6 +133,7 @@ export const layOutTextCard = ({edit, kit, freeArea, videoFrameCount}) => {
   return {
     range,
     position,
+    rect: card.rect,
     reserved: {
       ...createRange(steps[0].startFrame, getEndFrame(steps[steps.length - 1])),
       top: y - MARGIN,
