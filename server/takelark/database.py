@@ -2,11 +2,12 @@
 
 import enum
 import uuid
+from collections.abc import Collection
 from datetime import datetime
 from typing import Any, ClassVar, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, ForeignKey, MetaData, Text, exists, make_url, select
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 from takelark.errors import NotFoundError
@@ -81,6 +82,15 @@ def get_owned_record(
     if record is None or record.user_id != user_id:
         raise NotFoundError
     return record
+
+
+def refuse_foreign_ids(
+    model: type[OwnedRecord], record_ids: Collection[uuid.UUID], user_id: uuid.UUID
+) -> None:
+    """Raise NotFoundError for an id of another account. An id that has no row yet passes."""
+    is_foreign = exists().where(model.id.in_(record_ids), model.user_id != user_id)
+    if record_ids and db.session.scalar(select(is_foreign)):
+        raise NotFoundError
 
 
 def parse_database_url(database_url: str) -> URL:

@@ -39,6 +39,8 @@ class Job(OwnedRecord):
     state: Mapped[JobState] = mapped_column(default=JobState.QUEUED, index=True)
     attempt_count: Mapped[int] = mapped_column(default=0)
     enqueued_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # Set by a transient error, so that duplicate messages cannot spend every attempt at once.
+    retry_at: Mapped[datetime | None]
     # The reason for a failure, in the owner's words.
     error: Mapped[str | None]
 
@@ -74,14 +76,15 @@ def run_job(
     """
     with try_lock_record(job_id) as is_acquired:
         job = db.session.get(model, job_id)
-        if not is_acquired or job is None or job.state not in UNFINISHED_STATES:
+        if not is_acquired or job is None or not _is_due(job):
             return None
         try:
             error = _attempt_job(job, execute, on_failure)
-        except Exception:
+        except Exception as cause:
+            logger.warning("%s id=%s was interrupted: %r", model.__name__, job_id, cause)
             db.session.rollback()
             # The owner can delete the job's record at any point of the attempt.
-            if db.session.scalar(select(model.id).where(model.id == job_id)) is None:
+            if not _delay_retry(model, job_id):
                 return None
             raise
         return _finish_job(model, job_id, error)
@@ -102,6 +105,24 @@ def sweep_jobs(model: type[Job], task: "Task[..., Any]", *conditions: ColumnElem
         enqueue_task(task, job_id)
 
 
+def _is_due(job: Job) -> bool:
+    is_delayed = job.retry_at is not None and job.retry_at > get_current_time()
+    return job.state in UNFINISHED_STATES and not is_delayed
+
+
+def _delay_retry(model: type[Job], job_id: uuid.UUID) -> bool:
+    """Leave the next attempt to the sweep. Return False if the job no longer exists."""
+    now = get_current_time()
+    delayed_id = db.session.scalar(
+        update(model)
+        .where(model.id == job_id)
+        .values(enqueued_at=now, retry_at=now + SWEEP_INTERVAL)
+        .returning(model.id)
+    )
+    db.session.commit()
+    return delayed_id is not None
+
+
 def _attempt_job(
     job: JobT, execute: Callable[[JobT], None], on_failure: Callable[[JobT], None]
 ) -> str | None:
@@ -112,6 +133,7 @@ def _attempt_job(
         job.attempt_count += 1
         job.state = JobState.RUNNING
         db.session.commit()
+        logger.info("%s id=%s started attempt=%d", type(job).__name__, job.id, job.attempt_count)
         execute(job)
     except PermanentJobError as error:
         db.session.rollback()
@@ -136,4 +158,5 @@ def _finish_job(model: type[JobT], job_id: uuid.UUID, error: str | None) -> JobT
         db.session.rollback()
     else:
         db.session.commit()
+        logger.info("%s id=%s ended in state=%s", model.__name__, job_id, state)
     return job

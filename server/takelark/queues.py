@@ -49,6 +49,8 @@ def create_celery(
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         task_soft_time_limit=TASK_TIME_LIMIT_SECONDS,
+        # The soft limit cannot interrupt native code.
+        task_time_limit=TASK_TIME_LIMIT_SECONDS + 60,
         worker_prefetch_multiplier=1,
         broker_connection_max_retries=None,
         broker_transport_options={

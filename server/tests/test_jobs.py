@@ -5,7 +5,7 @@ from sqlalchemy import delete, select, update
 
 from takelark.assets.models import IngestJob
 from takelark.database import db
-from takelark.jobs import JobState, PermanentJobError, run_job, try_lock_record
+from takelark.jobs import SWEEP_INTERVAL, JobState, PermanentJobError, run_job, try_lock_record
 from tests.fixtures.shoots import upload_asset
 
 
@@ -43,6 +43,25 @@ def test_transient_error_leaves_the_job_unfinished(job):
     assert (job.state, job.attempt_count) == (JobState.RUNNING, 1)
 
 
+def test_duplicate_message_after_a_transient_error_spends_no_attempt(job):
+    with pytest.raises(ConnectionError):
+        run_job(IngestJob, job.id, Mock(side_effect=ConnectionError))
+
+    run_job(IngestJob, job.id, Mock(side_effect=ConnectionError))
+
+    assert job.attempt_count == 1
+
+
+def test_job_runs_again_after_the_retry_delay(job, services):
+    with pytest.raises(ConnectionError):
+        run_job(IngestJob, job.id, Mock(side_effect=ConnectionError))
+    services.clock.advance_time(SWEEP_INTERVAL)
+
+    run_job(IngestJob, job.id, Mock())
+
+    assert job.state == JobState.DONE
+
+
 def test_permanent_error_discards_the_changes_of_the_attempt(job):
     def rename_and_fail(job):
         job.asset.file_name = "changed"
@@ -68,3 +87,12 @@ def test_error_of_a_deleted_job_is_ignored(job):
         raise FileNotFoundError
 
     assert run_job(IngestJob, job.id, delete_and_fail) is None
+
+
+def test_asset_read_just_before_its_job_finished_is_still_processing(job):
+    asset = job.asset
+    execute_on_another_connection(update(IngestJob).values(state=JobState.DONE))
+
+    db.session.refresh(job, ["state"])
+
+    assert asset.state == "processing"

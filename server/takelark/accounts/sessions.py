@@ -25,7 +25,7 @@ def create_session_token(user_id: uuid.UUID) -> str:
 def find_session(token: str) -> UserSession | None:
     try:
         claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
-    except jwt.InvalidTokenError:
+    except (jwt.InvalidTokenError, UnicodeEncodeError):
         return None
     return db.session.get(UserSession, uuid.UUID(claims["jti"]))
 

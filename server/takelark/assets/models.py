@@ -113,12 +113,27 @@ class Asset(OwnedRecord):
         return self.error in (RETRIES_EXHAUSTED_MESSAGE, MAIN_DURATION_MESSAGE)
 
     @property
+    def pending_steps(self) -> list[IngestStep]:
+        if self.upload_id is not None:
+            return []
+        if self.source_key is None:
+            return [IngestStep.PROBE]
+        steps = []
+        # A take is transcribed during its review, so that its words are ready when it is kept.
+        if self.word_count is None and self.role == AssetRole.MAIN and not self.is_archived:
+            steps.append(IngestStep.TRANSCRIBE)
+        if self.proxy_key is None and not self.is_archived:
+            steps.append(IngestStep.PROXY)
+        return steps
+
+    @property
     def state(self) -> AssetState:
         if self.upload_id is not None:
             return AssetState.UPLOADING
         if self.error is not None:
             return AssetState.FAILED
-        if any(job.state in UNFINISHED_STATES for job in self.jobs):
+        # The jobs are read after the row, so one can be done before its results are visible here.
+        if self.pending_steps or any(job.state in UNFINISHED_STATES for job in self.jobs):
             return AssetState.PROCESSING
         return AssetState.READY
 

@@ -5,7 +5,7 @@ import uuid
 from sqlalchemy import func, select
 
 from takelark.assets.limits import MAIN_DURATION_MESSAGE, MAX_MAIN_DURATION_MS
-from takelark.assets.models import Asset, AssetRole, IngestJob, IngestStep
+from takelark.assets.models import Asset, AssetRole, IngestJob
 from takelark.assets.queries import IS_IN_TRANSCRIPT
 from takelark.assets.schemas import UpdateAssetRequest
 from takelark.database import db, get_owned_record
@@ -51,7 +51,7 @@ def delete_asset(asset: Asset) -> None:
 
 def sync_ingest_jobs(asset: Asset) -> None:
     """Give the asset a job for each pending step, and drop the jobs of steps no longer needed."""
-    pending_steps = _list_pending_steps(asset)
+    pending_steps = asset.pending_steps
     jobs = [job for job in asset.jobs if job.step in pending_steps or _is_running_or_done(job)]
     existing_steps = {job.step for job in jobs}
     asset.jobs = jobs + [
@@ -78,20 +78,6 @@ def publish_asset_change(user_id: uuid.UUID, shoot_id: uuid.UUID | None) -> None
         publish_change(user_id, "brand")
     else:
         publish_shoot_change(user_id, shoot_id)
-
-
-def _list_pending_steps(asset: Asset) -> list[IngestStep]:
-    if asset.upload_id is not None:
-        return []
-    if asset.source_key is None:
-        return [IngestStep.PROBE]
-    steps = []
-    # A take is transcribed during its review, so that its words are ready when it is kept.
-    if asset.word_count is None and asset.role == AssetRole.MAIN and not asset.is_archived:
-        steps.append(IngestStep.TRANSCRIBE)
-    if asset.proxy_key is None and not asset.is_archived:
-        steps.append(IngestStep.PROXY)
-    return steps
 
 
 def _is_running_or_done(job: IngestJob) -> bool:

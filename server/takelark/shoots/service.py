@@ -4,8 +4,9 @@ import uuid
 
 from sqlalchemy import select
 
+from takelark.assets.models import Asset
 from takelark.assets.queries import list_shoot_assets
-from takelark.database import db, get_owned_record
+from takelark.database import db, get_owned_record, refuse_foreign_ids
 from takelark.files.deletion import schedule_file_deletion
 from takelark.files.keys import get_shoot_chunks_prefix
 from takelark.ideas.models import Idea
@@ -52,6 +53,7 @@ def update_shoot(shoot: Shoot, changes: ShootRequest) -> None:
 
 def save_shoot(user_id: uuid.UUID, shoot_id: uuid.UUID, changes: ShootRequest) -> None:
     """Update the shoot with `shoot_id`, or create it."""
+    refuse_foreign_ids(Asset, changes.asset_order, user_id)
     lock_key(shoot_id)
     if db.session.get(Shoot, shoot_id) is None:
         create_shoot(user_id, changes, shoot_id=shoot_id)
