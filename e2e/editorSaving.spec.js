@@ -2,13 +2,15 @@ const {randomUUID} = require('node:crypto');
 
 const {
   SHORT_FOOTAGE,
+  createSpokenFootage,
   getButton,
   getSavedEdit,
   openEditor,
   openTab,
 } = require('./support/editor');
 const {expect, test} = require('./support/fixtures');
-const {getDemoPath, uploadAsset} = require('./support/footage');
+const {uploadAsset} = require('./support/footage');
+const {dropResponses} = require('./support/requestFaults');
 const {captureScreen} = require('./support/screens');
 
 const getStyleOption = (page, name) => page.getByRole('radio', {name});
@@ -19,7 +21,7 @@ const selectCaptionStyle = async (page, name) => {
 };
 
 test('acceptance check 6: edit survives leaving', async ({page, owner}) => {
-  await openEditor(page, owner);
+  await openEditor(page, owner, createSpokenFootage());
   await getButton(page, 'taste').click();
 
   await getButton(page, 'Back').click();
@@ -49,8 +51,50 @@ test('an offline change survives a restart and is sent later', async ({
   );
 });
 
-test('a conflict with another phone asks the owner', async ({page, owner}) => {
+test('a change survives the app being killed during its save', async ({
+  page,
+  owner,
+}) => {
   const shoot = await openEditor(page, owner, SHORT_FOOTAGE);
+  await openTab(page, 'Captions');
+  // The request gets no response, and never reaches the server.
+  await page.route('**/edit', () => {});
+  const saveRequest = page.waitForRequest(
+    request => request.method() === 'PUT',
+  );
+  await getStyleOption(page, 'Karaoke').click();
+  await saveRequest;
+
+  const restartedPage = await page.context().newPage();
+  await page.close();
+  await restartedPage.goto('/home');
+
+  await expect
+    .poll(() => owner.callApi('GET', `/shoots/${shoot.id}/edit`))
+    .toMatchObject({version: 1, content: {captions: {style: 'karaoke'}}});
+});
+
+test('a lost response to a save makes one version and no conflict', async ({
+  page,
+  owner,
+}) => {
+  const shoot = await openEditor(page, owner, SHORT_FOOTAGE);
+  await dropResponses(page, 'PUT', '**/edit');
+  await selectCaptionStyle(page, 'Karaoke');
+  await expect(getButton(page, 'On phone')).toBeVisible();
+
+  await page.unrouteAll({behavior: 'wait'});
+  await page.reload();
+
+  await expect(getButton(page, 'Saved')).toBeVisible();
+  expect(await owner.callApi('GET', `/shoots/${shoot.id}/edit`)).toMatchObject({
+    version: 1,
+    content: {captions: {style: 'karaoke'}},
+  });
+});
+
+test('a conflict with another phone asks the owner', async ({page, owner}) => {
+  const shoot = await openEditor(page, owner, createSpokenFootage());
   await selectCaptionStyle(page, 'Karaoke');
   const content = await getSavedEdit(page, owner, shoot);
   await page.route('**/edit', route => route.abort());
@@ -66,7 +110,8 @@ test('a conflict with another phone asks the owner', async ({page, owner}) => {
     page.getByRole('heading', {name: 'Edited on another phone'}),
   ).toBeVisible();
   await captureScreen(page, 'editor-conflict');
-  await getButton(page, "Use the other phone's edit").click();
+  await page.getByRole('radio', {name: 'Other phone'}).click();
+  await getButton(page, 'Keep this edit').click();
 
   await expect(getStyleOption(page, 'Boxed')).toBeChecked();
 });
@@ -79,7 +124,7 @@ test("a new take's words appear and no change is lost", async ({
   await selectCaptionStyle(page, 'Karaoke');
   await openTab(page, 'Words');
 
-  await uploadAsset(owner, getDemoPath('take.mp4'), {
+  await uploadAsset(owner, createSpokenFootage().takePath, {
     shootId: shoot.id,
     kind: 'take',
   });

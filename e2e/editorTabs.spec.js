@@ -49,11 +49,8 @@ const openBrollTab = async (page, owner) => {
 };
 
 test('acceptance check 7: zoom disabled with reason', async ({page, owner}) => {
-  await openEditor(page, owner, {hasBroll: true, hasLogo: true});
-  await openTab(page, 'B-roll');
-  await seekFilmstrip(page, 8);
-  await expect(getSelectedRange(page)).toBeVisible();
-  await captureScreen(page, 'editor-broll');
+  await openBrollTab(page, owner);
+  await getTrayClip(page, 'oven.mp4').click();
 
   await openTab(page, 'Zoom');
 
@@ -149,7 +146,15 @@ test('a zoom is lengthened by its handle and scaled by its slider', async ({
   expect((await getSavedEdit(page, owner, shoot)).zooms).toMatchObject([
     {scale: 3},
   ]);
-  await captureScreen(page, 'editor-zoom');
+});
+
+test('dragging the filmstrip moves the playhead', async ({page, owner}) => {
+  await openEditor(page, owner, SHORT_FOOTAGE);
+  const start = await getTimelinePoint(page, 3.5);
+
+  await dragPointer(page, start, {...start, x: 10});
+
+  await expect(page.getByTestId('preview-time')).toHaveText('0:05 / 0:05');
 });
 
 test('horizontal footage is too small to zoom and can be fitted', async ({
@@ -172,7 +177,7 @@ test('one Undo reverts a whole drag of the caption size', async ({
   page,
   owner,
 }) => {
-  await openEditor(page, owner, {hasLogo: true});
+  await openEditor(page, owner, SHORT_FOOTAGE);
   await openTab(page, 'Captions');
   await dragSlider(page, 'Caption size', 1);
   await expect(page.getByText('36 pt')).toBeVisible();
@@ -181,7 +186,6 @@ test('one Undo reverts a whole drag of the caption size', async ({
 
   await expect(page.getByText('24 pt')).toBeVisible();
   await expect(getButton(page, 'Undo')).toBeDisabled();
-  await captureScreen(page, 'editor-captions');
 });
 
 test('text slots keep their words across layouts', async ({page, owner}) => {
@@ -201,7 +205,6 @@ test('text slots keep their words across layouts', async ({page, owner}) => {
   await page.getByRole('radio', {name: 'Lower third'}).click();
 
   await expect(getStage(page)).toContainText(/Sourdough.*Fridays/);
-  await captureScreen(page, 'editor-text');
 });
 
 test('the logo moves to the chosen corner', async ({page, owner}) => {
@@ -214,7 +217,6 @@ test('the logo moves to the chosen corner', async ({page, owner}) => {
   await expect
     .poll(async () => (await getCenter(getStage(page).locator('img').last())).x)
     .toBeGreaterThan(stageCenter.x);
-  await captureScreen(page, 'editor-brand');
 });
 
 test('a recap exports its photos without a transcript', async ({
@@ -235,11 +237,11 @@ test('a recap exports its photos without a transcript', async ({
     role: 'broll',
     mime: 'image/png',
   };
-  await uploadAsset(owner, getDemoPath('logo.png'), photoFields);
   await uploadAsset(owner, 'assets/presenter-warm.jpg', {
     ...photoFields,
     mime: 'image/jpeg',
   });
+  await uploadAsset(owner, getDemoPath('logo.png'), photoFields);
   await expect(page.getByText('Photo 1 of 2')).toBeVisible();
   await captureScreen(page, 'editor-recap');
   await exportVideo(page);

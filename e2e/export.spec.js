@@ -1,8 +1,11 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const {getTotalCredits, setCredits} = require('./support/credits');
 const {
+  EXPORT_TIMEOUT_MS,
   SHORT_FOOTAGE,
+  createSpokenFootage,
   dragSlider,
   exportVideo,
   getButton,
@@ -12,18 +15,16 @@ const {
 } = require('./support/editor');
 const {SERVER_ENV} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
-const {createShootWithFootage} = require('./support/footage');
+const {createShootWithFootage, uploadAsset} = require('./support/footage');
+const {deferRequests, dropResponses} = require('./support/requestFaults');
 const {captureScreen} = require('./support/screens');
 
 const openExport = async (page, owner) => {
-  const shoot = await createShootWithFootage(owner, SHORT_FOOTAGE);
+  const shoot = await createShootWithFootage(owner, createSpokenFootage());
   await page.goto(`/shoots/${shoot.id}/export`);
   await expect(getButton(page, 'Export · 2 credits')).toBeVisible();
   return shoot;
 };
-
-const getCreditCount = async owner =>
-  (await owner.callApi('GET', '/credits')).totalCredits;
 
 const getLatestRender = async (owner, shoot) =>
   (await owner.callApi('GET', `/shoots/${shoot.id}`)).latestRender;
@@ -59,15 +60,18 @@ test('a first cut exports without the editor and saves to the device', async ({
 test('an export continues after the app is closed', async ({page, owner}) => {
   const shoot = await openExport(page, owner);
   // Keeps the screen on its progress state, however quick the render is.
-  await page.route('**/renders/*', route => route.abort());
+  await page.route('**/renders/*', async route => {
+    const response = await route.fetch();
+    const json = {...(await response.json()), state: 'running', progress: 0.62};
+    await route.fulfill({response, json});
+  });
   await getButton(page, 'Export · 2 credits').click();
   await expect(
     page.getByRole('progressbar', {name: 'Export progress'}),
   ).toBeVisible();
   await captureScreen(page, 'export-progress');
 
-  await page.goto('about:blank');
-  await page.unrouteAll();
+  await page.unrouteAll({behavior: 'wait'});
   await page.goto(`/shoots/${shoot.id}/export`);
 
   await waitForExport(page);
@@ -82,7 +86,7 @@ test('a failed export is refunded and can be retried', async ({
   owner,
 }) => {
   const shoot = await openExport(page, owner);
-  const initialCreditCount = await getCreditCount(owner);
+  const initialCreditCount = await getTotalCredits(owner);
   const sourcePath = path.join(
     SERVER_ENV.DATA_DIRECTORY,
     'files',
@@ -93,17 +97,81 @@ test('a failed export is refunded and can be retried', async ({
   await getButton(page, 'Export · 2 credits').click();
 
   await expect(page.getByText("The export didn't finish")).toBeVisible();
-  expect(await getCreditCount(owner)).toBe(initialCreditCount);
+  expect(await getTotalCredits(owner)).toBe(initialCreditCount);
   await captureScreen(page, 'export-failed');
   fs.renameSync(`${sourcePath}.moved`, sourcePath);
   await getButton(page, 'Retry · 2 credits').click();
   await waitForExport(page);
 });
 
+test('a lost response to an export is charged once', async ({page, owner}) => {
+  const shoot = await openExport(page, owner);
+  const initialCreditCount = await getTotalCredits(owner);
+  // The refetched shoot would report the render.
+  await page.route(`**/shoots/${shoot.id}`, route => route.abort());
+  await dropResponses(page, 'POST', '**/renders');
+  await getButton(page, 'Export · 2 credits').click();
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await captureScreen(page, 'export-offline');
+  await page.unroute('**/renders');
+
+  await exportVideo(page);
+
+  expect(await getTotalCredits(owner)).toBe(initialCreditCount - 2);
+});
+
+test('an export that finishes on another screen gives a notice', async ({
+  page,
+  owner,
+}) => {
+  const shoot = await openExport(page, owner);
+  const releaseExport = await deferRequests(page, '**/renders');
+  await getButton(page, 'Export · 2 credits').click();
+  await getButton(page, 'Back').click();
+
+  releaseExport();
+  await getButton(page.getByRole('status'), 'Open').click({
+    timeout: EXPORT_TIMEOUT_MS,
+  });
+
+  await expect(page).toHaveURL(`/shoots/${shoot.id}/export`);
+  await waitForExport(page);
+});
+
+test('too few credits are shown before Export is pressed', async ({
+  page,
+  owner,
+}) => {
+  await setCredits(owner, 1);
+
+  await openExport(page, owner);
+
+  await expect(page.getByText('You have 1 credit.')).toBeVisible();
+  await captureScreen(page, 'export-too-few-credits');
+});
+
+test('a take whose words have not loaded stops a direct export', async ({
+  page,
+  owner,
+}) => {
+  const shoot = await openEditor(page, owner, SHORT_FOOTAGE);
+  await page.route('**/transcript', route => route.abort());
+  await uploadAsset(owner, SHORT_FOOTAGE.takePath, {shootId: shoot.id});
+  await page.reload();
+
+  await getButton(page, 'Export').click();
+
+  await expect(page.getByText('Ready to export')).toBeVisible();
+  await expect(
+    page.getByText('not in this cut yet').filter({visible: true}),
+  ).toBeVisible();
+  expect(await getLatestRender(owner, shoot)).toBeNull();
+});
+
 test('a new cover frame is free', async ({page, owner}) => {
   const shoot = await openExport(page, owner);
   await exportVideo(page);
-  const creditCount = await getCreditCount(owner);
+  const creditCount = await getTotalCredits(owner);
   await getButton(page, 'Cover').click();
 
   await dragSlider(page, 'Cover frame', 1);
@@ -112,7 +180,7 @@ test('a new cover frame is free', async ({page, owner}) => {
 
   await waitForExport(page);
   expect((await getLatestRender(owner, shoot)).coverFrame).toBe(149);
-  expect(await getCreditCount(owner)).toBe(creditCount);
+  expect(await getTotalCredits(owner)).toBe(creditCount);
 });
 
 test('Export has a cost again only after a change', async ({page, owner}) => {
@@ -137,7 +205,7 @@ test('an edit that fails to load offers Retry', async ({page, owner}) => {
   await expect(
     page.getByRole('heading', {name: "You're offline"}),
   ).toBeVisible();
-  await captureScreen(page, 'export-offline');
+  await captureScreen(page, 'export-load-error');
   await page.unrouteAll();
 
   await getButton(page, 'Retry').click();

@@ -1,6 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 
 import {EditorContext} from '../../components/Editor/EditorContext';
 import WordsTab from '../../components/Editor/WordsTab';
@@ -28,17 +28,17 @@ jest.mock('../../components/Editor/WordsTab/Word', () => {
 });
 
 let editor;
+let latestComposition;
 
 const TestEditor = ({inputs}) => {
   const [edit, setEdit] = useState(inputs.edit);
   const composition = useComposition({...inputs, edit});
-  const compositionRef = useRef(null);
-  compositionRef.current = composition;
+  latestComposition = composition;
   const playback = usePreviewPlayback(composition.timeline);
   editor = useMemo(
     () => ({
       playback,
-      applyChange: operation => setEdit(operation(compositionRef.current)),
+      applyChange: operation => setEdit(operation(latestComposition)),
     }),
     [playback],
   );
@@ -138,6 +138,18 @@ test('a whole sentence can be cut', async () => {
   pressButton('Cut sentence');
 
   expect(screen.getAllByLabelText(/, cut$/)).toHaveLength(2);
+});
+
+test('a sentence can be moved down', async () => {
+  await renderWords(['First.', 'Second.']);
+  pressButton('Options for “First.”');
+
+  pressButton('Move down');
+
+  expect(latestComposition.words.map(word => word.text)).toEqual([
+    'Second.',
+    'First.',
+  ]);
 });
 
 test('choosing an earlier attempt cuts the later one', async () => {

@@ -1,12 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
 
-import {LOGO_POSITIONS, LOGO_SIZE_PX} from '../../constants/brandMark';
+import {LOGO_SIZE_PX} from '../../constants/brandMark';
 import {formatPercent} from '../../tools/editing/labels';
-import {
-  createDefaultEdit,
-  updateCaptions,
-  updateLogo,
-} from '../../tools/timeline/edit';
+import {listLogoPositionOptions} from '../../tools/editing/sampleOptions';
+import {updateLogo} from '../../tools/timeline/edit';
 import Button from '../common/Button';
 import {useEditor} from './EditorContext';
 import EditSlider from './EditSlider';
@@ -14,36 +12,28 @@ import Hint from './Hint';
 import SamplePicker from './SamplePicker';
 import TabBody from './TabBody';
 
-const POSITION_OPTIONS = Object.entries(LOGO_POSITIONS).map(([id, {name}]) => ({
-  id,
-  name,
-  edit: updateLogo(updateCaptions(createDefaultEdit(), {isOn: false}), {
-    position: id,
-    sizePx: LOGO_SIZE_PX.max,
-  }),
-}));
-
 const BrandTab = ({brand, composition}) => {
   const navigation = useNavigation();
   const {applyChange} = useEditor();
+  const options = useMemo(() => listLogoPositionOptions(brand), [brand]);
   const {position, sizePx} = composition.edit.logo;
   return (
     <TabBody>
-      <SamplePicker
-        label="Logo position"
-        options={POSITION_OPTIONS}
-        selectedId={position}
-        brand={brand}
-        composition={composition}
-        onSelect={id =>
-          applyChange(({edit}) => updateLogo(edit, {position: id}))
-        }
-      />
       <Hint
         text={
           brand.logo
             ? 'Your logo is on every frame.'
             : 'Without a logo, your name is on every frame.'
+        }
+      />
+      <SamplePicker
+        label="Logo position"
+        options={options}
+        selectedId={position}
+        brand={brand}
+        composition={composition}
+        onSelect={id =>
+          applyChange(({edit}) => updateLogo(edit, {position: id}))
         }
       />
       <EditSlider

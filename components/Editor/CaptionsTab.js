@@ -1,14 +1,11 @@
+import {useMemo} from 'react';
 import {View} from 'react-native';
 
-import {
-  CAPTION_CENTER_Y,
-  CAPTION_SIZE_PT,
-  CAPTION_STYLES,
-} from '../../constants/captionStyles';
+import {CAPTION_CENTER_Y, CAPTION_SIZE_PT} from '../../constants/captionStyles';
 import {FRAME_HEIGHT} from '../../constants/video';
 import {formatPercent} from '../../tools/editing/labels';
-import {createDefaultEdit, updateCaptions} from '../../tools/timeline/edit';
-import {CAPTION_SAMPLE_VIEWPORT} from '../../tools/timeline/sample';
+import {listCaptionStyleOptions} from '../../tools/editing/sampleOptions';
+import {updateCaptions} from '../../tools/timeline/edit';
 import {useEditor} from './EditorContext';
 import EditSlider from './EditSlider';
 import Hint from './Hint';
@@ -16,12 +13,6 @@ import SamplePicker from './SamplePicker';
 import SwitchRow from './SwitchRow';
 import TabBody from './TabBody';
 
-const SAMPLE = {width: 132, viewport: CAPTION_SAMPLE_VIEWPORT};
-const STYLE_OPTIONS = Object.entries(CAPTION_STYLES).map(([id, {name}]) => ({
-  id,
-  name,
-  edit: updateCaptions(createDefaultEdit(), {style: id}),
-}));
 // The slider measures from the bottom of the frame, so that more is higher.
 const HEIGHT_LIMITS = {
   min: FRAME_HEIGHT - CAPTION_CENTER_Y.max,
@@ -30,6 +21,7 @@ const HEIGHT_LIMITS = {
 
 const CaptionsTab = ({brand, composition}) => {
   const {applyChange} = useEditor();
+  const options = useMemo(() => listCaptionStyleOptions(brand), [brand]);
   const {isOn, style, sizePt, centerY} = composition.edit.captions;
   const height = FRAME_HEIGHT - centerY;
   const changeCaptions = changes =>
@@ -47,9 +39,8 @@ const CaptionsTab = ({brand, composition}) => {
       )}
       <SamplePicker
         label="Caption style"
-        options={STYLE_OPTIONS}
+        options={options}
         selectedId={isOn ? style : null}
-        sample={SAMPLE}
         brand={brand}
         composition={composition}
         onSelect={id => changeCaptions({style: id, isOn: true})}

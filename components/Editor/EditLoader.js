@@ -6,10 +6,10 @@ import {isEditSupported} from '../../tools/timeline/edit';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
 import TopBar from '../common/TopBar';
-import ConflictSheet from './ConflictSheet';
+import ConflictChooser from './ConflictChooser';
 import EditorSkeleton from './EditorSkeleton';
 
-/** Renders `Content` with {shoot, transcript, record}, or the state that stands in their way. */
+/** Renders `Content` with {shoot, transcript, record}, or the loading, error or conflict state. */
 const EditLoader = ({shootId, title, Content}) => {
   const navigation = useNavigation();
   const {shoot, transcript, record, query} = useEditSources(shootId);
@@ -42,7 +42,8 @@ const EditLoader = ({shootId, title, Content}) => {
       query.error ? <ErrorState query={query} /> : <EditorSkeleton />,
     );
   }
-  if (record.content && !isEditSupported(record.content)) {
+  const edits = [record.content, record.conflictingCopy?.content];
+  if (!edits.filter(Boolean).every(isEditSupported)) {
     return renderState(
       <EmptyState
         icon="arrow-up-circle-outline"
@@ -51,16 +52,9 @@ const EditLoader = ({shootId, title, Content}) => {
       />,
     );
   }
+  const Body = record.conflictingCopy ? ConflictChooser : Content;
   return (
-    <>
-      <Content
-        key={shootId}
-        shoot={shoot}
-        transcript={transcript}
-        record={record}
-      />
-      {record.conflictingCopy && <ConflictSheet shootId={shootId} />}
-    </>
+    <Body key={shootId} shoot={shoot} transcript={transcript} record={record} />
   );
 };
 

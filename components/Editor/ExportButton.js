@@ -1,19 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {colors, radii, sizes, spacing} from '../../constants/theme';
+import {colors} from '../../constants/theme';
 import {getErrorMessage} from '../../tools/api/errors';
 import {countPendingAssets} from '../../tools/editing/footageStatus';
 import {useToast} from '../../tools/ToastContext';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import Touchable from '../common/Touchable';
+import TopBarButton from './TopBarButton';
 
 /** Starts the export and opens its screen. With footage still on its way, that screen asks first. */
-const ExportButton = ({shoot, exporter, isDisabled}) => {
+const ExportButton = ({shoot, exporter}) => {
   const navigation = useNavigation();
   const {showToast} = useToast();
-  const {mutation, cost, appendCost, isExported} = exporter;
+  const {mutation, cost, appendCost, disabledReason, isExported} = exporter;
   const shouldStart = !isExported && countPendingAssets(shoot) === 0;
 
   const openExport = () => navigation.navigate('Export', {shootId: shoot.id});
@@ -24,13 +24,13 @@ const ExportButton = ({shoot, exporter, isDisabled}) => {
     });
 
   return (
-    <Touchable
+    <TopBarButton
+      title="Export"
+      isPrimary
       label={shouldStart ? appendCost('Export') : 'Export'}
       aria-busy={mutation.isPending}
-      isDisabled={isDisabled || mutation.isPending}
-      onPress={shouldStart ? startExport : openExport}
-      style={styles.button}>
-      <AppText variant="detailStrong">Export</AppText>
+      isDisabled={Boolean(disabledReason) || mutation.isPending}
+      onPress={shouldStart ? startExport : openExport}>
       {mutation.isPending && (
         <ActivityIndicator aria-hidden size="small" color={colors.text} />
       )}
@@ -42,20 +42,11 @@ const ExportButton = ({shoot, exporter, isDisabled}) => {
           </AppText>
         </View>
       )}
-    </Touchable>
+    </TopBarButton>
   );
 };
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: colors.primaryButton,
-  },
   cost: {flexDirection: 'row', alignItems: 'center', gap: 1},
 });
 

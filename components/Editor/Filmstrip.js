@@ -10,7 +10,9 @@ import {convertPointsToFrames, POINTS_PER_FRAME} from './Filmstrip/geometry';
 import MainTrack from './Filmstrip/MainTrack';
 import RangeTrack from './Filmstrip/RangeTrack';
 import Ruler from './Filmstrip/Ruler';
+import SentenceTrack from './Filmstrip/SentenceTrack';
 import {useScrubGesture} from './Filmstrip/useScrubGesture';
+import {useIsShortWindow} from './useIsShortWindow';
 
 /**
  * The timeline, as wide as the window, moving under a playhead at its centre.
@@ -19,7 +21,8 @@ import {useScrubGesture} from './Filmstrip/useScrubGesture';
 const Filmstrip = ({composition, rangeTrack}) => {
   const {playback} = useEditor();
   const {width} = useWindowDimensions();
-  const {frameCount} = composition;
+  const isShortWindow = useIsShortWindow();
+  const {frameCount, spans} = composition;
   const clearSelection = rangeTrack?.selection.clearSelection;
   const {scrubGesture, playheadFrame} = useScrubGesture({
     playback,
@@ -71,6 +74,9 @@ const Filmstrip = ({composition, rangeTrack}) => {
             visibleRange={visibleRange}
             onSeek={seekToFrame}
           />
+          {!isShortWindow && (
+            <SentenceTrack spans={spans} visibleRange={visibleRange} />
+          )}
         </Animated.View>
         <View style={styles.playhead} />
       </View>
@@ -79,7 +85,7 @@ const Filmstrip = ({composition, rangeTrack}) => {
 };
 
 const styles = StyleSheet.create({
-  viewport: {paddingTop: 6, paddingBottom: spacing.xs, overflow: 'hidden'},
+  viewport: {paddingTop: 6, paddingBottom: 2, overflow: 'hidden'},
   tracks: {gap: spacing.xs},
   playhead: {
     position: 'absolute',

@@ -1,48 +1,29 @@
-import {Image} from 'expo-image';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {colors, radii, spacing} from '../../constants/theme';
-import {FRAME_WIDTH, SAFE_AREA} from '../../constants/video';
-import {buildSampleGraphics} from '../../tools/timeline/sample';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
-import FrameGraphics from '../Preview/FrameGraphics';
-import {getThumbnailSource} from './assetSources';
+import SamplePicture from './SamplePicture';
 
-const SAFE_AREA_SAMPLE = {
-  width: 72,
-  viewport: {
-    x: 0,
-    y: SAFE_AREA.top - SAFE_AREA.left,
-    width: FRAME_WIDTH,
-    height: SAFE_AREA.bottom - SAFE_AREA.top + 2 * SAFE_AREA.left,
-  },
-};
+// A ring is this much border and this much padding.
+const RING_WIDTH = 2;
+const RING_INSET = 2 * RING_WIDTH;
 
-/**
- * A row of {id, name, edit} options, each drawn over the footage as its `edit` would export.
- * `sample` gives a picture's width and the part of the frame that it shows.
- */
+/** A grid of {id, name, graphics, viewport} options, each drawn over the shoot's footage. */
 const SamplePicker = ({
   label,
   options,
+  columnCount = 3,
   selectedId,
-  sample = SAFE_AREA_SAMPLE,
   brand,
   composition,
   onSelect,
 }) => {
-  const backdropSource = getThumbnailSource(composition.clips[0]?.asset);
-  const imageUris = brand.logo ? {[brand.logo.assetId]: brand.logo.url} : {};
+  const gridWidth = useWindowDimensions().width - 2 * (spacing.lg - RING_INSET);
+  const optionWidth = Math.floor(gridWidth / columnCount);
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.options}>
-      {options.map(({id, name, edit}) => {
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {options.map(({id, name, graphics, viewport}) => {
         const isSelected = id === selectedId;
         return (
           <Touchable
@@ -51,51 +32,44 @@ const SamplePicker = ({
             label={name}
             aria-checked={isSelected}
             onPress={() => onSelect(id)}
-            style={styles.option}>
+            style={{width: optionWidth}}>
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
-              <View style={styles.picture}>
-                <Image
-                  accessibilityLabel=""
-                  source={backdropSource}
-                  style={[StyleSheet.absoluteFill, styles.backdrop]}
-                />
-                <FrameGraphics
-                  graphics={buildSampleGraphics({brand, edit})}
-                  imageUris={imageUris}
-                  width={sample.width}
-                  viewport={sample.viewport}
-                />
-              </View>
+              <SamplePicture
+                graphics={graphics}
+                viewport={viewport}
+                width={optionWidth - 2 * RING_INSET}
+                asset={composition.clips[0]?.asset}
+                logo={brand.logo}
+              />
             </View>
             <AppText
               variant="caption"
-              color={isSelected ? 'accentText' : 'textSecondary'}>
+              color={isSelected ? 'accentText' : 'textSecondary'}
+              isCentered>
               {name}
             </AppText>
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
-  options: {gap: 2, paddingHorizontal: spacing.md},
-  option: {alignItems: 'center', gap: 2},
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    marginHorizontal: -RING_INSET,
+  },
   ring: {
-    padding: 2,
-    borderRadius: radii.card,
-    borderWidth: 2,
+    marginBottom: 1,
+    padding: RING_WIDTH,
+    borderRadius: radii.input + RING_INSET,
+    borderWidth: RING_WIDTH,
     borderColor: colors.transparent,
   },
   selectedRing: {borderColor: colors.accent},
-  picture: {
-    borderRadius: radii.thumbnail,
-    backgroundColor: colors.surfaceRaised,
-    overflow: 'hidden',
-  },
-  backdrop: {opacity: 0.5},
 });
 
 export default SamplePicker;

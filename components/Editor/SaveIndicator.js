@@ -11,12 +11,6 @@ import Touchable from '../common/Touchable';
 // A narrower top bar has room for the icon only.
 const MIN_WIDTH_FOR_TITLE = 360;
 
-const NOT_SAVED = {
-  icon: 'alert-circle-outline',
-  title: 'Not saved',
-  color: 'danger',
-  message: "Your last change couldn't be saved. Trying again.",
-};
 const CONTENT_BY_STATE = {
   saved: {
     icon: 'cloud-done-outline',
@@ -36,11 +30,12 @@ const CONTENT_BY_STATE = {
     color: 'warning',
     message: "Saved on this phone. Your changes sync when you're back online.",
   },
-  conflict: {
-    ...NOT_SAVED,
-    message: 'Edited on another phone. Reopen this video to choose an edit.',
+  failed: {
+    icon: 'alert-circle-outline',
+    title: 'Not saved',
+    color: 'danger',
+    message: "Your last change couldn't be saved. Trying again.",
   },
-  failed: NOT_SAVED,
 };
 
 /** Shows the save state. A press explains it and retries. */

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
-import {colors, radii, sizes} from '../../constants/theme';
+import {colors, radii, sizes, spacing} from '../../constants/theme';
 import AppText from '../common/AppText';
 import Touchable from '../common/Touchable';
 
@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
+    marginVertical: -spacing.xs,
   },
   track: {
     width: 2 * (THUMB_SIZE + TRACK_PADDING),

@@ -8,7 +8,7 @@ const TabBody = ({children}) => (
 );
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.sm, paddingVertical: spacing.sm},
+  content: {gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm},
 });
 
 export default TabBody;

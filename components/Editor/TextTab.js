@@ -1,14 +1,14 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {MAX_SLOT_LENGTH, TEXT_LAYOUTS} from '../../constants/textLayouts';
 import {spacing} from '../../constants/theme';
 import {formatPercent} from '../../tools/editing/labels';
+import {listTextLayoutOptions} from '../../tools/editing/sampleOptions';
 import {
   setTextLayout,
   setTextPosition,
   setTextSlot,
-  updateCaptions,
 } from '../../tools/timeline/edit';
 import {containsFrame} from '../../tools/timeline/frames';
 import Button from '../common/Button';
@@ -19,28 +19,13 @@ import Hint from './Hint';
 import SamplePicker from './SamplePicker';
 import TabBody from './TabBody';
 
-const listLayoutOptions = edit =>
-  Object.entries(TEXT_LAYOUTS).map(([id, {name, slots}]) => ({
-    id,
-    name,
-    edit: slots.reduce(
-      (sampleEdit, slot, index) =>
-        setTextSlot(
-          sampleEdit,
-          index,
-          edit.textSlots[index].trim() || slot.label,
-        ),
-      setTextLayout(updateCaptions(edit, {isOn: false}), id),
-    ),
-  }));
-
-const TextTab = ({brand, composition, onTypingChange}) => {
+const TextTab = ({brand, composition, isTyping, onTypingChange}) => {
   const {playback, applyChange, closeUndoGroup} = useEditor();
-  const [focusedIndex, setFocusedIndex] = useState(null);
+  const [focusedIndex, setFocusedIndex] = useState(0);
+  const options = useMemo(() => listTextLayoutOptions(brand), [brand]);
   const {layout, textSlots} = composition.edit;
   const {description, slots} = TEXT_LAYOUTS[layout];
   const {startFrame, frameCount, position} = composition.textCard ?? {};
-  const isTyping = Boolean(slots[focusedIndex]);
 
   // Keeps the text card in the preview.
   useEffect(() => {
@@ -52,9 +37,14 @@ const TextTab = ({brand, composition, onTypingChange}) => {
     }
   }, [playback, startFrame, frameCount, isTyping]);
 
-  useEffect(() => {
-    onTypingChange(isTyping);
-  }, [isTyping, onTypingChange]);
+  // Undo or full screen can unmount the focused field, which then sends no blur event.
+  useEffect(
+    () => () => {
+      Keyboard.dismiss();
+      onTypingChange(false);
+    },
+    [layout, onTypingChange],
+  );
 
   // Android's Back button hides the keyboard and leaves the field focused.
   useEffect(() => {
@@ -65,33 +55,35 @@ const TextTab = ({brand, composition, onTypingChange}) => {
     return () => subscription.remove();
   }, []);
 
+  const startTyping = index => {
+    playback.pause();
+    setFocusedIndex(index);
+    onTypingChange(true);
+  };
+  const finishTyping = () => {
+    closeUndoGroup();
+    onTypingChange(false);
+  };
+
   const renderSlot = ({label, placeholder}, index) => (
-    <View key={index} style={styles.slot}>
-      <TextField
-        label={label}
-        hint={
-          isTyping
-            ? `${[...textSlots[index]].length} / ${MAX_SLOT_LENGTH}`
-            : undefined
-        }
-        placeholder={placeholder}
-        value={textSlots[index]}
-        returnKeyType="done"
-        onChangeText={text =>
-          applyChange(({edit}) => setTextSlot(edit, index, text), label)
-        }
-        onFocus={() => {
-          playback.pause();
-          setFocusedIndex(index);
-        }}
-        onBlur={() => {
-          closeUndoGroup();
-          setFocusedIndex(null);
-        }}
-        style={styles.field}
-      />
-      {isTyping && <Button title="Done" onPress={Keyboard.dismiss} />}
-    </View>
+    <TextField
+      key={index}
+      label={label}
+      hint={
+        isTyping
+          ? `${[...textSlots[index]].length} / ${MAX_SLOT_LENGTH}`
+          : undefined
+      }
+      placeholder={isTyping || slots.length === 1 ? placeholder : 'Add text'}
+      value={textSlots[index]}
+      returnKeyType="done"
+      onChangeText={text =>
+        applyChange(({edit}) => setTextSlot(edit, index, text), label)
+      }
+      onFocus={() => startTyping(index)}
+      onBlur={finishTyping}
+      style={styles.field}
+    />
   );
 
   return (
@@ -100,19 +92,23 @@ const TextTab = ({brand, composition, onTypingChange}) => {
         <>
           <SamplePicker
             label="Text layout"
-            options={listLayoutOptions(composition.edit)}
+            options={options}
+            columnCount={options.length}
             selectedId={layout}
             brand={brand}
             composition={composition}
             onSelect={id => applyChange(({edit}) => setTextLayout(edit, id))}
           />
-          <Hint text={description} />
+          <Hint text={description} style={styles.description} />
         </>
       )}
-      {slots.map(
-        (slot, index) =>
-          (!isTyping || index === focusedIndex) && renderSlot(slot, index),
-      )}
+      <View style={styles.slots}>
+        {slots.map(
+          (slot, index) =>
+            (!isTyping || index === focusedIndex) && renderSlot(slot, index),
+        )}
+        {isTyping && <Button title="Done" onPress={Keyboard.dismiss} />}
+      </View>
       {!isTyping && composition.textCard && (
         <EditSlider
           label="Text height"
@@ -129,7 +125,8 @@ const TextTab = ({brand, composition, onTypingChange}) => {
 };
 
 const styles = StyleSheet.create({
-  slot: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
+  description: {marginVertical: spacing.xs},
+  slots: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
   field: {flex: 1},
 });
 

@@ -28,17 +28,16 @@ const RECAP_TABS = [
 ];
 
 /** The editor's tabs. While the owner types, it shrinks to the field so that the preview stays in view. */
-const ToolPanel = ({isHidden, isTyping, ...tabProps}) => {
-  const tabs = tabProps.shoot.isRecap ? RECAP_TABS : VIDEO_TABS;
+const ToolPanel = ({isHidden, ...tabProps}) => {
+  const {shoot, isTyping} = tabProps;
+  const tabs = shoot.isRecap ? RECAP_TABS : VIDEO_TABS;
   const [selectedKey, setSelectedKey] = useState(null);
   const {key, Tab} = tabs.find(tab => tab.key === selectedKey) ?? tabs[0];
+  if (isHidden) {
+    return null;
+  }
   return (
-    <View
-      style={[
-        styles.panel,
-        !isTyping && styles.expanded,
-        isHidden && styles.hidden,
-      ]}>
+    <View style={[styles.panel, !isTyping && styles.expanded]}>
       {!isTyping && (
         <UnderlineTabs
           tabs={tabs}
@@ -60,7 +59,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   expanded: {height: '45%', minHeight: 290},
-  hidden: {display: 'none'},
 });
 
 export default ToolPanel;

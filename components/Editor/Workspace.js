@@ -37,11 +37,7 @@ const Workspace = ({shoot, transcript, record}) => {
       {!isFullScreen && !isTyping && (
         <TopBar title={getShootTitle(shoot)}>
           <SaveIndicator record={record} />
-          <ExportButton
-            shoot={shoot}
-            exporter={exporter}
-            isDisabled={Boolean(exportDisabledReason)}
-          />
+          <ExportButton shoot={shoot} exporter={exporter} />
         </TopBar>
       )}
       {Boolean(exportDisabledReason) && (

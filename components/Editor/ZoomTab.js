@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors} from '../../constants/theme';
+import {colors, spacing} from '../../constants/theme';
 import {removeZoom, updateZoom, ZOOM_SCALE} from '../../tools/timeline/zooms';
 import AppText from '../common/AppText';
+import Icon from '../common/Icon';
 import {useEditor} from './EditorContext';
 import EditSlider from './EditSlider';
 import Filmstrip from './Filmstrip';
@@ -13,6 +14,7 @@ import SelectionRow from './SelectionRow';
 import TabBody from './TabBody';
 import {usePlayheadClipIndex} from './usePlayheadClipIndex';
 import AddZoomButtons from './ZoomTab/AddZoomButtons';
+import BrollCoverage from './ZoomTab/BrollCoverage';
 
 const SCALE_PERCENT_LIMITS = {
   min: ZOOM_SCALE.min * 100,
@@ -23,6 +25,7 @@ const formatScale = scale => `${scale}×`;
 
 const renderZoom = zoom => (
   <View style={styles.zoom}>
+    <Icon name="scan-outline" size={14} />
     <AppText variant="detailStrong" numberOfLines={1} ellipsizeMode="clip">
       {formatScale(zoom.scale)}
     </AppText>
@@ -49,38 +52,37 @@ const ZoomTab = ({composition}) => {
           ranges: composition.zooms,
           selection,
           renderContent: renderZoom,
+          underlay: <BrollCoverage ranges={composition.broll} />,
           onDrop: (_part, range) => changeRange(range),
         }}
       />
       <TabBody>
-        <AddZoomButtons
-          composition={composition}
-          onAdd={selection.selectRange}
-        />
-        {zoom && (
-          <View>
-            <SelectionRow
-              removeLabel="Remove zoom"
-              onRemove={() =>
-                applyChange(({edit}) => removeZoom(edit, zoom.id))
-              }>
-              <EditSlider
-                label="Zoom scale"
-                title="Scale"
-                value={Math.round(zoom.scale * 100)}
-                valueText={formatScale(zoom.scale)}
-                limits={SCALE_PERCENT_LIMITS}
-                step={5}
-                operation={(current, percent) =>
-                  updateZoom(current, zoom.id, {scale: percent / 100})
-                }
-                onSlidingStart={() => selection.revealRange(zoom)}
-                style={styles.slider}
-              />
-            </SelectionRow>
-            <RangeSteppers range={zoom} onChange={changeRange} />
-          </View>
-        )}
+        <AddZoomButtons composition={composition} onAdd={selection.selectRange}>
+          {zoom && (
+            <View>
+              <SelectionRow
+                removeLabel="Remove zoom"
+                onRemove={() =>
+                  applyChange(({edit}) => removeZoom(edit, zoom.id))
+                }>
+                <EditSlider
+                  label="Zoom scale"
+                  title="Scale"
+                  value={Math.round(zoom.scale * 100)}
+                  valueText={formatScale(zoom.scale)}
+                  limits={SCALE_PERCENT_LIMITS}
+                  step={5}
+                  operation={(current, percent) =>
+                    updateZoom(current, zoom.id, {scale: percent / 100})
+                  }
+                  onSlidingStart={() => selection.revealRange(zoom)}
+                  style={styles.slider}
+                />
+              </SelectionRow>
+              <RangeSteppers range={zoom} onChange={changeRange} />
+            </View>
+          )}
+        </AddZoomButtons>
         <FramingControls clip={composition.clips[clipIndex]} />
       </TabBody>
     </>
@@ -90,6 +92,8 @@ const ZoomTab = ({composition}) => {
 const styles = StyleSheet.create({
   zoom: {
     flex: 1,
+    flexDirection: 'row',
+    gap: spacing.xs,
     justifyContent: 'center',
     alignItems: 'center',
     backgroundColor: colors.accentBorder,

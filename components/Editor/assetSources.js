@@ -1,10 +1,4 @@
-// Signed URLs change, so pictures are cached by asset id.
-export const getThumbnailSource = asset =>
-  asset?.thumbnailUrl
-    ? {uri: asset.thumbnailUrl, cacheKey: `thumbnail-${asset.id}`}
-    : null;
+import {getImageSource} from '../../tools/api/assets';
 
-export const getFilmstripSource = asset => ({
-  uri: asset.filmstrip.url,
-  cacheKey: `filmstrip-${asset.id}`,
-});
+export const getThumbnailSource = asset =>
+  asset?.thumbnailUrl ? getImageSource(asset.thumbnailUrl) : null;

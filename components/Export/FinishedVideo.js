@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
+import {getImageSource} from '../../tools/api/assets';
 import {formatFileSize, FRAME_SIZE_LABEL} from '../../tools/editing/labels';
 import {formatDuration} from '../../tools/format';
 import {getShootTitle} from '../../tools/shoots/labels';
@@ -10,6 +11,7 @@ import ClipPlayer from '../common/ClipPlayer';
 import PortraitFrame from '../common/PortraitFrame';
 import TopBar from '../common/TopBar';
 import PendingFootageHint from '../Editor/PendingFootageHint';
+import TopBarButton from '../Editor/TopBarButton';
 import CoverPicker from './CoverPicker';
 import ExportStatus from './ExportStatus';
 import SaveButtons from './SaveButtons';
@@ -32,21 +34,16 @@ const FinishedVideo = ({shoot, render, exporter, onCoverChange}) => {
   return (
     <>
       <TopBar title="Export">
-        <Button
+        <TopBarButton
           title="Cover"
           icon="image-outline"
-          variant="secondary"
-          isCompact
           onPress={() => setIsPickingCover(true)}
         />
       </TopBar>
       <PortraitFrame>
         <ClipPlayer
           uri={render.videoUrl}
-          posterSource={{
-            uri: render.coverUrl,
-            cacheKey: `cover-${render.id}-${render.coverFrame}`,
-          }}
+          posterSource={getImageSource(render.coverUrl)}
         />
       </PortraitFrame>
       {hasUnexportedChanges ? (

@@ -2,17 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, spacing} from '../../constants/theme';
+import {applyOpacity, colors} from '../../constants/theme';
 import {useIsOnline} from '../../tools/connectivity';
-import {formatPercent} from '../../tools/editing/labels';
 import ActionBar from '../common/ActionBar';
-import AppText from '../common/AppText';
 import Button from '../common/Button';
 import PortraitFrame from '../common/PortraitFrame';
-import ProgressBar from '../common/ProgressBar';
 import TopBar from '../common/TopBar';
 import {getThumbnailSource} from '../Editor/assetSources';
 import ExportStatus from './ExportStatus';
+import ProgressRing from './ProgressRing';
 
 const RenderProgress = ({render, composition}) => {
   const navigation = useNavigation();
@@ -27,10 +25,7 @@ const RenderProgress = ({render, composition}) => {
           style={StyleSheet.absoluteFill}
         />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <AppText variant="display" isCentered isTabular>
-            {formatPercent(render.progress)}
-          </AppText>
-          <ProgressBar label="Export progress" progress={render.progress} />
+          <ProgressRing label="Export progress" progress={render.progress} />
         </View>
       </PortraitFrame>
       <ExportStatus
@@ -57,9 +52,8 @@ const RenderProgress = ({render, composition}) => {
 const styles = StyleSheet.create({
   overlay: {
     justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.xxl,
-    backgroundColor: colors.scrim,
+    alignItems: 'center',
+    backgroundColor: applyOpacity(colors.background, 0.35),
   },
 });
 

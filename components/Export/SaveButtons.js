@@ -54,7 +54,6 @@ const SaveButtons = ({renderId, title}) => {
     variant: 'secondary',
     isDisabled: download.isPending,
     isLoading: download.isPending && download.variables === deliverVideo,
-    style: styles.button,
   });
 
   return (
@@ -63,12 +62,14 @@ const SaveButtons = ({renderId, title}) => {
         title="Save to device"
         icon="download-outline"
         onPress={saveVideo}
+        style={styles.saveButton}
         {...getButtonProps(videoSaver.saveVideo)}
       />
       <Button
         title="Share"
         icon="share-outline"
         onPress={() => download.mutate(videoSaver.shareVideo)}
+        style={styles.shareButton}
         {...getButtonProps(videoSaver.shareVideo)}
       />
       {isDenied && (
@@ -88,7 +89,8 @@ const SaveButtons = ({renderId, title}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
-  button: {flexGrow: 1, flexShrink: 1},
+  saveButton: {flex: 1, minWidth: 164},
+  shareButton: {flex: 1},
 });
 
 export default SaveButtons;

@@ -1,18 +1,38 @@
+import {useCredits} from '../../tools/api/credits';
+import {formatCount} from '../../tools/format';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
+import Notice from '../common/Notice';
 
-const StartExportButton = ({
-  exporter: {mutation, appendCost},
-  title,
-  ...buttonProps
-}) => (
+const ExportNotice = ({exporter: {mutation, cost, disabledReason}}) => {
+  const creditCount = useCredits().data?.totalCredits;
+  if (disabledReason) {
+    return <Notice color="warning" message={disabledReason} />;
+  }
+  if (mutation.error) {
+    return <ErrorNotice error={mutation.error} />;
+  }
+  return (
+    creditCount < cost &&
+    !mutation.isPending && (
+      <Notice
+        icon="flash-outline"
+        color="warning"
+        message={`You have ${formatCount(creditCount, 'credit')}. Tap below to get more, and your export starts straight after.`}
+      />
+    )
+  );
+};
+
+const StartExportButton = ({exporter, title, icon}) => (
   <>
-    <ErrorNotice error={mutation.error} />
+    <ExportNotice exporter={exporter} />
     <Button
-      title={appendCost(title)}
-      isLoading={mutation.isPending}
-      onPress={() => mutation.mutate()}
-      {...buttonProps}
+      title={exporter.appendCost(title)}
+      icon={icon}
+      isDisabled={Boolean(exporter.disabledReason)}
+      isLoading={exporter.mutation.isPending}
+      onPress={() => exporter.mutation.mutate()}
     />
   </>
 );

@@ -47,7 +47,11 @@ const AccountStack = () => {
             component={Editor}
             options={{fullScreenGestureEnabled: false}}
           />
-          <Stack.Screen name="Export" component={Export} />
+          <Stack.Screen
+            name="Export"
+            component={Export}
+            options={{fullScreenGestureEnabled: false}}
+          />
           <Stack.Screen name="SchedulePost" component={SchedulePost} />
           <Stack.Screen name="Connections" component={Connections} />
           <Stack.Screen

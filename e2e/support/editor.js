@@ -1,10 +1,31 @@
-const {expect} = require('@playwright/test');
+const {execFileSync} = require('node:child_process');
+
+const {expect, test} = require('@playwright/test');
 
 const {createShootWithFootage, getDemoPath} = require('./footage');
 
+const EXPORT_TIMEOUT_MS = 180_000;
 const FILMSTRIP_POINTS_PER_SECOND = 48;
+const FIRST_SENTENCE_SECONDS = '4.6';
 // Five seconds without speech, which is quick to ingest and to export.
 const SHORT_FOOTAGE = {takePath: getDemoPath('loaf.mp4')};
+
+/** Returns footage options with a small copy of the demo take's first sentence. */
+const createSpokenFootage = () => {
+  const takePath = test.info().outputPath('sentence.mp4');
+  execFileSync('ffmpeg', [
+    ...[
+      '-v',
+      'error',
+      '-t',
+      FIRST_SENTENCE_SECONDS,
+      '-i',
+      getDemoPath('take.mp4'),
+    ],
+    ...['-vf', 'scale=360:640', '-preset', 'ultrafast', takePath],
+  ]);
+  return {takePath};
+};
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
@@ -78,11 +99,13 @@ const exportVideo = async page => {
 
 const waitForExport = page =>
   expect(page.getByRole('heading', {name: 'Your video is ready'})).toBeVisible({
-    timeout: 180_000,
+    timeout: EXPORT_TIMEOUT_MS,
   });
 
 module.exports = {
+  EXPORT_TIMEOUT_MS,
   SHORT_FOOTAGE,
+  createSpokenFootage,
   dragPointer,
   dragSlider,
   exportVideo,

@@ -32,11 +32,8 @@ export const getPersistentFields = record => ({
 export const hasUnsentChanges = record =>
   record.isDirty || record.pendingRequest !== null;
 
-/** @returns {'saved' | 'saving' | 'savedLocally' | 'conflict' | 'failed'} */
+/** @returns {'saved' | 'saving' | 'savedLocally' | 'failed'} */
 export const getSaveState = record => {
-  if (record.conflictingCopy) {
-    return 'conflict';
-  }
   if (!hasUnsentChanges(record)) {
     return 'saved';
   }

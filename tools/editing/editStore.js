@@ -1,3 +1,4 @@
+import {replaceEqualDeep} from '@tanstack/react-query';
 import {randomUUID} from 'expo-crypto';
 
 import {closeGroup, recordChange, redoChange, undoChange} from './editHistory';
@@ -48,9 +49,21 @@ export const createEditStore = ({storage, server}) => {
     return storage.removeRecord(shootId);
   };
 
+  /** The owner is asked only when the server holds a different edit. */
   const handleConflict = async shootId => {
-    const conflictingCopy = await server.fetchEdit(shootId);
-    updateRecord(shootId, {conflictingCopy, sendError: null});
+    const remoteCopy = await server.fetchEdit(shootId);
+    const {content} = records.get(shootId);
+    const isEqual = replaceEqualDeep(content, remoteCopy.content) === content;
+    if (isEqual || remoteCopy.content === null) {
+      await persistRecord(shootId, {
+        version: remoteCopy.version,
+        isDirty: !isEqual,
+        pendingRequest: null,
+        sendError: null,
+      });
+    } else {
+      updateRecord(shootId, {conflictingCopy: remoteCopy, sendError: null});
+    }
   };
 
   const sendNextRequest = async shootId => {
@@ -141,6 +154,14 @@ export const createEditStore = ({storage, server}) => {
     scheduleSend(shootId, SEND_DEBOUNCE_MS);
   };
 
+  const stepHistory = (shootId, applyStep) => {
+    const changes = applyStep(records.get(shootId));
+    // A second press can arrive before an empty stack disables its button.
+    if (changes.content) {
+      commitChange(shootId, changes);
+    }
+  };
+
   const restoreRecords = async () => {
     const storedRecords = await storage.loadRecords();
     storedRecords.forEach(fields =>
@@ -208,8 +229,8 @@ export const createEditStore = ({storage, server}) => {
       updateRecord(shootId, {
         history: closeGroup(records.get(shootId).history),
       }),
-    undo: shootId => commitChange(shootId, undoChange(records.get(shootId))),
-    redo: shootId => commitChange(shootId, redoChange(records.get(shootId))),
+    undo: shootId => stepHistory(shootId, undoChange),
+    redo: shootId => stepHistory(shootId, redoChange),
 
     keepLocalCopy: shootId =>
       commitChange(shootId, {

@@ -24,7 +24,12 @@ export const useExport = ({shoot, composition}) => {
     // Resolves with undefined on a conflict, or when the owner leaves Plans without enough credits.
     mutationFn: async () => {
       store.initializeContent(shoot.id, edit);
-      const {version, conflictingCopy} = await store.flushChanges(shoot.id);
+      const {version, conflictingCopy, sendError} = await store.flushChanges(
+        shoot.id,
+      );
+      if (sendError) {
+        throw sendError;
+      }
       if (conflictingCopy) {
         return undefined;
       }
@@ -58,6 +63,7 @@ export const useExport = ({shoot, composition}) => {
     mutation,
     cost,
     appendCost,
+    disabledReason: composition.exportDisabledReason,
     fingerprint,
     isExported,
     hasUnexportedChanges: Boolean(fingerprint && timeline) && !isExported,

@@ -9,12 +9,14 @@ import IconButton from '../../common/IconButton';
 import {useImport} from '../../Import/useImport';
 import {getThumbnailSource} from '../assetSources';
 import {useEditor} from '../EditorContext';
+import {useIsShortWindow} from '../useIsShortWindow';
 import TrayClip, {tileStyle} from './TrayClip';
 import {useClipDrag} from './useClipDrag';
 
 /** The shoot's b-roll. A drag or a tap calls `onAdd(assetId, startFrame)`. */
 const ClipTray = ({shoot, frameCount, dropFrame, onAdd}) => {
   const {playback} = useEditor();
+  const isShortWindow = useIsShortWindow();
   const {startImport, isImporting, importSheet} = useImport({
     shootId: shoot.id,
     role: 'broll',
@@ -39,15 +41,17 @@ const ClipTray = ({shoot, frameCount, dropFrame, onAdd}) => {
 
   return (
     <View style={styles.tray}>
-      <AppText
-        variant="detailStrong"
-        color="textMuted"
-        numberOfLines={1}
-        style={styles.title}>
-        {assets.length > 0
-          ? 'Drag a clip onto the timeline, or tap it'
-          : 'Add videos or photos from your library'}
-      </AppText>
+      {!isShortWindow && (
+        <AppText
+          variant="detailStrong"
+          color="textMuted"
+          numberOfLines={1}
+          style={styles.title}>
+          {assets.length > 0
+            ? 'Drag a clip onto the timeline, or tap it'
+            : 'Add videos or photos from your library'}
+        </AppText>
+      )}
       <View>
         <FlatList
           horizontal

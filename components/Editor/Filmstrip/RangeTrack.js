@@ -14,6 +14,7 @@ const RangeTrack = ({
   ranges,
   selection: {selectedRange, revealRange},
   renderContent,
+  underlay,
   overlay,
   visibleRange,
   scrubGesture,
@@ -28,6 +29,7 @@ const RangeTrack = ({
 
   return (
     <View style={[trackStyles.track, styles.track]}>
+      {underlay}
       {unselectedRanges.map(range => (
         <Touchable
           key={range.id}

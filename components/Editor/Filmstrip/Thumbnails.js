@@ -1,8 +1,9 @@
 import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
 
+import {getImageSource} from '../../../tools/api/assets';
 import {convertFramesToMs} from '../../../tools/timeline/frames';
-import {getFilmstripSource, getThumbnailSource} from '../assetSources';
+import {getThumbnailSource} from '../assetSources';
 import {listVisibleOffsets, POINTS_PER_FRAME, TRACK_HEIGHT} from './geometry';
 
 const TILE_FRAME_COUNT = 20;
@@ -37,7 +38,7 @@ const Thumbnails = ({footage, visibleRange}) => {
         {asset.filmstrip ? (
           <Image
             accessibilityLabel=""
-            source={getFilmstripSource(asset)}
+            source={getImageSource(asset.filmstrip.url)}
             contentFit="fill"
             cachePolicy="memory-disk"
             style={getSpriteStyle(asset.filmstrip, sourceStartFrame + offset)}

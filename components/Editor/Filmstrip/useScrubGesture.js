@@ -1,6 +1,7 @@
 import {useEffect, useMemo} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {
+  cancelAnimation,
   clamp,
   useAnimatedReaction,
   useDerivedValue,
@@ -48,12 +49,17 @@ export const useScrubGesture = ({playback, frameCount, onScrubStart}) => {
     };
     return Gesture.Pan()
       .activeOffsetX([-6, 6])
+      .onBegin(() => {
+        cancelAnimation(scrubFrame);
+      })
       .onStart(() => {
         scrubFrame.set(playheadFrame.get());
         isScrubbing.set(true);
         scheduleOnRN(startScrubbing);
       })
       .onChange(({changeX}) => {
+        // A busy JS thread can finish the previous drag after this one has started.
+        isScrubbing.set(true);
         scrubFrame.set(
           clamp(scrubFrame.get() - changeX / POINTS_PER_FRAME, 0, frameCount),
         );
@@ -71,6 +77,12 @@ export const useScrubGesture = ({playback, frameCount, onScrubStart}) => {
             }
           }),
         );
+      })
+      .onFinalize((_event, hasDragged) => {
+        // A touch without a drag only stops the momentum.
+        if (!hasDragged && isScrubbing.get()) {
+          scheduleOnRN(finishScrubbing, Math.round(scrubFrame.get()));
+        }
       });
   }, [
     frameCount,

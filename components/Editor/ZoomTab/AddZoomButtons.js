@@ -16,7 +16,8 @@ import {usePlaybackState} from '../../Preview/usePreviewPlayback';
 import {useEditor} from '../EditorContext';
 import Hint from '../Hint';
 
-const AddZoomButtons = ({composition, onAdd}) => {
+/** `children` go between the buttons and the reasons that disable them. */
+const AddZoomButtons = ({composition, onAdd, children}) => {
   const {playback, applyChange} = useEditor();
   const zoomReason = usePlaybackState(playback, ({frame}) =>
     getZoomDisabledReason(composition, frame),
@@ -62,12 +63,13 @@ const AddZoomButtons = ({composition, onAdd}) => {
           style={styles.button}
         />
       </View>
-      {reasons.map(reason => (
-        <Hint key={reason} text={reason} />
-      ))}
-      {reasons.length === 0 && (
-        <Hint text="Drag the timeline to a moment, then add a zoom." />
-      )}
+      {children}
+      <Hint
+        text={
+          reasons.join(' · ') ||
+          'Drag the timeline to a moment, then add a zoom.'
+        }
+      />
     </>
   );
 };

@@ -1,0 +1,136 @@
+const {randomUUID} = require('node:crypto');
+
+const {
+  SHORT_FOOTAGE,
+  createSpokenFootage,
+  getButton,
+  getStage,
+  openEditor,
+  openSentenceMenu,
+  openTab,
+  seekFilmstrip,
+} = require('./support/editor');
+const {BRAND, expect, test} = require('./support/fixtures');
+const {createShootWithFootage} = require('./support/footage');
+const {deferRequests} = require('./support/requestFaults');
+const {captureScreen} = require('./support/screens');
+
+test('every tab of the demo shoot is accessible', async ({page, owner}) => {
+  test.slow();
+  await openEditor(page, owner, {hasBroll: true, hasLogo: true});
+  await expect(getStage(page)).toContainText('loaf');
+  await getButton(page, 'every').click();
+  await captureScreen(page, 'editor-words');
+
+  await openTab(page, 'Captions');
+  await captureScreen(page, 'editor-captions');
+
+  await openTab(page, 'Brand');
+  await captureScreen(page, 'editor-brand');
+
+  await openTab(page, 'Text');
+  await page.getByRole('radio', {name: 'Lower third'}).click();
+  await page.getByRole('textbox', {name: 'Name'}).fill('Maya Okafor');
+  await getButton(page, 'Done').click();
+  await page.getByRole('textbox', {name: 'Role'}).fill('Head baker');
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'editor-text');
+
+  await openTab(page, 'Zoom');
+  await page.getByRole('checkbox', {name: 'Hide jump cuts'}).click();
+  await seekFilmstrip(page, 3);
+  await captureScreen(page, 'editor-zoom');
+
+  await openTab(page, 'B-roll');
+  await seekFilmstrip(page, 11);
+  await captureScreen(page, 'editor-broll');
+});
+
+test('the editor loads, then prepares its preview', async ({page, owner}) => {
+  const shoot = await createShootWithFootage(owner, SHORT_FOOTAGE);
+  const proxyPath = new URL(shoot.assets[0].proxyUrl).pathname;
+  const releaseEdit = await deferRequests(page, '**/edit');
+  const releaseProxy = await deferRequests(
+    page,
+    url => url.pathname === proxyPath,
+  );
+
+  await page.goto(`/shoots/${shoot.id}/editor`);
+  await expect(page.getByRole('heading', {name: 'Editor'})).toBeVisible();
+  await captureScreen(page, 'editor-loading');
+
+  releaseEdit();
+  await expect(page.getByText('Preparing preview')).toBeVisible();
+  await captureScreen(page, 'editor-preparing-preview');
+
+  releaseProxy();
+  await expect(page.getByText('Preparing preview')).toBeHidden();
+});
+
+test('a shoot that does not exist shows an error', async ({
+  page,
+  owner: _owner,
+}) => {
+  await page.goto(`/shoots/${randomUUID()}/editor`);
+
+  await expect(
+    page.getByRole('heading', {name: "That didn't load"}),
+  ).toBeVisible();
+  await captureScreen(page, 'editor-error');
+});
+
+test('Export is disabled with a reason when every word is cut', async ({
+  page,
+  owner,
+}) => {
+  await openEditor(page, owner, createSpokenFootage());
+  await openSentenceMenu(page, 'This loaf');
+
+  await getButton(page, 'Cut sentence').click();
+
+  await expect(getButton(page, 'Export · 2 credits')).toBeDisabled();
+  await expect(page.getByText('Every word is cut.')).toBeVisible();
+  await captureScreen(page, 'editor-all-cut');
+});
+
+test('the longest names leave Export on the smallest screen', async ({
+  page,
+  owner,
+}) => {
+  const longText =
+    'The Wonderful Wholemeal Sourdough Workshop of West Wimbledon, open every weekend';
+  await owner.callApi('PUT', '/brand', {...BRAND, name: longText.slice(0, 60)});
+  await page.setViewportSize({width: 320, height: 568});
+  await openEditor(page, owner, {
+    ...createSpokenFootage(),
+    shoot: {title: longText},
+  });
+  await openTab(page, 'Text');
+  await page.getByRole('radio', {name: 'Title'}).click();
+
+  await page.getByRole('textbox', {name: 'Title', exact: true}).fill(longText);
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, 'Export · 2 credits')).toBeInViewport({
+    ratio: 1,
+  });
+  await captureScreen(page, 'editor-longest-names');
+});
+
+test('leaving full screen while typing brings the tabs back', async ({
+  page,
+  owner,
+}) => {
+  await openEditor(page, owner, SHORT_FOOTAGE);
+  await openTab(page, 'Text');
+  await page.getByRole('radio', {name: 'Hook'}).click();
+  await page.getByRole('textbox', {name: 'Hook'}).fill('Fresh at seven');
+  await getButton(page, 'Full screen').click();
+  await captureScreen(page, 'editor-full-screen');
+
+  await getButton(page, 'Exit full screen').click();
+
+  await expect(
+    page.getByRole('tab', {name: 'Text', selected: true}),
+  ).toBeVisible();
+});

@@ -1,0 +1,19 @@
+/** Delays the requests that match `url`. Resolves with the function that sends them. */
+const deferRequests = async (page, url) => {
+  let releaseRequests;
+  const released = new Promise(resolve => (releaseRequests = resolve));
+  await page.route(url, route => released.then(() => route.continue()));
+  return releaseRequests;
+};
+
+/** Delivers the `method` requests for `url`, and fails their responses. */
+const dropResponses = (page, method, url) =>
+  page.route(url, async route => {
+    if (route.request().method() !== method) {
+      return route.fallback();
+    }
+    await route.fetch();
+    return route.abort();
+  });
+
+module.exports = {deferRequests, dropResponses};
