@@ -6,7 +6,7 @@ const {createShootWithFootage, getDemoPath} = require('./footage');
 
 const EXPORT_TIMEOUT_MS = 180_000;
 const FILMSTRIP_POINTS_PER_SECOND = 48;
-const FIRST_SENTENCE_SECONDS = '4.6';
+const FIRST_SENTENCE_SECONDS = '4.3';
 // Five seconds without speech, which is quick to ingest and to export.
 const SHORT_FOOTAGE = {takePath: getDemoPath('loaf.mp4')};
 
