@@ -25,7 +25,7 @@ test('acceptance check 6: edit survives leaving', async ({page, owner}) => {
   await getButton(page, 'taste').click();
 
   await getButton(page, 'Back').click();
-  await page.getByRole('button', {name: /^Edit( video)?$/}).click();
+  await getButton(page, 'Edit').click();
 
   await expect(getButton(page, 'taste, cut')).toBeVisible();
 });

@@ -31,7 +31,6 @@ const BrandTab = ({brand, composition}) => {
         options={options}
         selectedId={position}
         brand={brand}
-        composition={composition}
         onSelect={id =>
           applyChange(({edit}) => updateLogo(edit, {position: id}))
         }

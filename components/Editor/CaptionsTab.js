@@ -42,7 +42,6 @@ const CaptionsTab = ({brand, composition}) => {
         options={options}
         selectedId={isOn ? style : null}
         brand={brand}
-        composition={composition}
         onSelect={id => changeCaptions({style: id, isOn: true})}
       />
       {isOn ? (

@@ -9,14 +9,13 @@ import SamplePicture from './SamplePicture';
 const RING_WIDTH = 2;
 const RING_INSET = 2 * RING_WIDTH;
 
-/** A grid of {id, name, graphics, viewport} options, each drawn over the shoot's footage. */
+/** A grid of {id, name, graphics, viewport} options, each drawn as it would export. */
 const SamplePicker = ({
   label,
   options,
   columnCount = 3,
   selectedId,
   brand,
-  composition,
   onSelect,
 }) => {
   const gridWidth = useWindowDimensions().width - 2 * (spacing.lg - RING_INSET);
@@ -38,7 +37,6 @@ const SamplePicker = ({
                 graphics={graphics}
                 viewport={viewport}
                 width={optionWidth - 2 * RING_INSET}
-                asset={composition.clips[0]?.asset}
                 logo={brand.logo}
               />
             </View>

@@ -1,46 +1,35 @@
-import {Image} from 'expo-image';
+import {LinearGradient} from 'expo-linear-gradient';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii} from '../../constants/theme';
-import {FRAME_HEIGHT, FRAME_WIDTH} from '../../constants/video';
 import {getImageSource} from '../../tools/api/assets';
+import Icon from '../common/Icon';
 import FrameGraphics from '../Preview/FrameGraphics';
-import {getThumbnailSource} from './assetSources';
 
-/** The `viewport` of a frame that shows `graphics` over the thumbnail of `asset`. */
-const SamplePicture = ({graphics, viewport, width, asset, logo}) => {
-  const scale = width / viewport.width;
-  const frameStyle = {
-    left: -viewport.x * scale,
-    top: -viewport.y * scale,
-    width: FRAME_WIDTH * scale,
-    height: FRAME_HEIGHT * scale,
-  };
-  return (
-    <View style={styles.picture}>
-      <Image
-        accessibilityLabel=""
-        source={getThumbnailSource(asset)}
-        style={[styles.footage, frameStyle]}
-      />
-      <FrameGraphics
-        graphics={graphics}
-        imageUris={logo ? {[logo.assetId]: getImageSource(logo.url)} : {}}
-        width={width}
-        viewport={viewport}
-      />
-    </View>
-  );
-};
+// Light enough to show the dark outlines and plates.
+const BACKGROUND_COLORS = [colors.borderStrong, colors.border];
+
+/** The `viewport` of a frame that shows `graphics`, `width` points wide. */
+const SamplePicture = ({graphics, viewport, width, logo}) => (
+  <LinearGradient colors={BACKGROUND_COLORS} style={styles.picture}>
+    <FrameGraphics
+      graphics={graphics}
+      imageUris={logo ? {[logo.assetId]: getImageSource(logo.url)} : {}}
+      width={width}
+      viewport={viewport}
+    />
+    {graphics.length === 0 && (
+      <View style={[StyleSheet.absoluteFill, styles.empty]}>
+        <Icon name="ban-outline" size={26} color="textSecondary" />
+      </View>
+    )}
+  </LinearGradient>
+);
 
 const styles = StyleSheet.create({
-  picture: {
-    borderRadius: radii.input,
-    backgroundColor: colors.border,
-    overflow: 'hidden',
-  },
-  footage: {position: 'absolute', opacity: 0.35},
+  picture: {borderRadius: radii.input, overflow: 'hidden'},
+  empty: {alignItems: 'center', justifyContent: 'center'},
 });
 
 export default memo(SamplePicture);

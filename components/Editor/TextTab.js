@@ -96,7 +96,6 @@ const TextTab = ({brand, composition, isTyping, onTypingChange}) => {
             columnCount={options.length}
             selectedId={layout}
             brand={brand}
-            composition={composition}
             onSelect={id => applyChange(({edit}) => setTextLayout(edit, id))}
           />
           <Hint text={description} style={styles.description} />

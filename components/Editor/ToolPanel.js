@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  expanded: {height: '45%', minHeight: 290},
+  expanded: {height: '45%', minHeight: 290, maxHeight: 380},
 });
 
 export default ToolPanel;

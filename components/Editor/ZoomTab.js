@@ -20,15 +20,18 @@ const SCALE_PERCENT_LIMITS = {
   min: ZOOM_SCALE.min * 100,
   max: ZOOM_SCALE.max * 100,
 };
+const MIN_LABELED_FRAME_COUNT = 45;
 
 const formatScale = scale => `${scale}×`;
 
 const renderZoom = zoom => (
   <View style={styles.zoom}>
     <Icon name="scan-outline" size={14} />
-    <AppText variant="detailStrong" numberOfLines={1} ellipsizeMode="clip">
-      {formatScale(zoom.scale)}
-    </AppText>
+    {zoom.frameCount >= MIN_LABELED_FRAME_COUNT && (
+      <AppText variant="detailStrong" numberOfLines={1}>
+        {formatScale(zoom.scale)}
+      </AppText>
+    )}
   </View>
 );
 

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedProps, withTiming} from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
 
-import {colors, radii} from '../../constants/theme';
+import {colors} from '../../constants/theme';
 import {formatPercent} from '../../tools/editing/labels';
 import AppText from '../common/AppText';
 
@@ -10,7 +10,7 @@ const SIZE = 124;
 const CIRCLE = {
   cx: SIZE / 2,
   cy: SIZE / 2,
-  r: 50,
+  r: 58,
   strokeWidth: 6,
   fill: 'none',
 };
@@ -31,20 +31,20 @@ const ProgressRing = ({label, progress}) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
-      style={styles.disc}>
+      style={styles.container}>
       <View style={styles.ring}>
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE} stroke={colors.text} strokeOpacity={0.2} />
           <AnimatedCircle
             {...CIRCLE}
-            stroke={colors.accent}
+            stroke={colors.text}
             strokeLinecap="round"
             strokeDasharray={CIRCUMFERENCE}
             animatedProps={arcProps}
           />
         </Svg>
       </View>
-      <AppText variant="title" allowFontScaling={false} isTabular>
+      <AppText variant="display" allowFontScaling={false} isTabular>
         {formatPercent(progress)}
       </AppText>
     </View>
@@ -52,13 +52,11 @@ const ProgressRing = ({label, progress}) => {
 };
 
 const styles = StyleSheet.create({
-  disc: {
+  container: {
     width: SIZE,
     height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.scrim,
   },
   ring: {position: 'absolute', transform: [{rotate: '-90deg'}]},
 });

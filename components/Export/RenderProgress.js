@@ -12,6 +12,8 @@ import {getThumbnailSource} from '../Editor/assetSources';
 import ExportStatus from './ExportStatus';
 import ProgressRing from './ProgressRing';
 
+const BLUR_RADIUS = 16;
+
 const RenderProgress = ({render, composition}) => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -22,6 +24,7 @@ const RenderProgress = ({render, composition}) => {
         <Image
           accessibilityLabel=""
           source={getThumbnailSource(composition.clips[0]?.asset)}
+          blurRadius={BLUR_RADIUS}
           style={StyleSheet.absoluteFill}
         />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -53,7 +56,7 @@ const styles = StyleSheet.create({
   overlay: {
     justifyContent: 'center',
     alignItems: 'center',
-    backgroundColor: applyOpacity(colors.background, 0.35),
+    backgroundColor: applyOpacity(colors.background, 0.5),
   },
 });
 

@@ -18,7 +18,7 @@ const ExportNotice = ({exporter: {mutation, cost, disabledReason}}) => {
       <Notice
         icon="flash-outline"
         color="warning"
-        message={`You have ${formatCount(creditCount, 'credit')}. Tap below to get more, and your export starts straight after.`}
+        message={`You have ${formatCount(creditCount, 'credit')}. You can add more in the next step.`}
       />
     )
   );

@@ -48,8 +48,7 @@ export const useEditSources = shootId => {
   }, [untranscribedCount, refetchTranscript]);
 
   const missingQueries = [
-    // The record of a deleted shoot is removed, and only the shoot's request says why.
-    (!shoot || !record) && shootQuery,
+    !shoot && shootQuery,
     !transcript && transcriptQuery,
     !record && editQuery,
   ].filter(Boolean);
