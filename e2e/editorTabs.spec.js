@@ -12,7 +12,6 @@ const {
   getTimelinePoint,
   openEditor,
   openTab,
-  seekFilmstrip,
 } = require('./support/editor');
 const {
   downloadLatestRender,
