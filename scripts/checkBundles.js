@@ -1,8 +1,16 @@
-// Exports the iOS and Android release bundles, prints their sizes, and fails if one holds dev/ code.
+// Exports the iOS and Android release bundles and prints their sizes.
+// Fails if one holds dev/ code or an unused font.
 const {execSync} = require('node:child_process');
 const fs = require('node:fs');
+const path = require('node:path');
 
 const OUTPUT_DIRECTORY = 'dist';
+// A font is in use if one of these files names it.
+const FONT_USAGE_PATHS = [
+  'components/common/Icon.js',
+  'constants/brandFonts.js',
+  'constants/theme.js',
+];
 
 const readJson = name =>
   JSON.parse(fs.readFileSync(`${OUTPUT_DIRECTORY}/${name}`, 'utf8'));
@@ -14,6 +22,16 @@ const formatSize = names => {
   );
   return `${(sizeBytes / 1e6).toFixed(1)} MB`;
 };
+
+const isDevSource = source => /^\/(dev|e2e|server|__tests__)\//.test(source);
+
+const isUnusedFont = source =>
+  source.endsWith('.ttf') &&
+  !FONT_USAGE_PATHS.some(usagePath =>
+    fs
+      .readFileSync(usagePath, 'utf8')
+      .includes(`${path.basename(source, '.ttf')}'`),
+  );
 
 // The Hermes compiler has no build for Linux on Arm.
 const hasHermesCompiler =
@@ -32,12 +50,12 @@ for (const [platform, {bundle, assets}] of Object.entries(
       `The source map of platform=${platform} does not list /App.js`,
     );
   }
-  const devSources = sources.filter(source =>
-    /^\/(dev|e2e|server|__tests__)\//.test(source),
+  const excessSources = sources.filter(
+    source => isDevSource(source) || isUnusedFont(source),
   );
-  if (devSources.length > 0) {
+  if (excessSources.length > 0) {
     throw new Error(
-      `The bundle of platform=${platform} holds ${devSources.join(', ')}`,
+      `The bundle of platform=${platform} holds ${excessSources.join(', ')}`,
     );
   }
   const assetPaths = [...new Set(assets.map(asset => asset.path))];

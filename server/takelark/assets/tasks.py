@@ -17,9 +17,13 @@ from takelark.services import get_current_time
 ABANDONED_ASSET_AGE = timedelta(days=7)
 # Waiting transcripts and exports have the default of 0, which is the highest.
 PROXY_PRIORITY = 3
+# Only a hard limit interrupts Pillow's native decoders. Celery refuses a longer soft limit.
+PROBE_TIME_LIMIT_SECONDS = 10 * 60
 
 
-@shared_task(queue=PROBE_QUEUE)
+@shared_task(
+    queue=PROBE_QUEUE, soft_time_limit=PROBE_TIME_LIMIT_SECONDS, time_limit=PROBE_TIME_LIMIT_SECONDS
+)
 def run_probe_job(job_id: uuid.UUID) -> None:
     _run_ingest_job(job_id)
 

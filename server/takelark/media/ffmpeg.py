@@ -57,11 +57,11 @@ def build_input_arguments(path: Path) -> list[str]:
 
 
 def run_ffmpeg(
-    arguments: Arguments, *, timeout_seconds: float, log_level: str = "error"
+    arguments: Arguments, *, timeout_seconds: float, log_level: str = "error", niceness: int = 0
 ) -> subprocess.CompletedProcess[bytes]:
     """Run FFmpeg. Raises FfmpegError, OSError for a system fault, or subprocess.TimeoutExpired."""
     options = ["-hide_banner", "-nostdin", "-nostats", "-y", "-loglevel", f"level+{log_level}"]
-    return run_supervised(["ffmpeg", *options, *arguments], timeout_seconds)
+    return run_supervised(["nice", "-n", niceness, "ffmpeg", *options, *arguments], timeout_seconds)
 
 
 def run_ffprobe(

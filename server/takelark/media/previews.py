@@ -32,6 +32,8 @@ PROXY_EDGE_PX = 960
 # A short GOP lets the phone seek to any cut at once.
 PROXY_GOP_FRAME_COUNT = 10
 PROXY_CRF = 26
+# The proxy is encoded beside the transcript, and takes only the CPU time that the latter leaves.
+PROXY_NICENESS = 15
 PROXY_TIMEOUT_SECONDS = 90 * 60
 THUMBNAIL_EDGE_PX = 640
 # The first second of a take often shows a hand leaving the record button.
@@ -67,7 +69,11 @@ def create_proxy(source_path: Path, info: MediaInfo, output_path: Path) -> None:
         arguments += ["-map", f"0:{info.audio_stream_index}", "-af", audio_filter, *AAC_ARGUMENTS]
     arguments += [*NO_METADATA_ARGUMENTS, "-movflags", "+faststart", "-f", "mp4"]
     with refuse_undecodable_video():
-        run_ffmpeg([*arguments, f"file:{output_path}"], timeout_seconds=PROXY_TIMEOUT_SECONDS)
+        run_ffmpeg(
+            [*arguments, f"file:{output_path}"],
+            timeout_seconds=PROXY_TIMEOUT_SECONDS,
+            niceness=PROXY_NICENESS,
+        )
 
 
 def create_thumbnail(source_path: Path, info: MediaInfo, output_path: Path) -> ConvertedPhoto:
