@@ -31,6 +31,7 @@ const Plans = ({navigation, route}) => {
   const [selectedId, setSelectedId] = useState(null);
 
   const credits = creditsQuery.data;
+  const {outcome, transaction} = checkoutMutation.data ?? {};
   const offers = offersQuery.data?.filter(
     offer => offer.kind === 'pack' || !credits?.plan,
   );
@@ -51,8 +52,8 @@ const Plans = ({navigation, route}) => {
     checkoutMutation.mutate(checkout =>
       checkout.purchaseProduct(selectedOffer.id),
     );
-  const deliverPurchases = () =>
-    checkoutMutation.mutate(checkout => checkout.deliverPurchases());
+  const deliverPurchase = () =>
+    checkoutMutation.mutate(checkout => checkout.deliverPurchase(transaction));
   const restorePurchases = () =>
     checkoutMutation.mutate(checkout => checkout.restorePurchases());
 
@@ -117,11 +118,11 @@ const Plans = ({navigation, route}) => {
       {canPurchase && (
         <PurchaseBar
           offer={selectedOffer}
-          outcome={checkoutMutation.data}
+          outcome={outcome}
           error={checkoutMutation.error}
           isLoading={checkoutMutation.isPending}
           onPurchase={purchaseOffer}
-          onDeliver={deliverPurchases}
+          onDeliver={deliverPurchase}
         />
       )}
     </Screen>

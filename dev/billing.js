@@ -1,20 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {randomUUID} from 'expo-crypto';
 import {Platform} from 'react-native';
 
 const STORE = Platform.OS === 'android' ? 'google_play' : 'app_store';
-const SUBSCRIPTION_KEY = 'dev:storeSubscription';
-const PLAN_ID = 'takelark.plan.monthly';
+const CUSTOMER_KEY = 'dev:storeCustomerId';
 const DISPLAY_PRICES = {
-  [PLAN_ID]: '$19.99',
+  'takelark.plan.monthly': '$19.99',
   'takelark.pack.20': '$9.99',
   'takelark.pack.50': '$21.99',
   'takelark.pack.120': '$44.99',
 };
 
-// As in the real stores, a delivered pack is not an entitlement.
-const listEntitlements = async () => {
-  const subscription = await AsyncStorage.getItem(SUBSCRIPTION_KEY);
-  return subscription ? [JSON.parse(subscription)] : [];
+/** Identifies the phone's store account, which outlives a Takelark session. */
+const getCustomerId = async () => {
+  const customerId = (await AsyncStorage.getItem(CUSTOMER_KEY)) ?? randomUUID();
+  await AsyncStorage.setItem(CUSTOMER_KEY, customerId);
+  return customerId;
 };
 
 /** A Billing service that buys from the development server's fake store. */
@@ -26,13 +27,20 @@ export const createFakeBilling = apiUrl => {
       method: 'POST',
       headers: {'Content-Type': 'application/json'},
       body: JSON.stringify({
+        customerId: await getCustomerId(),
         productId,
         accountId,
         isPending: outcome === 'pending',
       }),
     });
-    const {receipt} = await response.json();
-    return {store: STORE, productId, receipt};
+    return {store: STORE, ...(await response.json())};
+  };
+
+  const listEntitlements = async () => {
+    const response = await fetch(
+      `${apiUrl}/dev/store/entitlements?customerId=${await getCustomerId()}`,
+    );
+    return (await response.json()).map(order => ({store: STORE, ...order}));
   };
 
   return {
@@ -50,12 +58,6 @@ export const createFakeBilling = apiUrl => {
         return {status: outcome};
       }
       const transaction = await createTransaction(productId, accountId);
-      if (productId === PLAN_ID) {
-        await AsyncStorage.setItem(
-          SUBSCRIPTION_KEY,
-          JSON.stringify(transaction),
-        );
-      }
       return {status: outcome, transaction};
     },
     getEntitlements: listEntitlements,

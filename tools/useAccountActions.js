@@ -32,7 +32,12 @@ export const useDeleteAccount = () => {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async () => {
-      await api.DELETE('/account');
+      await api.DELETE('/account').catch(error => {
+        // After a lost response, the deleted account's token gets 401 on the retry.
+        if (error.status !== 401) {
+          throw error;
+        }
+      });
       // The account is gone, so a file that cannot be deleted must not stop the sign-out.
       await Promise.allSettled([
         clearUploads(),

@@ -22,7 +22,9 @@ const DayPickerSheet = ({
   onClose,
   children,
 }) => {
-  const [selectedDay, setSelectedDay] = useState(clampToToday(initialDay));
+  // `initialDay` can be a suggestion that loads after the sheet opens.
+  const [pickedDay, setPickedDay] = useState(null);
+  const selectedDay = clampToToday(pickedDay ?? initialDay);
   const {entriesByDay} = useMonthEntries(selectedDay);
   return (
     <Sheet title={title} onClose={onClose}>
@@ -30,7 +32,7 @@ const DayPickerSheet = ({
         <MonthGrid
           selectedDay={selectedDay}
           entriesByDay={entriesByDay}
-          onSelect={day => setSelectedDay(clampToToday(day))}
+          onSelect={setPickedDay}
         />
       </View>
       <ErrorNotice error={error} />

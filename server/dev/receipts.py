@@ -38,9 +38,12 @@ blueprint = APIBlueprint("fake_store", __name__, url_prefix="/dev/store", enable
 
 class Order(Schema):
     receipt: str
+    # The buyer's account in the store. Several Takelark accounts can share it.
+    customer_id: str
     account_id: str
     product_id: str
     paid_at: datetime
+    is_consumed: bool = False
 
 
 class FakeStore:
@@ -49,29 +52,36 @@ class FakeStore:
     def __init__(self, order_directory: Path) -> None:
         self._order_directory = order_directory
 
-    def create_order(self, account_id: str, product_id: str, is_pending: bool = False) -> Order:
-        paid_at = get_current_time() + (PENDING_DURATION if is_pending else timedelta())
-        order = Order(
-            receipt=uuid.uuid4().hex, account_id=account_id, product_id=product_id, paid_at=paid_at
-        )
+    def save_order(self, order: Order) -> None:
         self._order_directory.mkdir(parents=True, exist_ok=True)
-        self._get_order_path(order.receipt).write_text(order.model_dump_json())
-        return order
+        temporary_path = self._order_directory / f"{uuid.uuid4()}.tmp"
+        temporary_path.write_text(order.model_dump_json())
+        temporary_path.replace(self._get_order_path(order.receipt))
+
+    def list_entitlements(self, customer_id: str) -> list[Order]:
+        """Return the customer's plans, and the packs that have not been consumed."""
+        paths = self._order_directory.glob("*.json")
+        orders = (Order.model_validate_json(path.read_text()) for path in paths)
+        return [item for item in orders if item.customer_id == customer_id and not item.is_consumed]
 
     def verify_receipt(self, receipt: str, kind: ProductKind) -> StorePurchase:
-        order_path = self._get_order_path(receipt)
-        if not order_path.exists():
-            raise InvalidReceiptError("receipt matches no order")
-        return _describe_order(Order.model_validate_json(order_path.read_text()))
+        return _describe_order(self._read_order(receipt))
 
     def fetch_purchase(self, reference: str, kind: ProductKind, is_sandbox: bool) -> StorePurchase:
         return self.verify_receipt(reference, kind)
 
     def acknowledge_purchase(self, purchase: StorePurchase) -> None:
-        """Do nothing: the fake store needs no acknowledgement."""
+        order = self._read_order(purchase.reference)
+        self.save_order(order.model_copy(update={"is_consumed": True}))
 
     def list_voided_payments(self) -> list[VoidedPayment]:
         return []
+
+    def _read_order(self, receipt: str) -> Order:
+        order_path = self._get_order_path(receipt)
+        if not order_path.exists():
+            raise InvalidReceiptError("receipt matches no order")
+        return Order.model_validate_json(order_path.read_text())
 
     def _get_order_path(self, receipt: str) -> Path:
         return self._order_directory / f"{hashlib.sha256(receipt.encode()).hexdigest()}.json"
@@ -84,9 +94,21 @@ def create_dev_receipt_verifiers(settings: DevSettings) -> dict[Store, ReceiptVe
 @blueprint.post("/orders")
 def create_order() -> dict[str, str]:
     body = request.get_json()
-    store = cast(FakeStore, get_services().receipt_verifiers[Store.APP_STORE])
-    order = store.create_order(body["accountId"], body["productId"], body.get("isPending", False))
-    return {"receipt": order.receipt}
+    order = Order(
+        receipt=uuid.uuid4().hex,
+        customer_id=body["customerId"],
+        account_id=body["accountId"],
+        product_id=body["productId"],
+        paid_at=get_current_time() + (PENDING_DURATION if body.get("isPending") else timedelta()),
+    )
+    _get_store().save_order(order)
+    return _describe_transaction(order)
+
+
+@blueprint.get("/entitlements")
+def list_entitlements() -> list[dict[str, str]]:
+    orders = _get_store().list_entitlements(request.args["customerId"])
+    return [_describe_transaction(order) for order in orders]
 
 
 @blueprint.post("/credits")
@@ -100,6 +122,14 @@ def set_pack_credits() -> dict[str, int]:
     return {"count": body["count"]}
 
 
+def _get_store() -> FakeStore:
+    return cast(FakeStore, get_services().receipt_verifiers[Store.APP_STORE])
+
+
+def _describe_transaction(order: Order) -> dict[str, str]:
+    return {"productId": order.product_id, "receipt": order.receipt}
+
+
 def _describe_order(order: Order) -> StorePurchase:
     elapsed_time = get_current_time() - order.paid_at
     purchase = StorePurchase(
@@ -111,8 +141,10 @@ def _describe_order(order: Order) -> StorePurchase:
         account_id=order.account_id,
         is_sandbox=True,
     )
-    if purchase.kind is ProductKind.PACK or purchase.state is PurchaseState.PENDING:
+    if purchase.state is PurchaseState.PENDING:
         return purchase
+    if purchase.kind is ProductKind.PACK:
+        return replace(purchase, needs_acknowledgement=not order.is_consumed)
     period_count = elapsed_time // PLAN_PERIOD + 1
     return replace(
         purchase,

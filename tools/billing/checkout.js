@@ -1,94 +1,62 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import {randomUUID} from 'expo-crypto';
+const OUTCOME_BY_PURCHASE_STATE = {
+  paid: 'purchased',
+  grace_period: 'purchased',
+  pending: 'pending',
+};
 
-import {getAccountKey, listAccountKeys} from '../accountStorage';
-
-const RECEIPT_KEY_PREFIX = 'receipt:';
-const ACTIVE_STATES = ['paid', 'grace_period'];
-
-const findError = results =>
-  results.find(result => result.status === 'rejected')?.reason;
-
-/** Connects the Billing service to the server, which credits each receipt once. */
+/**
+ * Connects the Billing service to the server, which credits each receipt once.
+ * Each operation resolves with {outcome}. An 'undelivered' outcome comes with its `transaction`.
+ */
 export const createCheckout = ({api, billing, userId}) => {
-  const redeemTransaction = async body =>
-    (await api.POST('/purchases', {body})).data.state;
+  const redeemTransaction = async body => {
+    const {data} = await api.POST('/purchases', {body});
+    return OUTCOME_BY_PURCHASE_STATE[data.state] ?? 'failed';
+  };
 
-  /** The stored copy stays until the server has given a final answer. */
-  const redeemStoredTransaction = async (key, transaction) => {
+  const deliverPurchase = async transaction => {
     try {
-      const state = await redeemTransaction(transaction);
-      await AsyncStorage.removeItem(key);
-      return state;
+      return {outcome: await redeemTransaction(transaction)};
     } catch (error) {
-      if (!error.isTransient && error.status !== 401) {
-        await AsyncStorage.removeItem(key);
+      if (error.isTransient) {
+        return {outcome: 'undelivered', transaction};
       }
       throw error;
     }
   };
 
-  /** Redeems `entitlements` and the stored receipts. One failure does not stop the others. */
-  const redeemAll = async entitlements => {
-    const keys = await listAccountKeys(userId, RECEIPT_KEY_PREFIX);
-    return Promise.allSettled([
-      ...keys.map(async key =>
-        redeemStoredTransaction(
-          key,
-          JSON.parse(await AsyncStorage.getItem(key)),
-        ),
-      ),
-      ...entitlements.map(redeemTransaction),
-    ]);
+  const purchaseProduct = async productId => {
+    const {status, transaction} = await billing
+      .purchase(productId, userId)
+      .catch(() => ({status: 'failed'}));
+    if (!transaction) {
+      return {outcome: status};
+    }
+    const result = await deliverPurchase(transaction);
+    const isUnpaid = status === 'pending' && result.outcome === 'undelivered';
+    return isUnpaid ? {outcome: 'pending'} : result;
+  };
+
+  /** One refused transaction does not stop the others. */
+  const redeemEntitlements = async transactions => {
+    const results = await Promise.allSettled(
+      transactions.map(redeemTransaction),
+    );
+    if (results.some(result => result.value === 'purchased')) {
+      return {outcome: 'restored'};
+    }
+    const rejection = results.find(result => result.status === 'rejected');
+    if (rejection) {
+      throw rejection.reason;
+    }
+    return {outcome: 'nothingToRestore'};
   };
 
   return {
-    /** Resolves with 'purchased', 'pending', 'cancelled', 'failed' or 'undelivered'. */
-    purchaseProduct: async productId => {
-      const {status, transaction} = await billing
-        .purchase(productId, userId)
-        .catch(() => ({status: 'failed'}));
-      if (!transaction) {
-        return status;
-      }
-      const key = getAccountKey(userId, RECEIPT_KEY_PREFIX + randomUUID());
-      await AsyncStorage.setItem(key, JSON.stringify(transaction));
-      try {
-        const state = await redeemStoredTransaction(key, transaction);
-        if (state === 'pending') {
-          return 'pending';
-        }
-        return ACTIVE_STATES.includes(state) ? 'purchased' : 'failed';
-      } catch (error) {
-        if (error.isTransient) {
-          return status === 'pending' ? 'pending' : 'undelivered';
-        }
-        throw error;
-      }
-    },
-
-    /** Resolves with 'restored' or 'nothingToRestore'. */
-    restorePurchases: async () => {
-      const results = await redeemAll(await billing.restore());
-      if (results.some(result => ACTIVE_STATES.includes(result.value))) {
-        return 'restored';
-      }
-      const error = findError(results);
-      if (error) {
-        throw error;
-      }
-      return 'nothingToRestore';
-    },
-
-    /** Sends the stored receipts again. Resolves with 'purchased' or 'undelivered'. */
-    deliverPurchases: async () => {
-      const error = findError(await redeemAll([]));
-      if (error && !error.isTransient) {
-        throw error;
-      }
-      return error ? 'undelivered' : 'purchased';
-    },
-
-    syncPurchases: async () => redeemAll(await billing.getEntitlements()),
+    purchaseProduct,
+    deliverPurchase,
+    restorePurchases: async () => redeemEntitlements(await billing.restore()),
+    syncPurchases: async () =>
+      redeemEntitlements(await billing.getEntitlements()),
   };
 };

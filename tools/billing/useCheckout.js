@@ -5,6 +5,7 @@ import {CREDITS_KEY} from '../api/credits';
 import {useIsOnline} from '../connectivity';
 import {useServices} from '../ServicesContext';
 import {useSession} from '../SessionContext';
+import {useAppStateChange} from '../useAppStateChange';
 import {createCheckout} from './checkout';
 
 /** `mutate(checkout => …)` runs one operation of createCheckout, then reloads the balance. */
@@ -19,13 +20,20 @@ export const useCheckout = () => {
   });
 };
 
-/** Delivers purchases that the server may lack, at launch and whenever the connection returns. */
+const syncPurchases = checkout => checkout.syncPurchases();
+
+/** Delivers purchases that the server may lack: at launch, on reconnection and on foreground. */
 export const usePurchaseSync = () => {
   const isOnline = useIsOnline();
   const {mutate} = useCheckout();
   useEffect(() => {
     if (isOnline) {
-      mutate(checkout => checkout.syncPurchases());
+      mutate(syncPurchases);
     }
   }, [isOnline, mutate]);
+  useAppStateChange(isActive => {
+    if (isActive && isOnline) {
+      mutate(syncPurchases);
+    }
+  });
 };

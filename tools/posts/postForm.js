@@ -29,7 +29,7 @@ const listDefaultPlatforms = (connections, post) => {
   }
   // A copy of a finished post goes only where it is known not to be live.
   return post.deliveries
-    .filter(delivery => !delivery.isSent)
+    .filter(({isSent, state}) => !isSent && state !== 'published')
     .map(({platform}) => platform);
 };
 

@@ -1,6 +1,6 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {randomUUID} from 'expo-crypto';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 
 import {CREDITS_KEY} from '../api/credits';
 import {refetchIdeas} from '../api/ideas';
@@ -64,6 +64,16 @@ export const useWritingJob = (kind, shootId) => {
       return refetch();
     },
   });
+
+  // The job exists, so only the response was lost and there is nothing to retry.
+  const isResponseLost = request.isError && job?.id === jobId;
+  const {reset: resetRequest} = request;
+  useEffect(() => {
+    if (isResponseLost) {
+      resetRequest();
+      setJobId(randomUUID());
+    }
+  }, [isResponseLost, resetRequest]);
 
   return {
     job,

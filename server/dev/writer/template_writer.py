@@ -7,7 +7,14 @@ from collections.abc import Iterator, Mapping, Sequence
 from itertools import islice
 
 from dev.writer.own_ideas import write_own_idea
-from dev.writer.templates import ALL_FORMATS, FORMATS, VideoFormat, fill_template, lowercase_start
+from dev.writer.templates import (
+    ALL_FORMATS,
+    FORMATS,
+    FORMATS_BY_FIELD,
+    VideoFormat,
+    fill_template,
+    lowercase_start,
+)
 from dev.writer.vocabulary import Vocabulary, build_vocabulary
 from takelark.integrations.publishers.interface import Platform
 from takelark.integrations.writing.interface import (
@@ -27,6 +34,7 @@ from takelark.integrations.writing.interface import (
 
 MAX_TOPIC_LENGTH = 46
 MAX_CAPTION_LINE_LENGTH = 200
+FILLER_PLACEHOLDERS = {"name", "setting", "act", "field"}
 MAIN_SHOT = "You at work, facing a window, with the phone at eye level"
 HOOKS = (
     "Stop scrolling for a second. This one's worth knowing.",
@@ -68,9 +76,10 @@ class TemplateWriter:
     def rewrite_script(
         self, brand: BrandProfile, lines: Sequence[str], goal: RewriteGoal
     ) -> list[RewrittenLine]:
+        values = build_vocabulary(brand).values
         if goal is RewriteGoal.SHORTER:
-            return _drop_lines(lines)
-        hooks = [fill_template(hook, build_vocabulary(brand).values) for hook in HOOKS]
+            return _drop_lines(lines, values)
+        hooks = [fill_template(hook, values) for hook in HOOKS]
         hook_index = hooks.index(lines[0]) + 1 if lines[0] in hooks else len(lines)
         return replace_hook(lines, hooks[hook_index % len(hooks)])
 
@@ -79,7 +88,8 @@ class TemplateWriter:
     ) -> dict[Platform, str]:
         vocabulary = build_vocabulary(brand)
         title = title or f"New from {brand.name}"
-        tags = [re.sub(r"\W", "", text).lower() for text in (*vocabulary.subjects[:2], brand.name)]
+        tag_phrases = (*vocabulary.subjects[:2], brand.name.replace("&", "and"))
+        tags = [re.sub(r"\W", "", phrase).lower() for phrase in tag_phrases]
         hook = next(iter(script.strip().splitlines()), title)
         values = {
             **vocabulary.values,
@@ -96,9 +106,18 @@ def _generate_ideas(vocabulary: Vocabulary, topic: str) -> Iterator[IdeaDraft]:
         formats = [video_format for video_format in ALL_FORMATS if video_format.has_subject]
         yield from _rotate_subjects(formats, vocabulary, subjects)
     else:
-        yield from _rotate_subjects(FORMATS, vocabulary, vocabulary.subjects)
+        subjects = vocabulary.subjects or vocabulary.sector.subjects
+        yield from _rotate_subjects(_list_brand_formats(vocabulary), vocabulary, subjects)
         formats = [video_format for video_format in FORMATS if video_format.has_subject]
         yield from _rotate_subjects(formats, vocabulary, vocabulary.sector.subjects)
+
+
+def _list_brand_formats(vocabulary: Vocabulary) -> list[VideoFormat]:
+    """Alternate the formats of the brand's field with the general ones that it has words for."""
+    formats = [item for item in FORMATS if vocabulary.subjects or not item.has_subject]
+    for index, field_format in enumerate(FORMATS_BY_FIELD.get(vocabulary.values["field"], [])):
+        formats.insert(2 * index, field_format)
+    return formats
 
 
 def _rotate_subjects(
@@ -147,15 +166,25 @@ def _fill_line(template: str, values: Mapping[str, str]) -> ScriptLine:
     return ScriptLine(text=fill_template(text, values), broll=fill_template(broll, values) or None)
 
 
-def _drop_lines(lines: Sequence[str]) -> list[RewrittenLine]:
-    """Drop middle lines, last first. A fixed template line goes before one about the brand."""
+def _list_filler_lines(values: Mapping[str, str]) -> set[str]:
+    """Return the general formats' lines that hold no tip, step or other point."""
+    templates = (line.partition(" | ")[0] for item in FORMATS for line in item.lines)
+    return {
+        fill_template(template, values)
+        for template in templates
+        if set(re.findall(r"{(\w+)}", template)) <= FILLER_PLACEHOLDERS
+    }
+
+
+def _drop_lines(lines: Sequence[str], values: Mapping[str, str]) -> list[RewrittenLine]:
+    """Drop filler lines, last first. A script without any loses its last middle lines."""
     if len(lines) < 3:
         raise WriterError(f"line_count={len(lines)} leaves no middle line to drop")
-    fixed_lines = {line for video_format in ALL_FORMATS for line in video_format.lines}
+    filler_lines = _list_filler_lines(values)
     middle_indexes = range(len(lines) - 2, 0, -1)
-    fixed_indexes = [index for index in middle_indexes if lines[index] in fixed_lines]
+    filler_indexes = [index for index in middle_indexes if lines[index] in filler_lines]
     kept_lines = dict(enumerate(lines))
-    for index in fixed_indexes or middle_indexes:
+    for index in filler_indexes or middle_indexes[: max(1, len(lines) // 4)]:
         if count_words(list(kept_lines.values())) > count_words(lines) * SHORTER_RATIO:
             del kept_lines[index]
     return [RewrittenLine(text=text, source_index=index) for index, text in kept_lines.items()]

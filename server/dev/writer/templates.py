@@ -3,7 +3,9 @@
 import re
 import tomllib
 from collections.abc import Mapping
+from itertools import chain
 from pathlib import Path
+from typing import Any
 
 from pydantic import BaseModel
 
@@ -32,12 +34,20 @@ class Sector(BaseModel):
     phrases: dict[str, str]
 
 
-FORMAT_TABLES = tomllib.loads((TEMPLATE_DIRECTORY / "formats.toml").read_text("utf-8"))
+def _read_tables(path: Path) -> dict[str, Any]:
+    return tomllib.loads(path.read_text("utf-8"))
+
+
+FORMAT_TABLES = _read_tables(TEMPLATE_DIRECTORY / "formats.toml")
 FORMATS = [VideoFormat(**table) for table in FORMAT_TABLES["formats"]]
 TOPIC_FORMATS = [VideoFormat(**table) for table in FORMAT_TABLES["topic_formats"]]
-ALL_FORMATS = [*TOPIC_FORMATS, *FORMATS]
+FORMATS_BY_FIELD = {
+    field: [VideoFormat(**table) for table in tables]
+    for field, tables in _read_tables(TEMPLATE_DIRECTORY / "field_formats.toml").items()
+}
+ALL_FORMATS = [*TOPIC_FORMATS, *FORMATS, *chain.from_iterable(FORMATS_BY_FIELD.values())]
 SECTORS = {
-    path.stem: Sector(**tomllib.loads(path.read_text("utf-8")))
+    path.stem: Sector(**_read_tables(path))
     for path in sorted((TEMPLATE_DIRECTORY / "sectors").glob("*.toml"))
 }
 

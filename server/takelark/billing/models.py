@@ -24,6 +24,8 @@ class Purchase(OwnedRecord):
     expires_at: Mapped[datetime | None]
     will_renew: Mapped[bool]
     is_sandbox: Mapped[bool]
+    # The App Store does not report whether a transaction has been finished.
+    is_acknowledged: Mapped[bool] = mapped_column(default=False)
     # When the reconcile job next reads the store. None once the purchase can no longer change.
     next_check_at: Mapped[datetime | None] = mapped_column(index=True)
 

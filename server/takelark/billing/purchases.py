@@ -85,8 +85,10 @@ def reconcile_purchase(purchase: Purchase) -> None:
     _apply_report(purchase, report)
     db.session.commit()
     publish_change(purchase.user_id, "credits")
-    if report.needs_acknowledgement:
+    if _is_acknowledgement_due(purchase, report):
         verifier.acknowledge_purchase(report)
+        purchase.is_acknowledged = True
+        db.session.commit()
 
 
 def revoke_voided_payments(store: Store) -> None:
@@ -144,7 +146,7 @@ def _apply_report(purchase: Purchase, report: StorePurchase) -> None:
     purchase.is_sandbox = report.is_sandbox
     purchase.next_check_at = (
         get_current_time() + RETRY_INTERVAL
-        if _is_change_imminent(report)
+        if _is_acknowledgement_due(purchase, report) or _is_change_imminent(report)
         else _get_routine_check_time(purchase)
     )
     db.session.add(purchase)
@@ -178,8 +180,12 @@ def _update_plan_credits(user_id: uuid.UUID, payment_key: str, report: StorePurc
         ledger.start_plan_period(user_id, payment_key, report.expires_at, credit_count)
 
 
+def _is_acknowledgement_due(purchase: Purchase, report: StorePurchase) -> bool:
+    return report.needs_acknowledgement and not purchase.is_acknowledged
+
+
 def _is_change_imminent(report: StorePurchase) -> bool:
-    if report.needs_acknowledgement or report.state is PurchaseState.PENDING:
+    if report.state is PurchaseState.PENDING:
         return True
     if not report.will_renew or report.expires_at is None:
         return False

@@ -62,6 +62,15 @@ def test_pack_credits_its_verified_quantity(owner, pack, redeem_receipt):
     assert get_credit_balance(owner.id).pack_credits == 40
 
 
+def test_credited_pack_is_finished_once(app_store, pack, redeem_receipt, reconcile_after):
+    redeem_receipt()
+
+    reconcile_after(minutes=10)
+    reconcile_after(days=1)
+
+    assert sum(url.endswith("/transactions/1001/finish") for url in app_store.requested_urls) == 1
+
+
 def test_concurrent_replays_credit_once(owner, app_store, pack, post_concurrently):
     receipt = app_store.sign_payload(pack)
     body = {"store": "app_store", "productId": pack["productId"], "receipt": receipt}

@@ -1,10 +1,11 @@
 import pytest
 from hypothesis import given, settings, strategies
 
+from dev.writer.offerings import extract_offerings
 from dev.writer.template_writer import TemplateWriter
-from dev.writer.vocabulary import build_vocabulary, extract_offerings
+from dev.writer.vocabulary import build_vocabulary
 from takelark.integrations.publishers.interface import Platform
-from takelark.integrations.writing.interface import BrandProfile, count_words
+from takelark.integrations.writing.interface import BrandProfile, RewriteGoal, count_words
 
 DESCRIPTIONS = [
     "Neighbourhood bakery. We bake sourdough and cinnamon buns every morning.",
@@ -12,6 +13,11 @@ DESCRIPTIONS = [
     "We make invoicing software that helps freelancers get paid.",
     "Hair salon",
     "Handmade candles",
+    "Coffee shop",
+    "Pizza restaurant",
+    "Electrician",
+    "Gym",
+    "",
 ]
 
 writer = TemplateWriter()
@@ -35,6 +41,10 @@ def list_all_ideas(brand, topic):
         (DESCRIPTIONS[1], ["boiler repairs", "leak detection"]),
         (DESCRIPTIONS[2], ["invoicing software"]),
         ("We fix leaks and service boilers. Call today!", ["fixing leaks", "servicing boilers"]),
+        ("We rent out goats to clear brambles.", ["renting goats"]),
+        ("We repair and restore antique clocks", ["restoring antique clocks"]),
+        ("Wedding photographer based in Leeds", ["wedding photography"]),
+        ("The best pizza in town!", ["pizza"]),
         ("We are a family bakery", []),
     ],
 )
@@ -63,6 +73,21 @@ def test_first_batch_has_five_different_formats():
     ideas = writer.write_ideas(build_brand(DESCRIPTIONS[0]), "", [])
 
     assert len({idea.category for idea in ideas}) == 5
+
+
+def test_first_idea_is_specific_to_the_field_of_work():
+    [idea, *_] = writer.write_ideas(build_brand(DESCRIPTIONS[1]), "", [])
+
+    assert idea.title == "Could you turn your water off in the dark?"
+
+
+def test_shorter_script_keeps_each_numbered_tip():
+    brand = build_brand(DESCRIPTIONS[0])
+    draft = writer.write_script(brand, "Sourdough: three things to know first", "", 140)
+
+    lines = writer.rewrite_script(brand, [line.text for line in draft.lines], RewriteGoal.SHORTER)
+
+    assert [line.text.split()[0] for line in lines[1:-1]] == ["One.", "Two.", "And"]
 
 
 def test_own_points_become_script_lines():

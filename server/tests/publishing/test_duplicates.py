@@ -5,10 +5,14 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import nullcontext
 
 import pytest
+import requests
 from sqlalchemy import select
 
 from takelark.database import db
+from takelark.integrations.publishers.instagram import InstagramPublisher
 from takelark.integrations.publishers.interface import Platform
+from takelark.integrations.publishers.meta import parse_graph_error
+from takelark.integrations.publishers.transport import PlatformResponse
 from takelark.posts.delivery import MAX_ATTEMPT_COUNT
 from takelark.posts.models import Delivery
 from takelark.posts.tasks import deliver_post
@@ -105,6 +109,51 @@ def test_crash_with_an_unknown_outcome_is_not_sent_again(
     delivery = get_delivery(client, post_id)
     assert (delivery["errorKind"], delivery["isRetryable"]) == ("outcome_unknown", False)
     assert len(list_live_posts(client)) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("error_type", "expected_state"),
+    [(requests.ConnectTimeout, "published"), (requests.ReadTimeout, "failed")],
+)
+def test_timed_out_publish_call_is_repeated_only_if_it_never_connected(
+    client, schedule_post, run_scheduler, monkeypatch, error_type, expected_state
+):
+    post_id = schedule_post("linkedin")
+    send_request, errors = requests.request, [error_type()]
+
+    def fail_first_publish_call(method, url, **options):
+        if url.endswith("/rest/posts") and errors:
+            raise errors.pop()
+        return send_request(method, url, **options)
+
+    monkeypatch.setattr(requests, "request", fail_first_publish_call)
+    run_scheduler()
+
+    assert get_delivery(client, post_id)["state"] == expected_state
+
+
+@pytest.mark.parametrize(("code", "is_ambiguous"), [(1, True), (2, True), (4, False)])
+def test_only_internal_graph_errors_may_hide_a_live_post(code, is_ambiguous):
+    response = PlatformResponse(400, {}, {"error": {"code": code}})
+
+    assert parse_graph_error(response).is_ambiguous is is_ambiguous
+
+
+def test_reel_that_matches_two_recent_posts_is_not_sent_again(
+    client, schedule_post, run_scheduler, monkeypatch
+):
+    post_ids = [schedule_post("instagram"), schedule_post("instagram")]
+    run_scheduler(tick_count=2)
+    with monkeypatch.context() as patch:
+        patch.setattr(InstagramPublisher, "_try_recover_post_id", kill_worker)
+        for _ in post_ids:
+            add_fault(client, "instagram", "error_after_publishing")
+            with pytest.raises(WorkerKilled):
+                run_scheduler()
+
+    run_scheduler()
+
+    assert len(list_live_posts(client)) == len(post_ids)
 
 
 def test_crash_before_the_result_is_saved_gives_exactly_one_post(

@@ -161,7 +161,9 @@ class InstagramPublisher:
             if media.get("caption", "") == publication.caption
             and datetime.fromisoformat(media["timestamp"]) >= sent_at - MAX_CLOCK_SKEW
         ]
-        return progress.save_post_id(media_ids[0]) if len(media_ids) == 1 else None
+        if len(media_ids) > 1:
+            raise PlatformError(ErrorKind.OUTCOME_UNKNOWN, f"caption matches {media_ids=}")
+        return progress.save_post_id(media_ids[0]) if media_ids else None
 
     def _try_recover_post_id(self, publication: Publication, progress: Progress) -> str | None:
         try:

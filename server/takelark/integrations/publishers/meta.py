@@ -12,11 +12,14 @@ from takelark.integrations.publishers.errors import (
 )
 from takelark.integrations.publishers.transport import PlatformResponse, Transport
 
+# Server faults. They can arrive with a 4xx status, although the call may have taken effect.
+INTERNAL_ERROR_CODES = (1, 2)
 # Codes and subcodes do not overlap, so one table holds both.
 CODES_BY_KIND = {
     ErrorKind.RECONNECT: {10, 190, *range(200, 300), 458, 459, 460, 463, 464, 467, 492},
     ErrorKind.TRANSIENT: {
-        *(1, 2, 4, 17, 32, 341, 613, 6000, 80001, 80002),
+        *INTERNAL_ERROR_CODES,
+        *(4, 17, 32, 341, 613, 6000, 80001, 80002),
         *(2207003, 2207020, 2207027, 2207032, 2207052),
         *(1363019, 1363021, 1363030, 1363033, 1390008),
     },
@@ -45,12 +48,14 @@ class GraphApi:
 
 
 def parse_graph_error(response: PlatformResponse) -> PlatformError:
-    error = response.body.get("error", {})
-    return create_graph_error(
-        error.get("code"),
-        error.get("error_subcode"),
-        is_transient=error.get("is_transient") or response.status_code == 429,
+    fields = response.body.get("error", {})
+    error = create_graph_error(
+        fields.get("code"),
+        fields.get("error_subcode"),
+        is_transient=fields.get("is_transient") or response.status_code == 429,
     )
+    error.is_ambiguous |= fields.get("code") in INTERNAL_ERROR_CODES
+    return error
 
 
 def create_graph_error(

@@ -43,6 +43,9 @@ class Transport:
                 allow_redirects=False,
                 **options,
             )
+        except requests.ConnectTimeout:
+            # No connection was made, so the request cannot have taken effect.
+            raise _create_transient_error(url, "ConnectTimeout") from None
         except requests.RequestException as error:
             # The original message holds the URL, whose query may hold a token.
             raise _create_ambiguous_error(url, type(error).__name__) from None
@@ -68,8 +71,12 @@ def parse_oauth_error(response: PlatformResponse) -> PlatformError:
     )
 
 
+def _create_transient_error(url: str, detail: str) -> PlatformError:
+    return PlatformError(ErrorKind.TRANSIENT, f"host={urlsplit(url).hostname} {detail}")
+
+
 def _create_ambiguous_error(url: str, detail: str) -> PlatformError:
-    error = PlatformError(ErrorKind.TRANSIENT, f"host={urlsplit(url).hostname} {detail}")
+    error = _create_transient_error(url, detail)
     error.is_ambiguous = True
     return error
 

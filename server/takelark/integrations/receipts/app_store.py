@@ -86,7 +86,7 @@ class AppStoreVerifier:
         return self.fetch_purchase(purchase.reference, purchase.kind, purchase.is_sandbox)
 
     def fetch_purchase(self, reference: str, kind: ProductKind, is_sandbox: bool) -> StorePurchase:
-        environment = Environment.SANDBOX if is_sandbox else Environment.PRODUCTION
+        environment = _get_environment(is_sandbox)
         client, verifier = self._clients[environment], self._verifiers[environment]
         with _translate_errors():
             if kind is ProductKind.PACK:
@@ -101,7 +101,9 @@ class AppStoreVerifier:
         raise InvalidReceiptError(f"No subscription has originalTransactionId={reference}")
 
     def acknowledge_purchase(self, purchase: StorePurchase) -> None:
-        """Do nothing: the App Store needs no acknowledgement from the server."""
+        client = self._clients[_get_environment(purchase.is_sandbox)]
+        with _translate_errors():
+            client.finish_transaction(purchase.reference)
 
     def list_voided_payments(self) -> list[VoidedPayment]:
         """Return nothing: each transaction shows its own refund."""
@@ -116,6 +118,10 @@ class AppStoreVerifier:
                 raise
         # App Review and TestFlight buy in the sandbox.
         return sandbox.verify_and_decode_signed_transaction(receipt)
+
+
+def _get_environment(is_sandbox: bool) -> Environment:
+    return Environment.SANDBOX if is_sandbox else Environment.PRODUCTION
 
 
 @contextmanager
@@ -156,6 +162,8 @@ def _convert_transaction(transaction: JWSTransactionDecodedPayload) -> StorePurc
         refunded_quantity=quantity if is_refunded else 0,
         expires_at=_convert_timestamp(transaction.expiresDate),
         is_sandbox=transaction.environment is Environment.SANDBOX,
+        # The phone offers a pack again until it is finished. A plan is always an entitlement.
+        needs_acknowledgement=kind is ProductKind.PACK and not is_refunded,
     )
 
 
