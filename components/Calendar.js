@@ -50,12 +50,15 @@ const Calendar = ({navigation, route: {params}}) => {
       },
     ),
   );
+  const droppedEntry = moveEntry.isPending ? moveEntry.variables.entry : null;
   const DaySelector = view === 'month' ? MonthGrid : WeekStrip;
 
   const renderEntry = ({item: entry}) => {
     const card = (
       <EntryCard
         entry={entry}
+        isInAgenda={view === 'day'}
+        isMoving={entry.id === (drag.draggedEntry ?? droppedEntry)?.id}
         onOpen={() =>
           entry.post
             ? navigation.setParams({postId: entry.id})
@@ -112,7 +115,11 @@ const Calendar = ({navigation, route: {params}}) => {
             maintainVisibleContentPosition={{disabled: true}}
             refreshControl={<PullToRefresh onRefresh={query.refetch} />}
             ListHeaderComponent={header}
-            ListEmptyComponent={<DayPlaceholder day={day} query={query} />}
+            ListEmptyComponent={
+              <View style={styles.entry}>
+                <DayPlaceholder day={day} query={query} />
+              </View>
+            }
           />
         </DragContext>
       </Screen>
@@ -149,7 +156,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
   },
   entry: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
 });

@@ -47,22 +47,24 @@ const Ideas = () => {
       return null;
     }
     return (
-      <EmptyState
-        icon="bulb-outline"
-        title="No ideas yet"
-        message={
-          isWritingAvailable
-            ? 'Get five videos you could film today, written for your brand.'
-            : 'Add the next video that you want to film.'
-        }
-        action={
-          isWritingAvailable && {
-            title: generation.appendCost('Get ideas'),
-            icon: 'sparkles',
-            onPress: generateIdeas,
+      <View style={styles.empty}>
+        <EmptyState
+          icon="bulb-outline"
+          title="No ideas yet"
+          message={
+            isWritingAvailable
+              ? 'Get five videos you could film today, written for your brand.'
+              : 'Add the next video that you want to film.'
           }
-        }
-      />
+          action={
+            isWritingAvailable && {
+              title: generation.appendCost('Get ideas'),
+              icon: 'sparkles',
+              onPress: generateIdeas,
+            }
+          }
+        />
+      </View>
     );
   };
 
@@ -138,6 +140,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
   },
   generateButton: {flexShrink: 1},
+  empty: {paddingTop: '10%'},
   list: {paddingHorizontal: spacing.lg},
 });
 

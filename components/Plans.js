@@ -6,7 +6,7 @@ import {useCheckout} from '../tools/billing/useCheckout';
 import {useOffers} from '../tools/billing/useOffers';
 import {useToast} from '../tools/ToastContext';
 import Button from './common/Button';
-import Notice from './common/Notice';
+import EmptyState from './common/EmptyState';
 import QueryPlaceholder from './common/QueryPlaceholder';
 import Screen from './common/Screen';
 import ScrollBody from './common/ScrollBody';
@@ -68,9 +68,8 @@ const Plans = ({navigation, route}) => {
     }
     if (offers.length === 0) {
       return (
-        <Notice
+        <EmptyState
           icon="storefront-outline"
-          color="accentText"
           title="Purchases aren't available"
           message="The credits you have still work. Contact Takelark support to add more."
         />

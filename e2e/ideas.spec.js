@@ -4,6 +4,7 @@ const {getButton, getTotalCredits, setCredits} = require('./support/credits');
 const {API_URL} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {DEMO, createPlannedShoot} = require('./support/footage');
+const {dropNextResponse} = require('./support/lostResponses');
 const {captureScreen} = require('./support/screens');
 
 const OWN_TITLE = 'Why we close on Mondays';
@@ -34,7 +35,7 @@ test('acceptance check 2: script generation', async ({page, owner}) => {
   ).dblclick();
 
   await expect(
-    page.getByText('This is the first hour at Rye & Rise.'),
+    page.getByText('This is the first hour at Rye & Rise.', {exact: true}),
   ).toBeVisible();
   await page.getByRole('tab', {name: 'Shot list'}).click();
   await expect(
@@ -128,6 +129,20 @@ test('a slow job shows its progress, then its failure', async ({
   await captureScreen(page, 'ideas-failed');
 });
 
+test('a batch whose response is lost is shown and charged once', async ({
+  page,
+  owner,
+}) => {
+  await dropNextResponse(page, '/idea-batches');
+  await page.goto('/ideas');
+
+  await getButton(page, 'Get ideas').click();
+
+  await expect(getButton(page, 'Generate more')).toBeEnabled();
+  await expect(page.getByRole('alert')).toBeHidden();
+  expect(await getTotalCredits(owner)).toBe(4);
+});
+
 test('Make shoot resumes after a purchase', async ({page, owner}) => {
   await addIdea(owner);
   await setCredits(owner, 0);
@@ -137,7 +152,7 @@ test('Make shoot resumes after a purchase', async ({page, owner}) => {
 
   await getButton(page, 'Subscribe').click();
 
-  await expect(page.getByText(OWN_HOOK)).toBeVisible();
+  await expect(page.getByText(OWN_HOOK, {exact: true})).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(59);
 });
 
@@ -161,7 +176,7 @@ test('an empty shoot offers Write script', async ({page, owner}) => {
 
   await getButton(page, 'Write it').click();
 
-  await expect(page.getByText(OWN_HOOK)).toBeVisible();
+  await expect(page.getByText(OWN_HOOK, {exact: true})).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(4);
 });
 

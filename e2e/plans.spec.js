@@ -7,6 +7,7 @@ const {
 const {API_URL} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {createShootWithFootage, getDemoPath} = require('./support/footage');
+const {dropNextResponse} = require('./support/lostResponses');
 const {captureScreen} = require('./support/screens');
 
 const buyPack = async page => {
@@ -93,6 +94,42 @@ test('a receipt that missed the server is delivered at the next launch', async (
   await page.goto('/settings');
 
   await expect.poll(() => getTotalCredits(owner)).toBe(25);
+});
+
+test('a purchase whose response is lost is credited once after a retry', async ({
+  page,
+  owner,
+}) => {
+  await dropNextResponse(page, '/purchases');
+  await page.goto('/plans');
+  await buyPack(page);
+
+  await getButton(page, 'Add my credits').click();
+
+  await expect(page.getByText('Your credits are ready.')).toBeVisible();
+  expect(await getTotalCredits(owner)).toBe(25);
+});
+
+test('a purchase during which the app is killed is credited at the next launch', async ({
+  page,
+  context,
+  owner,
+}) => {
+  // The store takes the payment, and its answer never reaches the app.
+  let isPaid = false;
+  await page.route(`${API_URL}/dev/store/orders`, async route => {
+    isPaid = (await route.fetch()).ok();
+  });
+  await page.goto('/plans');
+  await buyPack(page);
+  await expect.poll(() => isPaid).toBe(true);
+  await page.close();
+
+  const relaunchedPage = await context.newPage();
+  await relaunchedPage.goto('/settings');
+
+  await expect(relaunchedPage.getByText('25 credits left')).toBeVisible();
+  expect(await getTotalCredits(owner)).toBe(25);
 });
 
 test('Restore finds the plan and adds nothing twice', async ({page, owner}) => {

@@ -1,4 +1,4 @@
-const {addMinutes, format} = require('date-fns');
+const {differenceInMinutes, setHours, startOfTomorrow} = require('date-fns');
 
 const {DEMO} = require('./support/footage');
 const {
@@ -9,6 +9,7 @@ const {
   listLivePosts,
   test,
 } = require('./support/publishing');
+const {dropNextResponse} = require('./support/lostResponses');
 const {captureScreen} = require('./support/screens');
 
 test('acceptance check 10: scheduled publishing', async ({
@@ -18,16 +19,17 @@ test('acceptance check 10: scheduled publishing', async ({
 }) => {
   const renderId = await createFinishedVideo(owner);
   await connectAccount(owner, 'instagram');
-  const scheduledAt = addMinutes(new Date(), 15);
+  // Far from midnight and from any daylight-saving change.
+  const morning = setHours(startOfTomorrow(), 8);
+  await advanceClock({minutes: differenceInMinutes(morning, new Date())});
+  await page.clock.setSystemTime(morning);
 
-  await page.goto(
-    `/schedule?renderId=${renderId}&date=${format(scheduledAt, 'yyyy-MM-dd')}`,
-  );
+  await page.goto(`/schedule?renderId=${renderId}`);
   await page
     .getByLabel('Caption', {exact: true})
     .fill('Fresh at ten 🍞 #sourdough');
   await page.getByRole('button', {name: /^Time/}).click();
-  await page.getByLabel('Time of day').fill(format(scheduledAt, 'HH:mm'));
+  await page.getByLabel('Time of day').fill('08:15');
   await page.getByRole('button', {name: 'Done'}).click();
   await page.getByRole('button', {name: 'Schedule on 1 account'}).click();
 
@@ -89,6 +91,25 @@ test('a suggested video is scheduled once TikTok and YouTube have their choices'
       youtube: {title: DEMO.title, isMadeForKids: false},
     },
   });
+});
+
+test('a post whose response is lost is scheduled once after a retry', async ({
+  page,
+  owner,
+}) => {
+  const renderId = await createFinishedVideo(owner);
+  await connectAccount(owner, 'instagram');
+  await dropNextResponse(page, '/posts/*');
+  const submitButton = page.getByRole('button', {
+    name: 'Schedule on 1 account',
+  });
+  await page.goto(`/schedule?renderId=${renderId}`);
+  await submitButton.click();
+  await expect(page.getByText("You're offline")).toBeVisible();
+
+  await submitButton.click();
+
+  await expect(page.getByText('Scheduled', {exact: true})).toHaveCount(1);
 });
 
 test('a typed caption is not discarded without a question, even offline', async ({

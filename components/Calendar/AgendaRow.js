@@ -15,14 +15,7 @@ const AgendaRow = ({entry, children}) => (
         {entry.post ? formatTime(entry.post.scheduledAt) : 'Any time'}
       </AppText>
     </View>
-    <View style={styles.content}>
-      {children}
-      {Boolean(entry.post?.caption || entry.idea?.summary) && (
-        <AppText variant="detail" color="textMuted" numberOfLines={2}>
-          {entry.post?.caption ?? entry.idea.summary}
-        </AppText>
-      )}
-    </View>
+    <View style={styles.content}>{children}</View>
   </View>
 );
 
@@ -30,7 +23,6 @@ const styles = StyleSheet.create({
   timeRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   marker: {width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.full},
   content: {
-    gap: spacing.sm,
     marginLeft: (MARKER_SIZE - 1) / 2,
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm,

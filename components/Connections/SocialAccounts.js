@@ -8,43 +8,41 @@ import FailedPostNotice from '../Calendar/FailedPostNotice';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import ErrorNotice from '../common/ErrorNotice';
-import ErrorState from '../common/ErrorState';
-import Skeleton from '../common/Skeleton';
+import QueryPlaceholder from '../common/QueryPlaceholder';
 import ConnectionRow from './ConnectionRow';
 import PagePickerSheet from './PagePickerSheet';
 import SocialAccountSheet from './SocialAccountSheet';
 import useConnectionFlow from './useConnectionFlow';
+
+const SKELETON_HEIGHTS = Object.keys(PLATFORMS).map(() => 53);
 
 const SocialAccounts = () => {
   const query = useConnections();
   const flow = useConnectionFlow();
   const [openConnection, setOpenConnection] = useState(null);
 
-  if (query.isError && !query.data) {
-    return <ErrorState query={query} />;
-  }
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="label" color="textSecondary">
         Social accounts
       </AppText>
       <ErrorNotice error={flow.error} onRetry={flow.retryCompletion} />
-      <Card style={styles.card}>
-        {query.isPending &&
-          Object.keys(PLATFORMS).map(platform => (
-            <Skeleton key={platform} style={styles.skeleton} />
+      {query.data ? (
+        <Card style={styles.card}>
+          {query.data.map((connection, index) => (
+            <ConnectionRow
+              key={connection.platform}
+              connection={connection}
+              isConnecting={flow.connectingPlatform === connection.platform}
+              onConnect={() => flow.startFlow(connection.platform)}
+              onOpen={() => setOpenConnection(connection)}
+              style={index > 0 && styles.divided}
+            />
           ))}
-        {query.data?.map((connection, index) => (
-          <ConnectionRow
-            key={connection.platform}
-            connection={connection}
-            isConnecting={flow.connectingPlatform === connection.platform}
-            onConnect={() => flow.startFlow(connection.platform)}
-            onOpen={() => setOpenConnection(connection)}
-            style={index > 0 && styles.divided}
-          />
-        ))}
-      </Card>
+        </Card>
+      ) : (
+        <QueryPlaceholder query={query} rowHeights={SKELETON_HEIGHTS} />
+      )}
       <FailedPostNotice />
       {openConnection && (
         <SocialAccountSheet
@@ -71,7 +69,6 @@ const styles = StyleSheet.create({
   section: {gap: spacing.md},
   card: {paddingHorizontal: 14, paddingVertical: 0},
   divided: {borderTopWidth: 1, borderTopColor: colors.border},
-  skeleton: {height: 38, marginVertical: spacing.md},
 });
 
 export default SocialAccounts;

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: spacing.sm,
   },
-  action: {flexGrow: 1, paddingHorizontal: 10},
+  action: {flexGrow: 1, paddingHorizontal: 6},
   menuButton: {position: 'absolute', top: 0, right: 2},
 });
 

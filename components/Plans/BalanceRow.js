@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {sizes, spacing} from '../../constants/theme';
+import {spacing} from '../../constants/theme';
 import {formatCount} from '../../tools/format';
 import AppText from '../common/AppText';
+import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
@@ -12,19 +13,19 @@ const BalanceRow = ({credits}) => {
   const planText = formatCount(credits.planCredits, 'plan credit');
   const packText = formatCount(credits.packCredits, 'pack credit');
   return (
-    <Touchable
-      onPress={() => navigation.navigate('CreditHistory')}
-      style={styles.row}>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">Your balance</AppText>
-        <AppText variant="detail" color="textMuted" isTabular>
-          {`${planText} · ${packText}`}
+    <Touchable onPress={() => navigation.navigate('CreditHistory')}>
+      <Card style={styles.row}>
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">Your balance</AppText>
+          <AppText variant="detail" color="textMuted" isTabular>
+            {`${planText} · ${packText}`}
+          </AppText>
+        </View>
+        <AppText variant="detailStrong" color="accentText">
+          History
         </AppText>
-      </View>
-      <AppText variant="detailStrong" color="accentText">
-        History
-      </AppText>
-      <Icon name="chevron-forward" size={16} color="accentText" />
+        <Icon name="chevron-forward" size={16} color="accentText" />
+      </Card>
     </Touchable>
   );
 };
@@ -34,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   text: {flex: 1},
 });

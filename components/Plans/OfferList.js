@@ -35,7 +35,13 @@ const OfferList = ({offers, costs, selectedId, isDisabled, onSelect}) => {
           Credit packs · never expire
         </AppText>
       )}
-      {packs.map(pack => renderOffer(pack, `${pack.creditCount} credits`))}
+      {packs.map(pack =>
+        renderOffer(
+          pack,
+          `${pack.creditCount} credits`,
+          `About ${estimateVideoCount(pack.creditCount, costs)} videos`,
+        ),
+      )}
     </View>
   );
 };

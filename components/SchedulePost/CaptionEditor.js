@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {PLATFORMS} from '../../constants/platforms';
 import {spacing} from '../../constants/theme';
+import {useIsOnline} from '../../tools/connectivity';
 import {
   findCaptionAdvice,
   formatCaptionCounter,
@@ -32,6 +33,7 @@ const CaptionEditor = ({
 }) => {
   const [selectedKey, setSelectedKey] = useState(SHARED_TAB.key);
   const draftCaptions = useDraftCaptions();
+  const isOnline = useIsOnline();
   const {showToast} = useToast();
   const hasOverride = ({platform}) => values.captions[platform] !== undefined;
   const hasTabs = targets.length > 1 || targets.some(hasOverride);
@@ -129,7 +131,7 @@ const CaptionEditor = ({
               text={`${PLATFORMS[item.platform].name} has its own caption.`}
             />
           ))}
-      <ErrorNotice error={draftCaptions.error} />
+      <ErrorNotice error={isOnline && draftCaptions.error} />
       <View style={styles.actions}>
         {draftCaptions.isAvailable && (
           <Button
@@ -138,6 +140,7 @@ const CaptionEditor = ({
             variant="plain"
             isCompact
             isLoading={draftCaptions.isPending}
+            isDisabled={!isOnline}
             onPress={() => requestDraft(replaceWithDraft)}
             style={styles.action}
           />
@@ -159,7 +162,7 @@ const CaptionEditor = ({
 const styles = StyleSheet.create({
   editor: {gap: spacing.sm},
   tabs: {marginHorizontal: -spacing.lg, marginBottom: spacing.xs},
-  input: {minHeight: 132, maxHeight: 220},
+  input: {minHeight: 144, maxHeight: 220},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

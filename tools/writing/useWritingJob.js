@@ -63,6 +63,9 @@ export const useWritingJob = (kind, shootId) => {
       setJobId(randomUUID());
       return refetch();
     },
+    onError: () => {
+      refetch();
+    },
   });
 
   // The job exists, so only the response was lost and there is nothing to retry.

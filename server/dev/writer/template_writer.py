@@ -43,7 +43,7 @@ HOOKS = (
     "If you only remember one thing from {name}, make it this.",
 )
 CAPTIONS = {
-    Platform.INSTAGRAM: "{hook}\n\n{ending}\n\n{hashtags} #smallbusiness",
+    Platform.INSTAGRAM: "{hook}\n\n{ending}\n\n{hashtags}",
     Platform.TIKTOK: "{hook} {hashtags}",
     Platform.YOUTUBE: "{title}. A short video from {name} for {audience}.\n\n{hashtags} #Shorts",
     Platform.LINKEDIN: (
