@@ -17,7 +17,7 @@ import OfferList from './Plans/OfferList';
 import PlansHeading from './Plans/PlansHeading';
 import PurchaseBar from './Plans/PurchaseBar';
 
-const OFFER_SKELETON_HEIGHTS = [92, 52, 52, 52];
+const OFFER_SKELETON_HEIGHTS = [92, 75, 75, 75];
 const SCREEN_SKELETON_HEIGHTS = [150, ...OFFER_SKELETON_HEIGHTS];
 
 /** With the `action` parameter, closes as soon as the balance covers that paid action. */

@@ -85,7 +85,7 @@ test('a post is dragged to another day, edited and cancelled', async ({
 
   await scheduledBadge.click();
   await captureScreen(page, 'calendar-post-scheduled');
-  await page.getByRole('button', {name: 'Edit'}).click();
+  await page.getByRole('button', {name: 'Edit', exact: true}).click();
   await page.getByLabel('Caption', {exact: true}).fill('Corrected');
   await page.getByRole('button', {name: 'Save changes'}).click();
   await scheduledBadge.click();

@@ -12,6 +12,12 @@ const {
 const {dropNextResponse} = require('./support/lostResponses');
 const {captureScreen} = require('./support/screens');
 
+const replaceDraftCaption = async (page, caption) => {
+  const field = page.getByLabel('Caption', {exact: true});
+  await expect(field).not.toHaveValue('');
+  await field.fill(caption);
+};
+
 test('acceptance check 10: scheduled publishing', async ({
   page,
   owner,
@@ -21,13 +27,13 @@ test('acceptance check 10: scheduled publishing', async ({
   await connectAccount(owner, 'instagram');
   // Far from midnight and from any daylight-saving change.
   const morning = setHours(startOfTomorrow(), 8);
-  await advanceClock({minutes: differenceInMinutes(morning, new Date())});
+  await advanceClock({
+    minutes: differenceInMinutes(morning, new Date(), {roundingMethod: 'ceil'}),
+  });
   await page.clock.setSystemTime(morning);
 
   await page.goto(`/schedule?renderId=${renderId}`);
-  await page
-    .getByLabel('Caption', {exact: true})
-    .fill('Fresh at ten 🍞 #sourdough');
+  await replaceDraftCaption(page, 'Fresh at ten 🍞 #sourdough');
   await page.getByRole('button', {name: /^Time/}).click();
   await page.getByLabel('Time of day').fill('08:15');
   await page.getByRole('button', {name: 'Done'}).click();
@@ -122,7 +128,7 @@ test('a typed caption is not discarded without a question, even offline', async 
   await expect(page.getByText('Choose a video')).toBeVisible();
   await captureScreen(page, 'schedule-post-videos');
   await page.getByRole('button', {name: /exported/}).click();
-  await page.getByLabel('Caption', {exact: true}).fill('My own words');
+  await replaceDraftCaption(page, 'My own words');
 
   await context.setOffline(true);
   await expect(page.getByText("You're offline").last()).toBeVisible();

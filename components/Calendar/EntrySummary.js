@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {PLATFORMS} from '../../constants/platforms';
 import {colors, radii, spacing} from '../../constants/theme';
 import {formatTime} from '../../tools/posts/dates';
-import {getPostBadge} from '../../tools/posts/entries';
+import {collapseWhitespace, getPostBadge} from '../../tools/posts/entries';
 import SourceMark from '../Assistant/SourceMark';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -63,7 +63,7 @@ const EntrySummary = ({entry: {title, post, idea}, isInAgenda}) => {
         </AppText>
         {isInAgenda && Boolean(description) && (
           <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-            {description.replace(/\s+/g, ' ')}
+            {collapseWhitespace(description)}
           </AppText>
         )}
         {post ? (

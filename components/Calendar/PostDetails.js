@@ -5,7 +5,7 @@ import {spacing} from '../../constants/theme';
 import {useStartConnection} from '../../tools/api/connections';
 import {useRetryPost} from '../../tools/api/posts';
 import {formatDateTime} from '../../tools/posts/dates';
-import {isReconnectNeeded} from '../../tools/posts/entries';
+import {collapseWhitespace, isReconnectNeeded} from '../../tools/posts/entries';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
@@ -38,7 +38,7 @@ const PostDetails = ({post, onStep, onClose}) => {
             {formatDateTime(post.scheduledAt)}
           </AppText>
           <AppText variant="detail" color="textMuted" numberOfLines={3}>
-            {post.caption}
+            {collapseWhitespace(post.caption)}
           </AppText>
         </View>
       </View>

@@ -11,7 +11,7 @@ const AccountLabel = ({platform, detail, detailColor = 'textMuted'}) => (
     <Icon name={PLATFORMS[platform].icon} size={24} />
     <View style={styles.text}>
       <AppText variant="bodyStrong">{PLATFORMS[platform].name}</AppText>
-      <AppText variant="detail" color={detailColor} numberOfLines={2}>
+      <AppText variant="detail" color={detailColor} numberOfLines={1}>
         {detail}
       </AppText>
     </View>

@@ -39,6 +39,9 @@ export const getPostBadge = post => {
     : BADGE_BY_STATE.failed;
 };
 
+/** Fits a caption or a summary into a preview of a few lines. */
+export const collapseWhitespace = text => text.replace(/\s+/g, ' ');
+
 export const createPostEntry = post => ({
   id: post.id,
   day: toDay(post.scheduledAt),

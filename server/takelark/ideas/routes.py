@@ -3,7 +3,7 @@ import uuid
 from apiflask import APIBlueprint
 
 from takelark.accounts.sessions import get_current_user_id, session_auth
-from takelark.database import db, get_owned_record
+from takelark.database import db, get_owned_record, refuse_foreign_ids
 from takelark.events import publish_change
 from takelark.ideas import service, writing_jobs
 from takelark.ideas.models import Idea, WritingJob, WritingKind
@@ -117,7 +117,10 @@ def draft_captions(shoot_id: uuid.UUID, body: CaptionsRequest) -> WritingJob:
 @blueprint.input(LatestJobQuery, location="query", arg_name="query")
 @blueprint.output(LatestJobResponse)
 def get_latest_writing_job(query: LatestJobQuery) -> dict[str, WritingJob | None]:
-    return {"job": writing_jobs.find_latest_job(get_current_user_id(), query.kind, query.shoot_id)}
+    user_id = get_current_user_id()
+    if query.shoot_id:
+        refuse_foreign_ids(Shoot, [query.shoot_id], user_id)
+    return {"job": writing_jobs.find_latest_job(user_id, query.kind, query.shoot_id)}
 
 
 @blueprint.get("/writing-jobs/<uuid:job_id>")

@@ -187,6 +187,7 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("will_renew", sa.Boolean(), nullable=False),
         sa.Column("is_sandbox", sa.Boolean(), nullable=False),
+        sa.Column("is_acknowledged", sa.Boolean(), nullable=False),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
