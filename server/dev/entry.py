@@ -1,7 +1,12 @@
 """The development entry point, for `flask --app` and `celery --app`."""
 
+import logging
+
 from dev.factory import create_dev_app
 from dev.settings import DevSettings
+
+# A line for each request would push the printed sign-in code off the terminal.
+logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
 app = create_dev_app(DevSettings())
 celery = app.extensions["celery"]
