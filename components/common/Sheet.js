@@ -6,6 +6,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors, spacing} from '../../constants/theme';
@@ -34,7 +35,9 @@ const Sheet = ({title, onClose, children}) => {
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View style={[styles.sheet, {paddingBottom: insets.bottom}]}>
+        <Animated.View
+          entering={FadeInDown.duration(180)}
+          style={[styles.sheet, {paddingBottom: insets.bottom}]}>
           <View style={styles.titleRow}>
             <AppText
               role="heading"
@@ -55,7 +58,7 @@ const Sheet = ({title, onClose, children}) => {
             contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
