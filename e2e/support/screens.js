@@ -35,9 +35,8 @@ const scaleText = scale => {
     ...document.querySelectorAll('[dir="auto"], input, textarea'),
   ].filter(
     element =>
-      !element.closest(
-        '[data-testid="teleprompter"], [data-testid="frame-graphics"]',
-      ) && !getComputedStyle(element).fontFamily.includes('ionicons'),
+      !element.closest('[data-testid="teleprompter"]') &&
+      !getComputedStyle(element).fontFamily.includes('ionicons'),
   );
   const animations = textElements.map(element => {
     const {fontSize, lineHeight} = getComputedStyle(element);
