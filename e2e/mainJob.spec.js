@@ -11,6 +11,7 @@ test('a newcomer turns an imported clip into a finished video', async ({
     await page.goto('/');
     await signIn(page, createEmail());
     await page.getByLabel('Business name').fill('Rye & Rise');
+    await page.getByLabel('What you do').fill('Neighbourhood bakery');
     await getButton(page, 'Continue').click();
     await pickFiles(page, 'Add logo', getDemoPath('logo.png'));
     await page.getByText('logo.png').waitFor();
