@@ -118,7 +118,7 @@ test('a second tap restores a cut word', async () => {
 test('one tap cuts every filler', async () => {
   await renderWords(['We um bake um daily.']);
 
-  pressButton('Remove 2 fillers');
+  pressButton('Cut 2 fillers');
 
   expect(screen.getAllByLabelText('um, cut')).toHaveLength(2);
 });

@@ -15,6 +15,7 @@ const PreviewLayout = ({timeline, assets, brand, topBar, children}) => {
         timeline={timeline}
         assets={assets}
         brand={brand}
+        hasSeekBar
         isFullScreen={isFullScreen}
         onToggleFullScreen={() => setIsFullScreen(!isFullScreen)}
       />

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  expanded: {height: '45%', minHeight: 290, maxHeight: 380},
+  expanded: {height: '44%', minHeight: 290, maxHeight: 372},
 });
 
 export default ToolPanel;

@@ -1,18 +1,17 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {spacing} from '../../constants/theme';
 import CorrectionSheet from './WordsTab/CorrectionSheet';
 import NoSpeech from './WordsTab/NoSpeech';
 import SentenceMenu from './WordsTab/SentenceMenu';
 import SentenceRow from './WordsTab/SentenceRow';
+import TranscriptFooter from './WordsTab/TranscriptFooter';
 import TranscriptSummary from './WordsTab/TranscriptSummary';
 import {useSpokenWord} from './WordsTab/useSpokenWord';
 
 const getSentenceKey = sentence => sentence.id;
 
-const WordsTab = ({shoot, composition}) => {
+const WordsTab = ({shoot, composition, isFirstEdit}) => {
   const {spokenWordId, spokenIndex, listProps} = useSpokenWord(composition);
   const [menuSentence, setMenuSentence] = useState(null);
   const [correctedWordId, setCorrectedWordId] = useState(null);
@@ -39,10 +38,13 @@ const WordsTab = ({shoot, composition}) => {
           <TranscriptSummary
             shoot={shoot}
             composition={composition}
+            hasUsageHint={isFirstEdit}
             onCorrectWord={setCorrectedWordId}
           />
         }
-        contentContainerStyle={styles.content}
+        ListFooterComponent={
+          <TranscriptFooter shoot={shoot} hasUsageHint={!isFirstEdit} />
+        }
         {...listProps}
       />
       {menuSentence && (
@@ -63,9 +65,5 @@ const WordsTab = ({shoot, composition}) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  content: {paddingBottom: spacing.lg},
-});
 
 export default WordsTab;

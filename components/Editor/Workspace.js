@@ -15,6 +15,7 @@ import Hint from './Hint';
 import HistoryButtons from './HistoryButtons';
 import SaveIndicator from './SaveIndicator';
 import ToolPanel from './ToolPanel';
+import {useIsShortWindow} from './useIsShortWindow';
 
 const Workspace = ({shoot, transcript, record}) => {
   const {composition, brand, actions} = useEdit({shoot, transcript, record});
@@ -24,6 +25,8 @@ const Workspace = ({shoot, transcript, record}) => {
   const exporter = useExport({shoot, composition});
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
+  const [isFirstEdit] = useState(!record.content && !record.inheritedContent);
+  const isShortWindow = useIsShortWindow();
 
   usePrerender({
     shootId: shoot.id,
@@ -53,6 +56,7 @@ const Workspace = ({shoot, transcript, record}) => {
         timeline={timeline}
         assets={shoot.assets}
         brand={brand}
+        hasSeekBar={!isShortWindow && !isTyping}
         isFullScreen={isFullScreen}
         onToggleFullScreen={() => setIsFullScreen(!isFullScreen)}
         actions={<HistoryButtons history={record.history} />}
@@ -61,6 +65,7 @@ const Workspace = ({shoot, transcript, record}) => {
         shoot={shoot}
         brand={brand}
         composition={composition}
+        isFirstEdit={isFirstEdit}
         isHidden={isFullScreen}
         isTyping={isTyping}
         onTypingChange={setIsTyping}

@@ -2,16 +2,15 @@
 import {LOGO_POSITIONS, LOGO_SIZE_PX} from '../../constants/brandMark';
 import {CAPTION_CENTER_Y, CAPTION_STYLES} from '../../constants/captionStyles';
 import {TEXT_LAYOUTS} from '../../constants/textLayouts';
-import {FRAME_WIDTH, FULL_FRAME, SAFE_AREA} from '../../constants/video';
+import {FULL_FRAME, SAFE_AREA} from '../../constants/video';
 import {createDefaultEdit, updateCaptions, updateLogo} from '../timeline/edit';
-import {clamp} from '../timeline/frames';
-import {buildSampleGraphics} from '../timeline/sample';
+import {buildCardSample, buildSampleGraphics} from '../timeline/sample';
 
 const CAPTION_VIEWPORT = {
-  x: 220,
-  y: CAPTION_CENTER_Y.default - 140,
-  width: 640,
-  height: 280,
+  x: 175,
+  y: CAPTION_CENTER_Y.default - 160,
+  width: 730,
+  height: 320,
 };
 const LOGO_VIEWPORT_HEIGHT = 470;
 const LOGO_VIEWPORT_TOPS = {
@@ -51,19 +50,12 @@ export const listLogoPositionOptions = brand =>
     },
   }));
 
-/** Returns the square that holds `rects` and a margin, within the frame's width. */
-const getEnclosingSquare = rects => {
-  const left = Math.min(...rects.map(rect => rect.x));
-  const right = Math.max(...rects.map(rect => rect.x + rect.width));
-  const top = Math.min(...rects.map(rect => rect.y));
-  const bottom = Math.max(...rects.map(rect => rect.y + rect.height));
-  const side = Math.min(
-    Math.max(right - left, bottom - top) + 2 * CARD_MARGIN,
-    FRAME_WIDTH,
-  );
+/** Returns the square around a rectangle and its margin. */
+const getEnclosingSquare = ({x, y, width, height}) => {
+  const side = Math.max(width, height) + 2 * CARD_MARGIN;
   return {
-    x: clamp((left + right - side) / 2, 0, FRAME_WIDTH - side),
-    y: (top + bottom - side) / 2,
+    x: x + (width - side) / 2,
+    y: y + (height - side) / 2,
     width: side,
     height: side,
   };
@@ -71,15 +63,11 @@ const getEnclosingSquare = rects => {
 
 const createCardSample = (brand, layout, slots) => {
   const textSlots = slots.map(slot => slot.label);
-  const [card] = buildSampleGraphics({
+  const {graphics, rect} = buildCardSample({
     brand,
     edit: {...UNCAPTIONED_EDIT, layout, textSlots},
   });
-  // The end card also has a scrim over the whole frame.
-  const plateRects = card.elements
-    .map(element => element.rect)
-    .filter(rect => rect && rect.width < FRAME_WIDTH);
-  return {graphics: [card], viewport: getEnclosingSquare(plateRects)};
+  return {graphics, viewport: getEnclosingSquare(rect)};
 };
 
 export const listTextLayoutOptions = brand =>

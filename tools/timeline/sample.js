@@ -1,4 +1,3 @@
-import {CAPTION_CENTER_Y} from '../../constants/captionStyles';
 import {FRAME_RATE, SAFE_AREA} from '../../constants/video';
 import {createDefaultEdit} from './edit';
 import {convertFramesToMs} from './frames';
@@ -9,14 +8,6 @@ import {layOutTextCard} from './graphics/textCard';
 import {createMemoizer} from './memo';
 
 const WORD_FRAME_COUNT = FRAME_RATE / 3;
-
-/** The part of the frame around a caption at the default height. */
-export const CAPTION_SAMPLE_VIEWPORT = {
-  x: 120,
-  y: CAPTION_CENTER_Y.default - 210,
-  width: 840,
-  height: 420,
-};
 
 const createSampleSpan = (text, index) => {
   const startFrame = index * WORD_FRAME_COUNT;

@@ -6,13 +6,13 @@ import Icon from '../../common/Icon';
 import Touchable from '../../common/Touchable';
 import {LINE_HEIGHT} from './Word';
 
-/** A pause or an attempt, between the words of a sentence. */
-const InlineChip = ({icon, text, isKept, ...touchableProps}) => {
-  const color = isKept ? 'accentText' : 'textMuted';
+/** A button as high as a line of the transcript. */
+const InlineChip = ({icon, text, isAccented, style, ...touchableProps}) => {
+  const color = isAccented ? 'accentText' : 'textMuted';
   return (
-    <Touchable style={styles.target} {...touchableProps}>
-      <View style={[styles.chip, isKept && styles.kept]}>
-        <Icon name={icon} size={12} color={color} />
+    <Touchable style={[styles.target, style]} {...touchableProps}>
+      <View style={[styles.chip, isAccented && styles.accented]}>
+        {icon && <Icon name={icon} size={12} color={color} />}
         <AppText variant="caption" color={color} isTabular>
           {text}
         </AppText>
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  kept: {
+  accented: {
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentSurface,
   },

@@ -39,7 +39,7 @@ const SentenceRow = ({sentence, spokenWordId, onOpenMenu, onCorrectWord}) => {
         icon={pause.isDeleted ? 'cut-outline' : 'pause'}
         text={duration}
         label={`Pause of ${duration}, ${pause.isDeleted ? 'cut' : 'kept'}`}
-        isKept={!pause.isDeleted}
+        isAccented={!pause.isDeleted}
         onPress={() =>
           applyCut(edit => setPauseDeleted(edit, id, !pause.isDeleted))
         }

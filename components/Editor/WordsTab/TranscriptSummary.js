@@ -1,19 +1,19 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../../constants/theme';
-import {countSpeechlessAssets} from '../../../tools/editing/footageStatus';
+import {sizes, spacing} from '../../../constants/theme';
 import {formatCount, formatDuration} from '../../../tools/format';
 import {
   listKeptFillers,
   removeFillers,
   summarizeAutoCut,
 } from '../../../tools/timeline/wordOperations';
-import Button from '../../common/Button';
 import {useEditor} from '../EditorContext';
 import Hint from '../Hint';
 import PendingFootageHint from '../PendingFootageHint';
 import {shouldCheckWord} from './CorrectionSheet';
+import InlineChip from './InlineChip';
+import UsageHint from './UsageHint';
 
 const formatAutoCut = ({removedMs, retakeCount, pauseCount}) => {
   const removedParts = [
@@ -25,68 +25,56 @@ const formatAutoCut = ({removedMs, retakeCount, pauseCount}) => {
     : 'No retakes or long pauses removed';
 };
 
-const TranscriptSummary = ({shoot, composition, onCorrectWord}) => {
+const TranscriptSummary = ({
+  shoot,
+  composition,
+  hasUsageHint,
+  onCorrectWord,
+}) => {
   const {applyChange} = useEditor();
   const fillerCount = listKeptFillers(composition).length;
   const uncertainWords = composition.words.filter(shouldCheckWord);
-  const speechlessCount = countSpeechlessAssets(shoot);
   return (
     <View style={styles.summary}>
-      <Hint
-        icon="cut-outline"
-        iconColor="success"
-        text={formatAutoCut(summarizeAutoCut(composition))}
-      />
-      <Hint
-        icon="finger-print-outline"
-        text="Tap a word to cut it. Hold it to correct it."
-      />
-      <PendingFootageHint shoot={shoot} />
-      {speechlessCount > 0 && (
+      <View style={styles.row}>
         <Hint
-          icon="volume-mute-outline"
-          iconColor="warning"
-          text={`No English speech was recognised in ${formatCount(speechlessCount, 'clip')}. That footage plays whole.`}
+          icon="cut-outline"
+          iconColor="success"
+          text={formatAutoCut(summarizeAutoCut(composition))}
+          style={styles.autoCut}
         />
-      )}
-      {fillerCount + uncertainWords.length > 0 && (
         <View style={styles.actions}>
           {fillerCount > 0 && (
-            <Button
-              title={`Remove ${formatCount(fillerCount, 'filler')}`}
-              icon="sparkles-outline"
-              variant="tonal"
-              isCompact
+            <InlineChip
+              text={`Cut ${formatCount(fillerCount, 'filler')}`}
+              isAccented
               onPress={() => applyChange(removeFillers)}
+              style={styles.action}
             />
           )}
           {uncertainWords.length > 0 && (
-            <Button
-              title={`Check ${formatCount(uncertainWords.length, 'word')}`}
-              variant="secondary"
-              isCompact
+            <InlineChip
+              text={`Check ${formatCount(uncertainWords.length, 'word')}`}
+              isAccented
               onPress={() => onCorrectWord(uncertainWords[0].id)}
+              style={styles.action}
             />
           )}
         </View>
-      )}
+      </View>
+      {hasUsageHint && <UsageHint style={styles.usageHint} />}
+      <PendingFootageHint shoot={shoot} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  summary: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-  },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
+  summary: {paddingHorizontal: spacing.lg},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
+  autoCut: {flexGrow: 1, flexBasis: 150, minHeight: sizes.touchTarget},
+  actions: {flexDirection: 'row', marginHorizontal: -3},
+  action: {minHeight: sizes.touchTarget},
+  usageHint: {marginTop: -spacing.xs, marginBottom: spacing.xs},
 });
 
 export default memo(TranscriptSummary);
