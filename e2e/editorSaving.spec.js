@@ -106,13 +106,15 @@ test('a conflict with another phone asks the owner', async ({page, owner}) => {
   });
 
   await page.unrouteAll();
+  await page.reload();
   await expect(
     page.getByRole('heading', {name: 'Edited on another phone'}),
   ).toBeVisible();
   await captureScreen(page, 'editor-conflict');
   await page.getByRole('radio', {name: 'Other phone'}).click();
-  await getButton(page, 'Keep this edit').click();
+  await getButton(page, 'Keep selected edit').click();
 
+  await openTab(page, 'Captions');
   await expect(getStyleOption(page, 'Boxed')).toBeChecked();
 });
 

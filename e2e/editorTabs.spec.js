@@ -20,6 +20,7 @@ const {
 const {expect, test} = require('./support/fixtures');
 const {getDemoPath, uploadAsset} = require('./support/footage');
 const {captureScreen} = require('./support/screens');
+const {pickFiles} = require('./support/shoots');
 
 const getSelectedRange = page => page.getByRole('img', {name: /, selected$/});
 
@@ -124,6 +125,22 @@ test('b-roll can be moved, trimmed and removed without dragging', async ({
   await captureScreen(page, 'editor-broll-timing');
   await getButton(page, 'Remove b-roll').click();
   await expect(getSelectedRange(page)).toBeHidden();
+});
+
+test('a transparent photo imported in the editor lies over the footage', async ({
+  page,
+  owner,
+}) => {
+  await openEditor(page, owner, SHORT_FOOTAGE);
+  await openTab(page, 'B-roll');
+  await captureScreen(page, 'editor-broll-empty');
+
+  await pickFiles(page, 'Import b-roll', [getDemoPath('logo.png')]);
+  await getTrayClip(page, 'logo.png').click();
+
+  await expect
+    .poll(() => getPictureHeightRatio(page, 'preview-broll'))
+    .toBeCloseTo(9 / 16);
 });
 
 test('a zoom is lengthened by its handle and scaled by its slider', async ({
@@ -243,6 +260,8 @@ test('a recap exports its photos without a transcript', async ({
   await uploadAsset(owner, getDemoPath('logo.png'), photoFields);
   await expect(page.getByText('Photo 1 of 2')).toBeVisible();
   await captureScreen(page, 'editor-recap');
+  await getButton(page, 'Later').click();
+  await expect(page.getByText('Photo 2 of 2')).toBeVisible();
   await exportVideo(page);
 
   await expect(page.getByText('0:06 · 1080 × 1920')).toBeVisible();

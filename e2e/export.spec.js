@@ -1,5 +1,4 @@
 const fs = require('node:fs');
-const path = require('node:path');
 
 const {getTotalCredits, setCredits} = require('./support/credits');
 const {
@@ -13,7 +12,6 @@ const {
   openTab,
   waitForExport,
 } = require('./support/editor');
-const {SERVER_ENV} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {createShootWithFootage, uploadAsset} = require('./support/footage');
 const {deferRequests, dropResponses} = require('./support/requestFaults');
@@ -85,22 +83,21 @@ test('a failed export is refunded and can be retried', async ({
   page,
   owner,
 }) => {
-  const shoot = await openExport(page, owner);
+  await openExport(page, owner);
   const initialCreditCount = await getTotalCredits(owner);
-  const sourcePath = path.join(
-    SERVER_ENV.DATA_DIRECTORY,
-    'files',
-    shoot.assets[0].storageKey,
+  // The renderer fails on a font that it does not have.
+  await page.route('**/renders', route =>
+    route.continue({
+      postData: route.request().postData().replaceAll('Montserrat', 'Missing'),
+    }),
   );
-  const sourceBytes = fs.readFileSync(sourcePath);
-  fs.writeFileSync(sourcePath, 'corrupted');
 
   await getButton(page, 'Export · 2 credits').click();
 
   await expect(page.getByText("The export didn't finish")).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(initialCreditCount);
   await captureScreen(page, 'export-failed');
-  fs.writeFileSync(sourcePath, sourceBytes);
+  await page.unrouteAll();
   await getButton(page, 'Retry · 2 credits').click();
   await waitForExport(page);
 });

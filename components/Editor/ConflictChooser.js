@@ -53,7 +53,7 @@ const ConflictChooser = ({shoot, transcript, record}) => {
             />
           ))}
         </View>
-        <Button title="Keep this edit" onPress={() => keepCopy(shoot.id)} />
+        <Button title="Keep selected edit" onPress={() => keepCopy(shoot.id)} />
       </ActionBar>
     </PreviewLayout>
   );

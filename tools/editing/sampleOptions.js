@@ -76,5 +76,5 @@ export const listTextLayoutOptions = brand =>
     name,
     ...(slots.length > 0
       ? createCardSample(brand, id, slots)
-      : {graphics: [], viewport: getEnclosingSquare([FULL_FRAME])}),
+      : {graphics: [], viewport: getEnclosingSquare(FULL_FRAME)}),
   }));
