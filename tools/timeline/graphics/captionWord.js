@@ -1,6 +1,8 @@
 import {createRange, getEndFrame, hasFrames} from '../frames';
 import {createBox, createTextElements, padRect, scaleElement} from './elements';
 
+// Any lighter colour shows as a halo on dark clothes.
+const OUTLINE_COLOR = '#000000';
 const PILL_PADDING_EM = 0.17;
 const PILL_RADIUS_EM = 0.24;
 const MAX_POP_GROWTH = 0.14;
@@ -52,13 +54,13 @@ export const drawWord = (word, {style, font, palette, baselineEm}) => {
       {
         color,
         range,
-        outlineColor: palette.dark,
+        outlineColor: OUTLINE_COLOR,
         outlineWidth: Math.round(outlineEm * sizePx),
       },
     );
 
   const drawShadow = () =>
-    drawText({color: palette.dark, offsetEm: style.shadowEm}).filter(
+    drawText({color: OUTLINE_COLOR, offsetEm: style.shadowEm}).filter(
       element => element.type === 'text',
     );
 
