@@ -172,6 +172,16 @@ test('the plan offers Edit and Export once there is a cut', async ({
   await expect(page).toHaveURL(/\/editor$/);
 });
 
+test('a shoot without a script counts its footage', async ({page, owner}) => {
+  const shootId = await createPlannedShoot(owner, {script: '', shotList: []});
+  await uploadSilentTake(owner, shootId);
+
+  await openPlan(page, shootId);
+
+  await expect(page.getByText('1Clips0:05Length0B-roll')).toBeVisible();
+  await captureScreen(page, 'plan-without-script');
+});
+
 test('an unreviewed take opens its review', async ({page, owner}) => {
   const shootId = await createPlannedShoot(owner);
   const take = await uploadSilentTake(owner, shootId, {isKept: false});

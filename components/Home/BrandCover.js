@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {BRAND_FONTS} from '../../constants/brandFonts';
 import {colors, spacing} from '../../constants/theme';
@@ -7,6 +7,10 @@ import {getScriptLines} from '../../tools/shoots/script';
 import {getContrast} from '../../tools/timeline/graphics/palette';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
+
+// Relative to the screen's width, like the cover, so that four lines always fit.
+const FONT_SIZE_RATIO = 0.044;
+const LINE_HEIGHT_RATIO = 0.058;
 
 const getCoverIcon = ({isRecap, script}) => {
   if (isRecap) {
@@ -29,6 +33,7 @@ const getContentColor = background =>
 /** Fills the cover of a shoot without footage: its opening line in the brand's colour and font. */
 const BrandCover = ({shoot, isGrid}) => {
   const brand = useBrand().data;
+  const {width} = useWindowDimensions();
   if (!brand) {
     return null;
   }
@@ -52,7 +57,11 @@ const BrandCover = ({shoot, isGrid}) => {
         color={color}
         numberOfLines={4}
         allowFontScaling={false}
-        style={{fontFamily: BRAND_FONTS[brand.headingFont].headingFace}}>
+        style={{
+          fontFamily: BRAND_FONTS[brand.headingFont].headingFace,
+          fontSize: width * FONT_SIZE_RATIO,
+          lineHeight: width * LINE_HEIGHT_RATIO,
+        }}>
         {openingLine}
       </AppText>
     </View>

@@ -44,8 +44,6 @@ const ShootCover = ({shoot, isGrid, children}) => {
 
 const styles = StyleSheet.create({
   cover: {
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.thumbnail,
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',

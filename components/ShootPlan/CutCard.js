@@ -22,8 +22,8 @@ const describeCut = ({status, isRecap, assets}) => {
   return {
     title: `Your ${isRecap ? 'recap' : 'cut'} is ready`,
     message: hasSpeech
-      ? 'Pauses and retakes are out. Captions and your brand are in.'
-      : 'Watch it, add text, or export it as it is.',
+      ? 'Watch it, and tap any word to cut it.'
+      : 'Watch it, add text, or export it.',
     screenName: 'Editor',
   };
 };
@@ -40,7 +40,7 @@ const CutCard = ({shoot}) => {
       <Card hasGradient style={styles.card}>
         <ShootCover shoot={shoot}>
           <View style={styles.playMark}>
-            <Icon name="play" size={14} />
+            <Icon name="play" size={12} />
           </View>
         </ShootCover>
         <View style={styles.text}>
@@ -64,7 +64,10 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   playMark: {
-    padding: spacing.sm,
+    position: 'absolute',
+    left: spacing.xs,
+    bottom: spacing.xs,
+    padding: 6,
     borderRadius: radii.full,
     backgroundColor: colors.scrim,
   },

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../constants/theme';
+import {applyOpacity, colors, radii, spacing} from '../../constants/theme';
 import {formatDuration} from '../../tools/format';
 import {getAssetBadge} from '../../tools/shoots/labels';
 import AppText from '../common/AppText';
@@ -13,24 +13,27 @@ export const TILE_ASPECT_RATIO = 4 / 5;
 
 const FootageTile = ({asset, name, onPress, onRetry}) => {
   const badge = getAssetBadge(asset);
+  const isDimmed = !['processing', 'ready'].includes(asset.status);
+  const hasDuration = asset.kind !== 'photo' && asset.durationMs !== null;
   return (
     <View>
       <Touchable
         label={badge ? `${name}, ${badge.text}` : name}
         onPress={onPress}>
         <AssetThumbnail asset={asset} style={styles.thumbnail}>
+          {isDimmed && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
           {badge && <ProgressBadge {...badge} style={styles.badge} />}
-        </AssetThumbnail>
-        <View style={styles.caption}>
-          <AppText variant="detailStrong" numberOfLines={1} style={styles.name}>
-            {name}
-          </AppText>
-          {asset.kind !== 'photo' && asset.durationMs !== null && (
-            <AppText variant="detail" color="textMuted" isTabular>
-              {formatDuration(asset.durationMs)}
-            </AppText>
+          {hasDuration && badge?.progress === undefined && (
+            <View style={styles.duration}>
+              <AppText variant="caption" isTabular>
+                {formatDuration(asset.durationMs)}
+              </AppText>
+            </View>
           )}
-        </View>
+        </AssetThumbnail>
+        <AppText variant="detailStrong" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
       </Touchable>
       {asset.status === 'failed' && asset.isRetryable && (
         <Button
@@ -56,8 +59,17 @@ const styles = StyleSheet.create({
     left: spacing.xs,
     justifyContent: 'space-between',
   },
-  caption: {flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs},
-  name: {flex: 1},
+  scrim: {backgroundColor: applyOpacity(colors.background, 0.5)},
+  duration: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.scrim,
+  },
+  name: {marginTop: spacing.xs},
   retryButton: {position: 'absolute', top: '34%', alignSelf: 'center'},
 });
 

@@ -64,3 +64,8 @@ export const hasCut = ({assets, isRecap}) =>
     asset =>
       asset.isUsable && !asset.isArchived && (isRecap || asset.role === 'main'),
   );
+
+export const getMainDurationMs = assets =>
+  assets
+    .filter(asset => asset.role === 'main' && !asset.isArchived)
+    .reduce((total, asset) => total + (asset.durationMs ?? 0), 0);

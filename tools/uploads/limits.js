@@ -1,3 +1,5 @@
+import {getMainDurationMs} from '../shoots/shootModel';
+
 // The server enforces the same limits. Checking here avoids an upload that it would reject.
 export const MAX_ASSET_COUNT = 200;
 const MAX_MAIN_FOOTAGE_MS = 60 * 60_000;
@@ -46,10 +48,7 @@ export const getCapacityError = assets => {
   if (assets.length > MAX_ASSET_COUNT) {
     return 'A shoot holds up to 200 clips and photos. Remove some first.';
   }
-  const mainFootageMs = assets
-    .filter(asset => asset.role === 'main' && !asset.isArchived)
-    .reduce((total, asset) => total + (asset.durationMs ?? 0), 0);
-  if (mainFootageMs > MAX_MAIN_FOOTAGE_MS) {
+  if (getMainDurationMs(assets) > MAX_MAIN_FOOTAGE_MS) {
     return 'A shoot holds up to 60 minutes of main footage. Remove some first.';
   }
   return null;
