@@ -15,6 +15,9 @@ const addIdea = (owner, title = OWN_TITLE) =>
 
 const getCards = page => page.getByTestId('idea-card');
 
+const getScriptLine = (page, lineNumber, text) =>
+  getButton(page, `${lineNumber} ${text}`);
+
 test.beforeEach(async ({owner}) => {
   await owner.callApi('PUT', '/brand', DEMO.brand);
   await setCredits(owner, 5);
@@ -35,7 +38,7 @@ test('acceptance check 2: script generation', async ({page, owner}) => {
   ).dblclick();
 
   await expect(
-    page.getByText('This is the first hour at Rye & Rise.', {exact: true}),
+    getScriptLine(page, 2, 'This is the first hour at Rye & Rise.'),
   ).toBeVisible();
   await page.getByRole('tab', {name: 'Shot list'}).click();
   await expect(
@@ -152,7 +155,7 @@ test('Make shoot resumes after a purchase', async ({page, owner}) => {
 
   await getButton(page, 'Subscribe').click();
 
-  await expect(page.getByText(OWN_HOOK, {exact: true})).toBeVisible();
+  await expect(getScriptLine(page, 1, OWN_HOOK)).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(59);
 });
 
@@ -176,7 +179,7 @@ test('an empty shoot offers Write script', async ({page, owner}) => {
 
   await getButton(page, 'Write it').click();
 
-  await expect(page.getByText(OWN_HOOK, {exact: true})).toBeVisible();
+  await expect(getScriptLine(page, 1, OWN_HOOK)).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(4);
 });
 

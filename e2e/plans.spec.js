@@ -115,14 +115,17 @@ test('a purchase during which the app is killed is credited at the next launch',
   context,
   owner,
 }) => {
-  // The store takes the payment, and its answer never reaches the app.
-  let isPaid = false;
-  await page.route(`${API_URL}/dev/store/orders`, async route => {
-    isPaid = (await route.fetch()).ok();
-  });
   await page.goto('/plans');
+  // The store takes the payment, and its result never reaches the app.
+  await page.evaluate(() => {
+    const {billing} = globalThis.devServices;
+    const {purchase} = billing;
+    billing.purchase = (...args) => new Promise(() => purchase(...args));
+  });
+  const payment = page.waitForResponse(`${API_URL}/dev/store/orders`);
   await buyPack(page);
-  await expect.poll(() => isPaid).toBe(true);
+  await payment;
+  await captureScreen(page, 'plans-purchasing');
   await page.close();
 
   const relaunchedPage = await context.newPage();

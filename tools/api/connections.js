@@ -2,6 +2,7 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {useServices} from '../ServicesContext';
 import {useApi} from '../SessionContext';
+import {reloadQueries} from './reloadQueries';
 
 const CONNECTIONS_KEY = ['connections'];
 
@@ -50,8 +51,8 @@ const useConnectionMutation = mutationFn => {
     mutationFn,
     onSuccess: () => {
       // A post's retry depends on the status of its accounts.
-      queryClient.invalidateQueries({queryKey: ['posts']});
-      return queryClient.invalidateQueries({queryKey: CONNECTIONS_KEY});
+      reloadQueries(queryClient, ['posts']);
+      return reloadQueries(queryClient, CONNECTIONS_KEY);
     },
   });
 };

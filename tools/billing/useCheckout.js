@@ -2,6 +2,7 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {CREDITS_KEY} from '../api/credits';
+import {reloadQueries} from '../api/reloadQueries';
 import {useIsOnline} from '../connectivity';
 import {useServices} from '../ServicesContext';
 import {useSession} from '../SessionContext';
@@ -16,7 +17,7 @@ export const useCheckout = () => {
   return useMutation({
     mutationFn: runOperation =>
       runOperation(createCheckout({api, billing, userId: session.userId})),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: CREDITS_KEY}),
+    onSuccess: () => reloadQueries(queryClient, CREDITS_KEY),
   });
 };
 
