@@ -106,6 +106,13 @@ def test_registration_refuses_a_malformed_body(anonymous_client, body):
     assert anonymous_client.post("/oauth/register", json=body).status_code == 400
 
 
+@pytest.mark.parametrize("suffix", ["A", "\x00" * 4])
+def test_altered_client_id_is_unknown(assistant, suffix):
+    response = assistant.exchange_code("code", client_id=assistant.client_id + suffix)
+
+    assert response.json["error"] == "invalid_client"
+
+
 def test_claude_connects_while_its_document_is_unreachable(
     anonymous_client, client, published_documents
 ):
@@ -195,6 +202,13 @@ def test_refresh_with_an_unreachable_document_fails_as_temporary(
     documents.fetch_cached_document.cache_clear()
 
     assert chatgpt.refresh_tokens().json["error"] == "temporarily_unavailable"
+
+
+def test_one_address_causes_a_limited_number_of_fetches(chatgpt):
+    for index in range(documents.FETCH_LIMIT_PER_ADDRESS.amount):
+        chatgpt.open_consent_page(client_id=f"https://chatgpt.com/oauth/{index}/client.json")
+
+    assert chatgpt.open_consent_page().status_code == 503
 
 
 def test_fetch_returns_a_body_of_the_largest_size(serve_wsgi_app):

@@ -100,8 +100,8 @@ def test_typed_code_returns_to_the_form_as_text(assistant):
     assert 'value="&#34;&gt;&lt;b&gt;"' in assistant.submit_consent({"code": '"><b>'}).text
 
 
-def test_right_code_is_refused_after_too_many_attempts(assistant, client):
-    for _ in range(consent.MAX_ATTEMPT_COUNT_PER_ADDRESS):
+def test_right_code_is_refused_after_too_many_wrong_ones(assistant, client):
+    for _ in range(consent.MAX_FAILURE_COUNT_PER_ADDRESS):
         assistant.submit_consent({"code": WRONG_CODE})
 
     response = assistant.submit_consent({"code": create_connector_code(client)})

@@ -2,6 +2,7 @@
 
 import secrets
 from collections.abc import Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 
 from authlib.oauth2.rfc6749 import ClientMixin, InvalidClientError
@@ -60,11 +61,12 @@ def load_client(client_id: str) -> OAuthClient:
             *document.token_endpoint_auth_methods_supported,
         ]
         return OAuthClient(client_id, document.redirect_uris, auth_methods, document.jwks_uri)
-    try:
-        return OAuthClient(client_id, _create_serializer().loads(client_id)["uris"])
-    except BadData:
-        # Status 401 makes Claude register again.
-        raise InvalidClientError("Unknown 'client_id'.", status_code=401) from None
+    # The signature's decoder skips characters such as NUL, which PostgreSQL cannot store.
+    if client_id.isprintable():
+        with suppress(BadData):
+            return OAuthClient(client_id, _create_serializer().loads(client_id)["uris"])
+    # Status 401 makes Claude register again.
+    raise InvalidClientError("Unknown 'client_id'.", status_code=401)
 
 
 def _create_serializer() -> URLSafeSerializer:

@@ -21,7 +21,7 @@ from takelark.rate_limits import limiter
 from takelark.services import get_settings
 
 LIMIT_PERIOD = "10 minutes"
-MAX_ATTEMPT_COUNT_PER_ADDRESS = 10
+MAX_FAILURE_COUNT_PER_ADDRESS = 10
 # Bounds guessing from many addresses.
 MAX_FAILURE_COUNT_PER_SERVER = 2000
 FONT_MAX_AGE_SECONDS = 30 * 24 * 60 * 60
@@ -47,18 +47,26 @@ def _is_cancelled() -> bool:
     return "cancel" in request.form
 
 
+def _is_failure(response: Response) -> bool:
+    return response.status_code == 400
+
+
 @blueprint.get("/authorize")
 def show_consent_page() -> Response:
     return _render_form(str(authorization_server.get_consent_grant().redirect_uri))
 
 
 @blueprint.post("/authorize")
-@limiter.limit(f"{MAX_ATTEMPT_COUNT_PER_ADDRESS} per {LIMIT_PERIOD}", exempt_when=_is_cancelled)
+@limiter.limit(
+    f"{MAX_FAILURE_COUNT_PER_ADDRESS} per {LIMIT_PERIOD}",
+    exempt_when=_is_cancelled,
+    deduct_when=_is_failure,
+)
 @limiter.limit(
     lambda: f"{MAX_FAILURE_COUNT_PER_SERVER} per {LIMIT_PERIOD}",
     key_func=lambda: "server",
     exempt_when=_is_cancelled,
-    deduct_when=lambda response: response.status_code == 400,
+    deduct_when=_is_failure,
 )
 def submit_consent() -> Response:
     if request.origin not in (None, get_settings().public_url):

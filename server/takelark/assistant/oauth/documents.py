@@ -6,10 +6,13 @@ from typing import Any, TypeVar
 
 import requests
 from authlib.oauth2 import OAuth2Error
+from flask_limiter.util import get_remote_address
 from joserfc.jwk import KeySet
+from limits import RateLimitItemPerMinute
 from pydantic import BaseModel, ValidationError
 
 from takelark.assistant.urls import ASSISTANT_ORIGINS
+from takelark.rate_limits import limiter
 from takelark.services import get_current_time
 
 # The server requests no other host on a client's behalf.
@@ -17,6 +20,7 @@ DOCUMENT_ORIGIN = "|".join(map(re.escape, ASSISTANT_ORIGINS))
 DOCUMENT_URL = re.compile(rf"(?:{DOCUMENT_ORIGIN})/[\w./-]{{1,200}}", re.ASCII)
 MAX_DOCUMENT_BYTES = 32 * 1024
 FETCH_TIMEOUT_SECONDS = 4
+FETCH_LIMIT_PER_ADDRESS = RateLimitItemPerMinute(30)
 CACHE_PERIOD_SECONDS = 10 * 60
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
@@ -79,6 +83,8 @@ def fetch_document(url: str) -> bytes:
 @lru_cache(maxsize=256)
 def fetch_cached_document(url: str, period_index: int) -> bytes:
     """`period_index` is only part of the cache key: an entry expires when it changes."""
+    if not limiter.limiter.hit(FETCH_LIMIT_PER_ADDRESS, "client-document", get_remote_address()):
+        raise DocumentUnavailableError
     return fetch_document(url)
 
 

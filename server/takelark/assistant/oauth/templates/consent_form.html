@@ -20,7 +20,7 @@
         aria-describedby="hint"
       {% endif %}>
     {% if error %}<p id="error" class="error" role="alert">{{ error }}</p>{% endif %}
-    <p id="hint" class="note">In the Takelark app, open Settings, then Connections, and tap Get a code.</p>
+    <p id="hint" class="note">Get one in the Takelark app: Settings, then Connections.</p>
     <button class="button primary">Connect</button>
     <button class="button" name="cancel" formnovalidate>Cancel</button>
   </form>
