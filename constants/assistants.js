@@ -6,7 +6,7 @@ export const ASSISTANT_GUIDES = [
     menuStep:
       'In Claude on the web or desktop, open Settings, then Connectors.',
     addressStep: 'Add a custom connector with this address.',
-    codeStep: 'Choose Connect, and enter a code when asked.',
+    codeStep: 'Choose Connect, then enter a code.',
   },
   {
     key: 'chatgpt',

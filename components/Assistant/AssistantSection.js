@@ -28,8 +28,8 @@ const AssistantSection = () => {
         <>
           <AppText color="textSecondary">
             {connector.links.length > 0
-              ? 'Try asking: “Plan five videos for next week in Takelark.”'
-              : 'Ask Claude or ChatGPT to plan a series, and its ideas, scripts and dates appear here. It uses no credits.'}
+              ? 'Try asking: “Plan five videos for next week.”'
+              : 'Ask Claude or ChatGPT to plan a series. The ideas, scripts and dates appear in Takelark, for no credits.'}
           </AppText>
           {connector.links.map(link => (
             <LinkCard

@@ -37,8 +37,8 @@ const TimedCode = ({code, expiresAtMs, renewButton}) => {
         textStyle={styles.code}
       />
       <AppText variant="detail" color="textMuted" isTabular>
-        Expires in {formatDuration(expiresAtMs - nowMs)}. Enter it only on the
-        Takelark page, never in a chat.
+        Expires in {formatDuration(expiresAtMs - nowMs)} · Never paste it into a
+        chat
       </AppText>
     </>
   );
