@@ -149,15 +149,16 @@ def test_repeated_key_returns_the_first_result(linked_assistant, client):
 
 
 def test_parallel_repeats_create_once(app, linked_assistant, client):
-    def create_ideas(_index):
-        assistant = FakeAssistant(FlaskClient(app, app.response_class))
+    assistants = [FakeAssistant(FlaskClient(app, app.response_class)) for _ in range(4)]
+
+    def create_ideas(assistant):
         assistant.tokens = linked_assistant.tokens
         return assistant.call_tool("create_ideas", **IDEA_ARGUMENTS)
 
-    with ThreadPoolExecutor(4) as executor:
-        results = list(executor.map(create_ideas, range(4)))
+    with ThreadPoolExecutor(len(assistants)) as executor:
+        results = list(executor.map(create_ideas, assistants))
 
-    assert results == [results[0]] * 4
+    assert results == [results[0]] * len(assistants)
     assert len(list_items(client, "/ideas")) == 1
 
 
