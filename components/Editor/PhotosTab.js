@@ -5,7 +5,6 @@ import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import {useImport} from '../Import/useImport';
-import {useEditor} from './EditorContext';
 import Filmstrip from './Filmstrip';
 import FramingControls from './FramingControls';
 import PendingFootageHint from './PendingFootageHint';
@@ -19,7 +18,6 @@ const MOVES = [
 
 /** Orders and frames the photos of a recap. */
 const PhotosTab = ({shoot, composition}) => {
-  const {playback} = useEditor();
   const {updateShoot} = useShootChanges();
   const {startImport, isImporting, importSheet} = useImport({
     shootId: shoot.id,
@@ -35,7 +33,6 @@ const PhotosTab = ({shoot, composition}) => {
     updateShoot(shoot.id, {
       assetOrder: shoot.assets.map(({id}) => replacements[id] ?? id),
     });
-    playback.seek(otherClip.startFrame);
   };
 
   return (

@@ -51,37 +51,37 @@ const listMeanColors = (videoPath, filter) =>
 
 const HIGHLIGHT_COLOR = '#FF66FF';
 const CAPTION_AREA = {filter: 'crop=1080:480:0:960', width: 180, height: 80};
+const MIN_PILL_MOVE_PX = 4;
 
-/** Returns [left, right, top] of the pixels that have HIGHLIGHT_COLOR, or null. */
-const findHighlightEdges = frame => {
-  const indexes = [];
+const getMidpoint = values => (Math.min(...values) + Math.max(...values)) / 2;
+
+/** Returns the centre of the box around the pixels that have HIGHLIGHT_COLOR, or null. */
+const findHighlightCenter = frame => {
+  const columns = [];
+  const rows = [];
   for (let index = 0; index < frame.length / 3; index++) {
     if (frame[3 * index + 2] - frame[3 * index + 1] > 100) {
-      indexes.push(index);
+      columns.push(index % CAPTION_AREA.width);
+      rows.push(Math.floor(index / CAPTION_AREA.width));
     }
   }
-  const columns = indexes.map(index => index % CAPTION_AREA.width);
-  return indexes.length > 0
-    ? [
-        Math.min(...columns),
-        Math.max(...columns),
-        Math.floor(indexes[0] / CAPTION_AREA.width),
-      ]
+  return rows.length > 0
+    ? {x: getMidpoint(columns), y: getMidpoint(rows)}
     : null;
 };
 
 /** Counts the captioned words by the moves of the pill, in a video of a HIGHLIGHT_COLOR brand. */
 const countCaptionedWords = videoPath =>
   readFrames(videoPath, CAPTION_AREA)
-    .map(findHighlightEdges)
+    .map(findHighlightCenter)
     .filter(Boolean)
-    .filter(
-      (edges, frameIndex, allEdges) =>
-        frameIndex === 0 ||
-        edges.some(
-          (edge, index) => Math.abs(edge - allEdges[frameIndex - 1][index]) > 1,
-        ),
-    ).length;
+    .filter(({x, y}, index, centers) => {
+      const previous = centers[index - 1];
+      return (
+        !previous ||
+        Math.hypot(x - previous.x, y - previous.y) >= MIN_PILL_MOVE_PX
+      );
+    }).length;
 
 module.exports = {
   HIGHLIGHT_COLOR,
