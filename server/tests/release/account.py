@@ -62,7 +62,7 @@ class Account:
         return self.call_api("POST", f"/shoots/{self.shoot_id}/renders", body)["id"]
 
     def find_result(self, path):
-        """Return the asset or render at `path` if its work has ended."""
+        """Return the asset or job at `path` if its work has ended."""
         record = self.call_api("GET", path)
         return record if record["state"] in ("ready", "done", "failed") else None
 

@@ -2,15 +2,18 @@
 
 import os
 from contextlib import closing, contextmanager
+from threading import Thread
 
 import boto3
 import psycopg2
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
+from werkzeug.serving import make_server
 
 from dev.database import create_database
 from dev.settings import DevSettings
 from takelark.database import parse_database_url
+from tests.fixtures.writing import FakeModel
 from tests.release.processes import Process, find_free_port, wait_until
 
 BUCKET = "takelark"
@@ -33,6 +36,17 @@ def open_empty_database():
 def get_database_address(connection):
     host, port = connection.info.host, connection.info.port
     return f"{host}/.s.PGSQL.{port}" if host.startswith("/") else (host, port)
+
+
+@contextmanager
+def run_model_server():
+    """Yield a chat-completions server. Its `app` is a FakeModel."""
+    server = make_server("127.0.0.1", 0, FakeModel(), threaded=True)
+    Thread(target=server.serve_forever, daemon=True).start()
+    try:
+        yield server
+    finally:
+        server.shutdown()
 
 
 def create_redis_process(directory, port):

@@ -53,6 +53,7 @@ class Deployment:
         self.storage_proxy = enter(TcpProxy(("127.0.0.1", storage_port)))
         self.smtp = enter(run_smtp_server())
         self.smtp_proxy = enter(TcpProxy(("127.0.0.1", self.smtp.port)))
+        self.model_server = enter(dependencies.run_model_server())
         self.environment = base_environment | self._build_settings(api_port, redis_port)
 
         commands = read_procfile()
@@ -140,4 +141,6 @@ class Deployment:
             "SMTP_PORT": str(self.smtp_proxy.port),
             "SMTP_USE_TLS": "false",
             "MAIL_SENDER": "hello@example.com",
+            "LLM_BASE_URL": f"http://127.0.0.1:{self.model_server.port}/v1",
+            "LLM_MODEL": "test-model",
         }

@@ -2,6 +2,7 @@
 
 import json
 import re
+import uuid
 from types import SimpleNamespace
 from urllib.parse import urlsplit
 
@@ -110,3 +111,34 @@ def test_operator_grants_credits_from_the_command_line(account, deployment):
     deployment.run_command(command)
 
     assert account.list_credit_changes() == [("operator_grant", 7)]
+
+
+def test_ideas_come_from_the_configured_model(account, deployment):
+    titles = ["Starter", "Folding", "Scoring", "Baking", "Tasting"]
+    ideas = [{"category": "Tip", "title": title, "summary": "Show it."} for title in titles]
+    deployment.model_server.app.add_reply({"ideas": ideas})
+    account.call_api("PUT", "/brand", DEMO_CONTENT["brand"])
+
+    job = account.call_api("POST", "/idea-batches", {"id": str(uuid.uuid4())})
+    account.wait_for_result(f"/writing-jobs/{job['id']}")
+
+    assert [idea["title"] for idea in account.call_api("GET", "/ideas")["items"]] == titles
+
+
+def test_consent_page_has_its_template_and_static_files(deployment):
+    redirect_uri = "http://127.0.0.1/callback"
+    registration_url = f"{deployment.url}/oauth/register"
+    registration = requests.post(registration_url, json={"redirect_uris": [redirect_uri]})
+    query = {
+        "response_type": "code",
+        "client_id": registration.json()["client_id"],
+        "redirect_uri": redirect_uri,
+        "code_challenge": "c" * 43,
+        "code_challenge_method": "S256",
+        "resource": f"{deployment.url}/mcp",
+    }
+
+    page = requests.get(f"{deployment.url}/oauth/authorize", query, allow_redirects=False)
+
+    paths = re.findall(r'"(/oauth/static/[^"]+)"', page.text)
+    assert {requests.get(deployment.url + path).status_code for path in paths} == {200}
