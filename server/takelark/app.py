@@ -1,5 +1,7 @@
 """The application factory."""
 
+import logging
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from typing import Any
 
@@ -95,8 +97,13 @@ def _configure_sockets(app: APIFlask, settings: Settings) -> None:
         "transports": ["websocket"],
         # The token authenticates a socket. No cookie does, so its origin does not matter.
         "cors_allowed_origins": "*",
+        # Their default loggers add a second handler.
+        "logger": logging.getLogger("socketio"),
+        "engineio_logger": logging.getLogger("engineio"),
     }
     SocketIO(app, **options).on_event("connect", _join_account_room)
+    # One thread keeps the events in order.
+    app.extensions["event_executor"] = ThreadPoolExecutor(max_workers=1)
 
 
 def _join_account_room(auth: object = None) -> bool:

@@ -19,4 +19,6 @@ def publish_notice(user_id: uuid.UUID, message: str, link_path: str) -> None:
 
 
 def _emit_event(user_id: uuid.UUID, name: str, payload: dict[str, object]) -> None:
-    current_app.extensions["socketio"].emit(name, payload, to=str(user_id))
+    """Emit from the background thread, so that an unresponsive Redis delays no request or job."""
+    emit = current_app.extensions["socketio"].emit
+    current_app.extensions["event_executor"].submit(emit, name, payload, to=str(user_id))

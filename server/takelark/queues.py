@@ -59,7 +59,7 @@ def create_celery(
             "visibility_timeout": 2 * TASK_TIME_LIMIT_SECONDS,
             # A request that enqueues a task must not wait for Redis to return.
             "max_retries": 0,
-            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },
         beat_schedule={
             name: {"task": name, "schedule": interval} for name, interval in schedule.items()

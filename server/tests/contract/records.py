@@ -84,7 +84,7 @@ class Records:
 
     @cached_property
     def receipt(self):
-        order = {"accountId": self._user_id, "productId": self.pack_name}
+        order = {"customerId": "customer", "accountId": self._user_id, "productId": self.pack_name}
         return self._client.post("/dev/store/orders", json=order).json["receipt"]
 
     @cached_property

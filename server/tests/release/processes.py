@@ -5,7 +5,7 @@ import signal
 import socket
 import subprocess
 import time
-from contextlib import suppress
+from contextlib import contextmanager, suppress
 from itertools import count
 from threading import Thread
 
@@ -32,6 +32,15 @@ def wait_until(get_result, ignored_errors=()):
                 return result
         time.sleep(POLL_INTERVAL_SECONDS)
     raise TimeoutError(f"no result within timeout_seconds={TIMEOUT_SECONDS}")
+
+
+@contextmanager
+def suspend_process(process_id):
+    os.kill(process_id, signal.SIGSTOP)
+    try:
+        yield
+    finally:
+        os.kill(process_id, signal.SIGCONT)
 
 
 class Process:

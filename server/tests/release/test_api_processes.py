@@ -1,8 +1,6 @@
-import os
 import re
-import signal
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack
 
 import pytest
 import requests
@@ -10,7 +8,7 @@ import requests
 from tests.fixtures.sockets import open_socket
 from tests.release.account import build_export_request
 from tests.release.deployment import read_procfile
-from tests.release.processes import wait_until
+from tests.release.processes import suspend_process, wait_until
 
 pytestmark = pytest.mark.release
 
@@ -18,15 +16,6 @@ pytestmark = pytest.mark.release
 def list_api_process_ids(deployment):
     log = "".join(deployment.processes["web"].lines)
     return [int(text) for text in re.findall(r"Booting worker with pid: (\d+)", log)][-2:]
-
-
-@contextmanager
-def suspend_process(process_id):
-    os.kill(process_id, signal.SIGSTOP)
-    try:
-        yield
-    finally:
-        os.kill(process_id, signal.SIGCONT)
 
 
 def test_event_of_one_api_process_reaches_a_socket_on_the_other(account, deployment):

@@ -6,6 +6,7 @@ import requests
 from takelark.assets.uploads import PART_SIZE_BYTES
 from tests.release.account import Account, build_export_request
 from tests.release.dependencies import BUCKET
+from tests.release.processes import suspend_process
 
 pytestmark = pytest.mark.release
 
@@ -26,6 +27,14 @@ def test_jobs_that_redis_lost_in_a_restart_finish(account, clip_id, clip_content
 
 def test_export_requested_while_redis_is_down_finishes(account, clip_id, deployment):
     with deployment.stop_redis():
+        render_id = account.start_export(clip_id)
+    deployment.skip_retry_delay()
+
+    assert account.wait_for_result(f"/renders/{render_id}")["state"] == "done"
+
+
+def test_export_requested_while_redis_is_unresponsive_finishes(account, clip_id, deployment):
+    with suspend_process(deployment.redis.popen.pid):
         render_id = account.start_export(clip_id)
     deployment.skip_retry_delay()
 
