@@ -32,8 +32,8 @@ PROXY_EDGE_PX = 960
 # A short GOP lets the phone seek to any cut at once.
 PROXY_GOP_FRAME_COUNT = 10
 PROXY_CRF = 26
-# The proxy is encoded beside the transcript, and takes only the CPU time that the latter leaves.
-PROXY_NICENESS = 15
+# Leaves a core to the transcript beside it. At a lower priority, exports would starve the proxy.
+PROXY_NICENESS = 5
 PROXY_TIMEOUT_SECONDS = 90 * 60
 THUMBNAIL_EDGE_PX = 640
 # The first second of a take often shows a hand leaving the record button.
