@@ -1,6 +1,3 @@
-// Just above captions at their default height, which keeps a card off the speaker's eyes.
-const CHEST_POSITION = 0.68;
-
 /**
  * How each text layout is drawn. `verticalPosition` runs from 0, the top of the free area, to 1,
  * its bottom. Slots name a font and palette colours of the brand kit.
@@ -8,13 +5,13 @@ const CHEST_POSITION = 0.68;
 export const CARD_DESIGNS = {
   hook: {
     durationSeconds: 3,
-    verticalPosition: CHEST_POSITION,
+    verticalPosition: 0,
     gap: 0,
     slots: [
       {
         font: 'heading',
         maxSizePx: 84,
-        maxLineCount: 2.6,
+        maxLineCount: 2.2,
         color: 'dark',
         plateColor: 'light',
         plateShape: 'label',
@@ -23,7 +20,7 @@ export const CARD_DESIGNS = {
   },
   title: {
     durationSeconds: 4,
-    verticalPosition: CHEST_POSITION,
+    verticalPosition: 0,
     gap: 10,
     slots: [
       {
@@ -46,13 +43,14 @@ export const CARD_DESIGNS = {
   },
   lowerThird: {
     durationSeconds: 5,
-    verticalPosition: CHEST_POSITION,
+    // Just above captions at their default height.
+    verticalPosition: 0.75,
     gap: 2,
     isLeftAligned: true,
     backdrop: 'nameplate',
     slots: [
-      {font: 'heading', maxSizePx: 58, maxLineCount: 1.8, color: 'dark'},
-      {font: 'body', maxSizePx: 38, maxLineCount: 1.8, color: 'dark'},
+      {font: 'heading', maxSizePx: 54, maxLineCount: 1.8, color: 'dark'},
+      {font: 'body', maxSizePx: 36, maxLineCount: 1.8, color: 'dark'},
     ],
   },
   endCard: {

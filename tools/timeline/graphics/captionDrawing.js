@@ -13,8 +13,8 @@ const PX_PER_PT = 3;
 const MAX_LINE_WIDTH_EM = 13;
 // Room around the text for its plate, pill, outline or pop.
 const PADDING_EM = {x: 0.38, y: 0.14};
-// Covers the plate's padding, and the thickest outline with its shadow.
-const VERTICAL_CLEARANCE_EM = 0.24;
+// Covers the plate's padding, and the thickest outline with its shadow or pop.
+const VERTICAL_CLEARANCE_EM = 0.29;
 const PLATE_RADIUS_EM = 0.34;
 
 /** Resolves the Edit's caption settings to what pages are measured and drawn with. */

@@ -6,7 +6,7 @@ const DIMMED_LIGHT = '#B4B9C2';
 // Text in a video is large, for which WCAG asks for a contrast of 3.
 const MIN_TEXT_CONTRAST = 3.5;
 // Higher, because footage shows through a translucent dark plate.
-const MIN_HIGHLIGHT_CONTRAST = 5.5;
+const MIN_HIGHLIGHT_CONTRAST = 6;
 // A pill only has to be seen, not read.
 const MIN_PILL_CONTRAST = {onDark: 2.5, onLight: 1.5};
 // Chroma is the spread of the channels. Below `hue` a colour is a grey, and below

@@ -14,7 +14,7 @@ const MARGIN = 20;
 const SCRIM_OPACITY = 0.72;
 const NO_PADDING = {left: 0, right: 0, y: 0};
 const NAMEPLATE = {
-  padding: {left: 62, right: 36, y: 24},
+  padding: {left: 56, right: 32, y: 22},
   cornerRadius: 28,
   barWidth: 14,
 };
