@@ -3,7 +3,11 @@ const {randomUUID} = require('node:crypto');
 const {setCredits} = require('./support/credits');
 const {expect, test} = require('./support/fixtures');
 const {getDemoPath, uploadAsset} = require('./support/footage');
-const {recordPaintedColors, runFfmpeg} = require('./support/previewFrames');
+const {
+  recordPaintedColors,
+  runFfmpeg,
+  waitForPlayers,
+} = require('./support/previewFrames');
 const {countReactCommits, getCommitCount} = require('./support/reactCommits');
 const {captureScreen} = require('./support/screens');
 const {getButton} = require('./support/shoots');
