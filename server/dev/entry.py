@@ -4,9 +4,12 @@ import logging
 
 from dev.factory import create_dev_app
 from dev.settings import DevSettings
+from takelark.speech.recognition import check_speech_model
+from takelark.speech.settings import SpeechSettings
 
 # A line for each request would push the printed sign-in code off the terminal.
 logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
+check_speech_model(SpeechSettings())
 app = create_dev_app(DevSettings())
 celery = app.extensions["celery"]

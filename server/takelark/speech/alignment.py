@@ -10,6 +10,7 @@ import numpy as np
 from pocketsphinx import Decoder
 
 from takelark.speech.audio import Samples, normalize_peak, slice_samples
+from takelark.speech.numbers import is_number
 from takelark.speech.pronunciation import list_pronunciations
 from takelark.speech.tokens import get_key
 from takelark.speech.voice_activity import Utterance, get_extent
@@ -33,6 +34,8 @@ class Candidate:
     penalty: float = 0
     # Whether the spelling is the owner's, from the script or the vocabulary.
     is_written: bool = False
+    # Whether any figure among the tokens rests on the script alone.
+    has_unconfirmed_figures: bool = False
 
 
 # The candidates for one part of an utterance. The first is what Moonshine recognised.
@@ -47,6 +50,7 @@ class TimedToken:
     is_written: bool = False
     # Log-likelihood per frame, relative to the best state: 0 is a perfect fit.
     score: float = FAILED_ALIGNMENT_SCORE
+    is_unconfirmed_figure: bool = False
 
 
 class Aligner:
@@ -61,8 +65,8 @@ class Aligner:
             wbeam=1e-100,
             loglevel="FATAL",
         )
-        # Dictionary entry name: the token's text, and whether it is written.
-        self._entries: dict[str, tuple[str, bool]] = {}
+        # Dictionary entry name: the token's text and its candidate.
+        self._entries: dict[str, tuple[str, Candidate]] = {}
 
     def align_slots(
         self, samples: Samples, utterance: Utterance, slots: Sequence[Slot]
@@ -92,18 +96,18 @@ class Aligner:
                 inner_states = [next(unused_states) for _ in candidate.tokens[1:]]
                 state_pairs = pairwise([slot_index, *inner_states, slot_index + 1])
                 for token, (source, target) in zip(candidate.tokens, state_pairs, strict=True):
-                    entry = self._add_entry(token, candidate.is_written)
+                    entry = self._add_entry(token, candidate)
                     transitions.append((source, target, probability, entry))
                     probability = 1
         for filler in OPTIONAL_FILLERS:
-            entry = self._add_entry(filler, is_written=False)
+            entry = self._add_entry(filler, Candidate([filler]))
             states = range(len(slots) + 1)
             transitions += [(state, state, 10**-FILLER_PENALTY, entry) for state in states]
         return transitions
 
-    def _add_entry(self, token: str, is_written: bool) -> str:
+    def _add_entry(self, token: str, candidate: Candidate) -> str:
         name = f"token{len(self._entries)}"
-        self._entries[name] = (token, is_written)
+        self._entries[name] = (token, candidate)
         for number, phones in enumerate(list_pronunciations(self.decoder, token), start=1):
             self.decoder.add_word(name if number == 1 else f"{name}({number})", phones, False)
         return name
@@ -113,13 +117,16 @@ class Aligner:
         # seg() returns None when no path reaches the final state.
         for segment in self.decoder.seg() or []:
             if entry := self._entries.get(segment.word.partition("(")[0]):
-                text, is_written = entry
+                text, candidate = entry
                 frame_count = segment.end_frame + 1 - segment.start_frame
                 start_ms = offset_ms + segment.start_frame * FRAME_MS
                 end_ms = start_ms + frame_count * FRAME_MS
                 # PocketSphinx stores log-likelihoods divided by 1024.
                 score = 1024 * math.log(max(segment.ascore, sys.float_info.min)) / frame_count
-                tokens.append(TimedToken(text, start_ms, end_ms, is_written, score))
+                is_unconfirmed = candidate.has_unconfirmed_figures and is_number(text)
+                tokens.append(
+                    TimedToken(text, start_ms, end_ms, candidate.is_written, score, is_unconfirmed)
+                )
         return tokens
 
 

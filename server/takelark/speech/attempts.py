@@ -2,9 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from itertools import pairwise
+
+from rapidfuzz.distance import Indel
 
 from takelark.speech.passages import Passage, cut_words, is_restart_remark, list_word_keys
-from takelark.speech.script import ScriptSentence
+from takelark.speech.script import Script, ScriptSentence
+from takelark.speech.tokens import join_keys
 
 # A reading that omits more of the sentence's opening continues the attempt before it.
 MAX_OMITTED_OPENING_TOKEN_COUNT = 2
@@ -14,12 +18,14 @@ MAX_OMITTED_ENDING_RATIO = 0.1
 MIN_FINAL_READING_RATIO = 0.5
 # Up to this many stray words between a removed attempt and its restart are removed with it.
 MAX_FRAGMENT_WORD_COUNT = 2
+# An ad-lib whose letters resemble the opening of the next sentence this much is a false start.
+MIN_OPENING_SIMILARITY = 0.75
 
 # Readings that are spliced into one pass through a sentence.
 Attempt = list[Passage]
 
 
-def cut_attempts(takes: Sequence[Sequence[Passage]]) -> None:
+def cut_attempts(takes: Sequence[Sequence[Passage]], script: Script) -> None:
     readings_by_sentence: dict[ScriptSentence, list[Passage]] = defaultdict(list)
     for passages in takes:
         for passage in passages:
@@ -29,6 +35,7 @@ def cut_attempts(takes: Sequence[Sequence[Passage]]) -> None:
         _keep_last_complete_attempt(_splice_attempts(readings), sentence)
     for passages in takes:
         _cut_trailing_false_start(passages)
+        _cut_misrecognized_false_starts(passages, script)
         _cut_restart_remarks(passages)
 
 
@@ -103,6 +110,19 @@ def _cut_trailing_false_start(passages: Sequence[Passage]) -> None:
         cut_words(passages[-1].words, "false_start")
 
 
+def _cut_misrecognized_false_starts(passages: Sequence[Passage], script: Script) -> None:
+    for passage, following in pairwise(passages):
+        sentence = following.sentence
+        if passage.sentence or not sentence or not following.has_sentence_opening:
+            continue
+        letters = "".join(list_word_keys(passage.words))
+        opening = join_keys(script.tokens[sentence.start_index : sentence.end_index])[
+            : len(letters)
+        ]
+        if letters and Indel.normalized_similarity(letters, opening) >= MIN_OPENING_SIMILARITY:
+            cut_words(passage.words, "false_start")
+
+
 def _cut_restart_remarks(passages: Sequence[Passage]) -> None:
     """Cuts an apology or a word fragment that is said before going back in the script."""
     for index, passage in enumerate(passages[1:], start=1):
@@ -111,11 +131,13 @@ def _cut_restart_remarks(passages: Sequence[Passage]) -> None:
         if passage.sentence or not previous.sentence or not reason:
             continue
         following = passages[index + 1].sentence if index + 1 < len(passages) else None
+        is_fragment = len(list_word_keys(passage.words)) <= MAX_FRAGMENT_WORD_COUNT
         if following:
             is_restart = following.start_index <= previous.sentence.start_index
+            # Otherwise the stray words are the opening, misrecognised.
+            is_fragment &= passages[index + 1].has_sentence_opening
         else:
             is_restart = reason == "false_start"
-        is_fragment = len(list_word_keys(passage.words)) <= MAX_FRAGMENT_WORD_COUNT
         if is_restart and (is_fragment or is_restart_remark(passage.words)):
             cut_words(passage.words, "false_start")
 

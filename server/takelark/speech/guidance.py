@@ -7,24 +7,30 @@ gap between anchors becomes a slot, in which the recognised tokens compete with 
 from collections.abc import Sequence
 from itertools import islice
 
-from rapidfuzz.distance import LCSseq
+from rapidfuzz.distance import Indel, LCSseq
 
 from takelark.speech.alignment import Candidate, Slot
 from takelark.speech.matching import Match, match_script
 from takelark.speech.numbers import compare_numbers, is_inside_number
 from takelark.speech.respelling import index_spellings, respell_tokens
 from takelark.speech.script import Script
+from takelark.speech.script_phrases import list_connecting_phrases, list_false_starts
 from takelark.speech.tokens import is_filler, join_keys, strip_punctuation
 
 # Recognised text that resembles the script is more likely an error than a deviation.
 DEVIATION_PENALTY = 6
 PENALTY_PER_SHARED_LETTER = 8
+# The aligner readily fits a short script word into a breath or the decay of the word before.
+PENALTY_PER_EXTRA_TOKEN = 0
 # A longer gap is an ad-lib.
 MAX_GAP_TOKEN_COUNT = 10
 # How many more tokens than were recognised the script may supply in one gap.
 MAX_EXTRA_TOKEN_COUNT = 2
-# The longest sentence ending or opening that is offered beside a pause or a jump.
-MAX_EDGE_TOKEN_COUNT = 5
+# An utterance without an anchor is an ad-lib, unless it resembles a phrase this much.
+MIN_UNANCHORED_SIMILARITY = 0.4
+
+# The anchors of one utterance, by token index.
+Anchors = dict[int, Match]
 
 
 def build_slots(tokens_by_utterance: Sequence[Sequence[str]], script: Script) -> list[list[Slot]]:
@@ -39,31 +45,60 @@ def build_slots(tokens_by_utterance: Sequence[Sequence[str]], script: Script) ->
     ]
     all_tokens = [token for tokens in utterances for token in tokens]
     matches = iter(match_script(all_tokens, has_pause_before, script))
+    anchors_by_utterance = [
+        _find_anchors(tokens, list(islice(matches, len(tokens))), script) for tokens in utterances
+    ]
+    padded = [{}, *anchors_by_utterance, {}]
     return [
-        _build_utterance_slots(tokens, list(islice(matches, len(tokens))), script)
-        for tokens in utterances
+        _build_anchored_slots(tokens, anchors, script)
+        if anchors
+        else _build_unanchored_slots(tokens, padded[index], padded[index + 2], script)
+        for index, (tokens, anchors) in enumerate(
+            zip(utterances, anchors_by_utterance, strict=True)
+        )
     ]
 
 
-def _build_utterance_slots(
-    tokens: Sequence[str], matches: Sequence[Match | None], script: Script
-) -> list[Slot]:
+def _build_anchored_slots(tokens: Sequence[str], anchors: Anchors, script: Script) -> list[Slot]:
+    def build_gap_slots(gap: Sequence[str], left: int | None, right: int | None) -> list[Slot]:
+        max_token_count = len(gap) + MAX_EXTRA_TOKEN_COUNT
+        return _offer_phrases(gap, list_connecting_phrases(left, right, max_token_count, script))
+
     slots = []
     gap_start_index = 0
     left_anchor = None
-    for index, match in _find_anchors(tokens, matches, script).items():
-        anchor = match.script_index
-        slots += _build_gap_slots(tokens[gap_start_index:index], left_anchor, anchor, script)
-        token = script.tokens[anchor] if match.is_exact else tokens[index]
+    for index, match in anchors.items():
+        slots += build_gap_slots(tokens[gap_start_index:index], left_anchor, match.script_index)
+        token = script.tokens[match.script_index] if match.is_exact else tokens[index]
         slots.append([Candidate([token], is_written=match.is_exact)])
-        gap_start_index, left_anchor = index + 1, anchor
-    return slots + _build_gap_slots(tokens[gap_start_index:], left_anchor, None, script)
+        gap_start_index, left_anchor = index + 1, match.script_index
+    return slots + build_gap_slots(tokens[gap_start_index:], left_anchor, None)
+
+
+def _build_unanchored_slots(
+    tokens: Sequence[str], previous: Anchors, following: Anchors, script: Script
+) -> list[Slot]:
+    """Uses the anchors of the neighbouring utterances."""
+    left = previous[max(previous)].script_index if previous else None
+    right = following[min(following)].script_index if following else None
+    max_token_count = len(tokens) + MAX_EXTRA_TOKEN_COUNT
+    phrases = [
+        *list_connecting_phrases(left, right, max_token_count, script),
+        *list_false_starts(left, max_token_count, script),
+        *list_false_starts(right, max_token_count, script),
+    ]
+
+    def is_similar(phrase: list[str]) -> bool:
+        similarity = Indel.normalized_similarity(join_keys(tokens), join_keys(phrase))
+        return similarity >= MIN_UNANCHORED_SIMILARITY
+
+    return _offer_phrases(tokens, list(filter(is_similar, phrases)))
 
 
 def _find_anchors(
     tokens: Sequence[str], matches: Sequence[Match | None], script: Script
-) -> dict[int, Match]:
-    """Returns anchors by token index. The "twenty" of "twenty five" is no anchor for "20"."""
+) -> Anchors:
+    """The "twenty" of "twenty five" is no anchor for "20"."""
 
     def is_changed_number(index: int, match: Match) -> bool:
         return compare_numbers([tokens[index]], [script.tokens[match.script_index]]) == "different"
@@ -81,14 +116,10 @@ def _find_anchors(
     }
 
 
-def _build_gap_slots(
-    recognized: Sequence[str], left_anchor: int | None, right_anchor: int | None, script: Script
-) -> list[Slot]:
+def _offer_phrases(recognized: Sequence[str], phrases: Sequence[list[str]]) -> list[Slot]:
     recognized_slots = [[Candidate([token])] for token in recognized]
     if len(recognized) > MAX_GAP_TOKEN_COUNT:
         return recognized_slots
-    max_token_count = len(recognized) + MAX_EXTRA_TOKEN_COUNT
-    phrases = _list_script_phrases(left_anchor, right_anchor, max_token_count, script)
     offers = [
         (phrase, _get_script_advantage(recognized, phrase))
         for phrase in phrases
@@ -98,38 +129,17 @@ def _build_gap_slots(
     has_script_tokens = any(phrase for phrase, _ in offers)
     if not offers or (not has_script_tokens and all(map(is_filler, recognized))):
         return recognized_slots
-    best_advantage = max(advantage for _, advantage in offers)
+    best_advantage = max(0, *(advantage for _, advantage in offers))
     script_candidates = [
-        Candidate(phrase, best_advantage - advantage, is_written=True)
+        Candidate(
+            phrase,
+            best_advantage - advantage,
+            is_written=True,
+            has_unconfirmed_figures=compare_numbers(recognized, phrase) != "equal",
+        )
         for phrase, advantage in offers
     ]
     return [[Candidate(recognized, best_advantage), *script_candidates]]
-
-
-def _list_script_phrases(
-    left_anchor: int | None, right_anchor: int | None, max_token_count: int, script: Script
-) -> list[list[str]]:
-    """Returns what the script could have between two anchors. None is an utterance's edge."""
-    if left_anchor is None and right_anchor is None:
-        return []
-    if left_anchor is not None and right_anchor is not None and left_anchor < right_anchor:
-        phrase = script.tokens[left_anchor + 1 : right_anchor]
-        if len(phrase) <= max_token_count:
-            return [phrase]
-    ending: list[str] = []
-    opening: list[str] = []
-    if left_anchor is not None:
-        end_index = script.sentence_by_token_index[left_anchor].end_index
-        ending = script.tokens[left_anchor + 1 : end_index][:MAX_EDGE_TOKEN_COUNT]
-    if right_anchor is not None:
-        start_index = script.sentence_by_token_index[right_anchor].start_index
-        opening = script.tokens[start_index:right_anchor][-MAX_EDGE_TOKEN_COUNT:]
-    phrases = [
-        ending[:end_index] + opening[start_index:]
-        for end_index in range(len(ending) + 1)
-        for start_index in range(len(opening) + 1)
-    ]
-    return [phrase for phrase in phrases if len(phrase) <= max_token_count]
 
 
 def _get_script_advantage(recognized: Sequence[str], phrase: Sequence[str]) -> float:
@@ -137,4 +147,9 @@ def _get_script_advantage(recognized: Sequence[str], phrase: Sequence[str]) -> f
     if compare_numbers(recognized, phrase) == "ambiguous":
         return 0
     shared_letter_count = LCSseq.similarity(join_keys(recognized), join_keys(phrase))
-    return DEVIATION_PENALTY + PENALTY_PER_SHARED_LETTER * shared_letter_count
+    extra_token_count = max(0, len(phrase) - len(recognized))
+    return (
+        DEVIATION_PENALTY
+        + PENALTY_PER_SHARED_LETTER * shared_letter_count
+        - PENALTY_PER_EXTRA_TOKEN * extra_token_count
+    )

@@ -26,9 +26,9 @@ SECOND_PASS_SPEED = 0.9
 LEVEL_FRAME_MS = 20
 MAX_DYNAMIC_RANGE_DB = 35
 # Rounded from a logistic regression.
-CONSISTENCY_WEIGHT = 3.0
-DYNAMIC_RANGE_WEIGHT = -0.1
-MIN_EVIDENCE = -5.2
+CONSISTENCY_WEIGHT = 2.5
+DYNAMIC_RANGE_WEIGHT = -0.04
+MIN_EVIDENCE = -3.1
 # In an English file, an utterance with too little evidence is kept if it is this consistent.
 MIN_CONSISTENCY = 0.3
 

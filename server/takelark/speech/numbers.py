@@ -5,6 +5,8 @@ from collections.abc import Sequence
 from itertools import product
 from typing import Literal
 
+from rapidfuzz.distance import LCSseq
+
 from takelark.speech.spoken_forms import combine_variants, list_spoken_forms
 
 NUMBER_WORD_PATTERN = re.compile(
@@ -14,7 +16,7 @@ NUMBER_WORD_PATTERN = re.compile(
 # The recogniser also writes these for "won", "to", "for" and "ate".
 HOMOPHONES = frozenset({"one", "two", "four", "eight"})
 
-NumberRelation = Literal["compatible", "ambiguous", "different"]
+NumberRelation = Literal["absent", "equal", "ambiguous", "different"]
 
 
 def is_number(token: str) -> bool:
@@ -30,17 +32,29 @@ def is_inside_number(tokens: Sequence[str], index: int) -> bool:
 
 
 def compare_numbers(recognized: Sequence[str], written: Sequence[str]) -> NumberRelation:
-    """Two phrases are compatible if they can say the same number, or if either has none."""
-    pairs = list(product(_list_number_word_sets(recognized), _list_number_word_sets(written)))
-    if not pairs or any(left == right for left, right in pairs):
-        return "compatible"
+    """The result is "absent" unless both phrases have a number.
+
+    It is "ambiguous" if the recogniser may have missed a number word or added a homophone.
+    """
+    pairs = list(product(_list_number_words(recognized), _list_number_words(written)))
+    if not pairs:
+        return "absent"
+    if any(left == right for left, right in pairs):
+        return "equal"
     homophones = frozenset() if all(map(is_number, written)) else HOMOPHONES
-    is_part = any(left < right for left, right in pairs)
-    has_extra_homophone = any(right < left <= right | homophones for left, right in pairs)
+    is_part = any(_is_subsequence(left, right) for left, right in pairs)
+    has_extra_homophone = any(
+        _is_subsequence(right, left) and set(left) <= homophones.union(right)
+        for left, right in pairs
+    )
     return "ambiguous" if is_part or has_extra_homophone else "different"
 
 
-def _list_number_word_sets(tokens: Sequence[str]) -> list[set[str]]:
-    """Returns the number words in each way to say `tokens`: {"four", "fifty"} for "$4.50"."""
+def _list_number_words(tokens: Sequence[str]) -> list[list[str]]:
+    """Returns the number words in each way to say `tokens`: ["four", "fifty"] for "$4.50"."""
     forms = combine_variants(list_spoken_forms(token) for token in tokens if is_number(token))
-    return [set(NUMBER_WORD_PATTERN.findall(form)) for form in forms]
+    return [NUMBER_WORD_PATTERN.findall(form) for form in forms]
+
+
+def _is_subsequence(part: Sequence[str], whole: Sequence[str]) -> bool:
+    return LCSseq.similarity(part, whole) == len(part)

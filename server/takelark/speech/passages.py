@@ -48,6 +48,10 @@ class Passage:
     sentence: ScriptSentence | None = None
 
     @property
+    def has_sentence_opening(self) -> bool:
+        return self.sentence is not None and self.sentence.start_index in self.script_indexes
+
+    @property
     def script_indexes(self) -> list[int]:
         """The tokens of the sentence that the words match, in ascending order."""
         if not self.sentence:

@@ -32,6 +32,8 @@ def punctuate_tokens(tokens: Sequence[TimedToken]) -> list[TimedToken]:
 
 
 def _punctuate_ending(token: TimedToken, following: TimedToken | None) -> str:
+    if not following and token.text.endswith(","):
+        return f"{strip_punctuation(token.text)}."
     if following and following.start_ms - token.end_ms < SENTENCE_PAUSE_MS:
         return token.text
     if following and (get_key(token.text) in CONTINUING_WORDS or is_filler(token.text)):

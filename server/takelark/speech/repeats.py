@@ -3,11 +3,12 @@
 from bisect import bisect_left
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from difflib import SequenceMatcher
-from itertools import accumulate
+from itertools import accumulate, product, takewhile
 
 from rapidfuzz.distance import Indel
 
+from takelark.speech.contrasts import is_parallel
+from takelark.speech.numbers import is_number
 from takelark.speech.passages import (
     PAUSE_MS,
     TakeWord,
@@ -15,6 +16,7 @@ from takelark.speech.passages import (
     is_restart_remark,
     list_word_keys,
 )
+from takelark.speech.punctuation import SENTENCE_PAUSE_MS
 from takelark.speech.tokens import is_sentence_end, strip_punctuation
 from takelark.speech.words import CutReason
 
@@ -23,10 +25,8 @@ MAX_PHRASE_WORD_COUNT = 60
 # By word count, the pause after a short phrase that tells a restart from "very, very".
 MIN_RESTART_PAUSES_MS = {1: 500, 2: PAUSE_MS}
 MIN_TRAILING_WORD_COUNT = 3
-# Phrases up to this long that clearly differ in a word are parallel on purpose.
-MAX_PARALLEL_WORD_COUNT = 14
-MAX_CONTRAST_SIMILARITY = 0.7
-MIN_CONTRAST_LETTER_COUNT = 3
+# An exact repetition of this many words is a restart wherever it occurs.
+STUMBLE_WORD_COUNTS = range(3, 9)
 
 
 @dataclass(frozen=True)
@@ -47,8 +47,10 @@ def cut_repeats(words: Sequence[TakeWord]) -> None:
         if not repeats:
             return
         for repeat in repeats:
-            removed = words[indexes[repeat.removed.start] : indexes[repeat.removed[-1]] + 1]
-            cut_words(removed, repeat.reason)
+            end_index = indexes[repeat.removed[-1]] + 1
+            removed = words[indexes[repeat.removed.start] : end_index]
+            fillers = takewhile(lambda word: word.word.is_filler, words[end_index:])
+            cut_words([*removed, *fillers], repeat.reason)
             _group_attempts(words, removed[0], words[indexes[repeat.kept.start]])
 
 
@@ -87,6 +89,20 @@ class RepeatFinder:
                 phrase = range(start_index, self._boundaries[end_position])
                 yield from self._find_restarts(phrase, self._boundaries[end_position:limit])
                 yield from self._find_trailing_false_start(phrase)
+        yield from self._find_stumbles()
+
+    def _find_stumbles(self) -> Iterator[Repeat]:
+        """Finds a restart within a phrase, as in "and then we go to we go to the shop"."""
+        for index, word_count in product(range(len(self._words)), STUMBLE_WORD_COUNTS):
+            removed = range(index, index + word_count)
+            kept = range(removed.stop, removed.stop + word_count)
+            keys = self._keys[removed.start : removed.stop]
+            if (
+                keys == self._keys[kept.start : kept.stop]
+                and not any(self._is_sentence_boundary(index + 1) for index in removed)
+                and not all(map(is_number, keys))
+            ):
+                yield Repeat(removed, kept, "false_start", score=0)
 
     def _find_restarts(self, phrase: range, restart_indexes: Sequence[int]) -> Iterator[Repeat]:
         """Finds `phrase` said again, directly after it or after a remark such as "sorry"."""
@@ -103,15 +119,17 @@ class RepeatFinder:
 
     def _find_trailing_false_start(self, phrase: range) -> Iterator[Repeat]:
         """Finds that `phrase` only begins the sentence before it again."""
-        if phrase.start == 0 or len(phrase) < MIN_TRAILING_WORD_COUNT:
+        if len(phrase) < MIN_TRAILING_WORD_COUNT:
             return
-        if not (self._is_sentence_boundary(phrase.start) and self._is_abandoned(phrase)):
+        if not (self._is_new_sentence(phrase.start) and self._is_abandoned(phrase)):
             return
-        sentence_index = next(filter(self._is_sentence_boundary, reversed(range(phrase.start))))
-        if result := self._match_phrase(phrase, sentence_index):
-            opening, score = result
-            if opening.stop < phrase.start:
-                yield Repeat(phrase, range(sentence_index, phrase.start), "false_start", score)
+        for index in reversed(range(max(0, phrase.start - MAX_PHRASE_WORD_COUNT), phrase.start)):
+            if self._is_new_sentence(index) and (result := self._match_phrase(phrase, index)):
+                opening, score = result
+                if opening.stop < phrase.start:
+                    yield Repeat(phrase, range(index, phrase.start), "false_start", score)
+            if self._is_sentence_boundary(index):
+                return
 
     def _match_phrase(self, phrase: range, start_index: int) -> tuple[range, float] | None:
         """Returns the words from `start_index` that say `phrase`, and the score of the match."""
@@ -128,17 +146,11 @@ class RepeatFinder:
         return other, (similarity - MIN_SIMILARITY) * len(letters)
 
     def _is_parallel(self, phrase: range, other: range) -> bool:
-        """Whether the two differ as "Day one, we mix" and "Day two, we mix" do."""
-        if len(phrase) > MAX_PARALLEL_WORD_COUNT:
-            return False
-        left, right = self._words[phrase.start : phrase.stop], self._words[other.start : other.stop]
-        blocks = SequenceMatcher(None, list_word_keys(left), list_word_keys(right)).get_opcodes()
-        if not self._is_phrase_boundary(other.stop):
-            # An abandoned phrase often ends in part of a word, which is recognised as another.
-            blocks = blocks[:-1]
-        return any(
-            tag == "replace" and _is_contrast(left[start:end], right[other_start:other_end])
-            for tag, start, end, other_start, other_end in blocks
+        other_end_index = min(max(other.stop, other.start + len(phrase)), len(self._words))
+        return is_parallel(
+            self._words[phrase.start : phrase.stop],
+            self._words[other.start : other_end_index],
+            is_opening=not self._is_sentence_boundary(other_end_index),
         )
 
     def _get_letters(self, indexes: range) -> str:
@@ -154,6 +166,11 @@ class RepeatFinder:
             and not any(is_sentence_end(word.word.text) for word in following)
         )
 
+    def _is_new_sentence(self, index: int) -> bool:
+        """The recogniser ends some sentences with a comma, so a long pause also counts."""
+        is_after_pause = self._words[index].pause_before_ms >= SENTENCE_PAUSE_MS
+        return is_after_pause or self._is_sentence_boundary(index)
+
     def _is_sentence_boundary(self, index: int) -> bool:
         return index in (0, len(self._words)) or is_sentence_end(self._words[index - 1].word.text)
 
@@ -163,13 +180,3 @@ class RepeatFinder:
         previous_text = self._words[index - 1].word.text
         has_punctuation = strip_punctuation(previous_text) != previous_text
         return has_punctuation or self._words[index].pause_before_ms >= PAUSE_MS
-
-
-def _is_contrast(left: Sequence[TakeWord], right: Sequence[TakeWord]) -> bool:
-    """Whether different words were said, rather than the same words recognised differently."""
-    left_letters, right_letters = "".join(list_word_keys(left)), "".join(list_word_keys(right))
-    return (
-        min(len(left_letters), len(right_letters)) >= MIN_CONTRAST_LETTER_COUNT
-        and Indel.normalized_similarity(left_letters, right_letters) <= MAX_CONTRAST_SIMILARITY
-        and not any(word.word.is_uncertain for word in [*left, *right])
-    )

@@ -2,7 +2,6 @@ from pathlib import Path
 from typing import Literal
 
 from moonshine_voice import get_model_path
-from pydantic import DirectoryPath
 
 from takelark.settings import EnvironmentSettings
 
@@ -14,5 +13,5 @@ ModelArchitecture = Literal[
 
 
 class SpeechSettings(EnvironmentSettings):
-    speech_model_directory: DirectoryPath = BUNDLED_MODEL_DIRECTORY
+    speech_model_directory: Path = BUNDLED_MODEL_DIRECTORY
     speech_model_architecture: ModelArchitecture = "tiny"

@@ -12,7 +12,7 @@ SEPARATOR_PATTERN = re.compile(r"\s+|(?:(?<=[—…;])|(?<=--)|(?<=\.\.\.)|(?<=[
 TRAILING_PUNCTUATION = ".,!?;:…—–-\"'”’)]"
 SENTENCE_END_PATTERN = re.compile(r"[.!?…][^\w,;:]*$")
 ABBREVIATION_PATTERN = re.compile(r"\W*(?:mrs?|ms|dr|st|vs|e\.g|i\.e|u\.[sk])\.", re.IGNORECASE)
-FILLER_PATTERN = re.compile(r"u+h*m+|u+h+|erm?|h+m+|mm+")
+FILLER_PATTERN = re.compile(r"u+h*m+|[au]+h+|erm?|h+m+|mm+")
 
 
 def split_tokens(text: str) -> list[str]:

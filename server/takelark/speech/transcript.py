@@ -22,8 +22,9 @@ def build_transcript(
     `takes` holds (asset_id, words) in recording order, so a later take replaces an earlier one.
     """
     words_by_take = [_create_take_words(asset_id, words) for asset_id, words in takes]
-    passages_by_take = split_passages(words_by_take, parse_script(script))
-    cut_attempts(passages_by_take)
+    parsed_script = parse_script(script)
+    passages_by_take = split_passages(words_by_take, parsed_script)
+    cut_attempts(passages_by_take, parsed_script)
     passages = order_passages(passages_by_take)
     for is_ad_lib, neighbors in groupby(passages, key=lambda passage: passage.sentence is None):
         if is_ad_lib:

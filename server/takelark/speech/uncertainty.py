@@ -9,7 +9,7 @@ from pocketsphinx import NGramModel, get_model_path
 from takelark.speech.alignment import TimedToken
 from takelark.speech.numbers import is_number
 from takelark.speech.spoken_forms import list_spoken_forms
-from takelark.speech.tokens import is_filler
+from takelark.speech.tokens import is_filler, strip_punctuation
 
 LANGUAGE_MODEL_PATH = get_model_path("en-us/en-us.lm.bin")
 # PocketSphinx's logarithms have base 1.0001.
@@ -21,20 +21,26 @@ NEIGHBOR_WEIGHTS = (0.5, 1.0, 0.5)
 # Noise lowers every score, so a file with a lower median is shifted up towards this one.
 MIN_MEDIAN_SCORE = -2.0
 MAX_SCORE_SHIFT = 1.5
-MIN_CONFIDENCE = -3.5
+# The best F1 score on the benchmark's tuning speakers.
+MIN_CONFIDENCE = -3.7
 
 
 def find_uncertain_tokens(tokens: Sequence[TimedToken]) -> set[TimedToken]:
-    """Returns tokens that fit the audio or their context badly, and changed figures."""
-    log_probabilities = np.array(_list_log_probabilities(tokens))
+    """Returns doubtful figures, unknown words, and words that fit the audio or context badly."""
+    model = NGramModel.readfile(LANGUAGE_MODEL_PATH)
+    log_probabilities = np.array(_list_log_probabilities(model, tokens))
     confidences = _list_smoothed_scores(tokens) + LANGUAGE_MODEL_WEIGHT * log_probabilities
-    return {
-        token
-        for index, token in enumerate(tokens)
-        if not token.is_written
-        and not is_filler(token.text)
-        and (confidences[index] < MIN_CONFIDENCE or _is_figure_in_script_line(tokens, index))
-    }
+
+    def is_uncertain(index: int, token: TimedToken) -> bool:
+        if token.is_written or is_filler(token.text):
+            return token.is_unconfirmed_figure
+        if confidences[index] < MIN_CONFIDENCE:
+            return True
+        if is_number(token.text):
+            return _is_in_script_line(tokens, index)
+        return _is_unknown_word(model, token.text)
+
+    return {token for index, token in enumerate(tokens) if is_uncertain(index, token)}
 
 
 def _list_smoothed_scores(tokens: Sequence[TimedToken]) -> list[float]:
@@ -46,9 +52,8 @@ def _list_smoothed_scores(tokens: Sequence[TimedToken]) -> list[float]:
     return list(totals / weights + shift)
 
 
-def _list_log_probabilities(tokens: Sequence[TimedToken]) -> list[float]:
+def _list_log_probabilities(model: NGramModel, tokens: Sequence[TimedToken]) -> list[float]:
     """Returns the trigram log10 probability of each token's first spoken word."""
-    model = NGramModel.readfile(LANGUAGE_MODEL_PATH)
     history = ["<s>"]
     log_probabilities = []
     for token in tokens:
@@ -59,6 +64,14 @@ def _list_log_probabilities(tokens: Sequence[TimedToken]) -> list[float]:
     return log_probabilities
 
 
-def _is_figure_in_script_line(tokens: Sequence[TimedToken], index: int) -> bool:
-    neighbors = tokens[max(0, index - 1) : index + 2]
-    return is_number(tokens[index].text) and any(token.is_written for token in neighbors)
+def _is_unknown_word(model: NGramModel, token: str) -> bool:
+    """A hyphenated token is looked up whole, because the recogniser invents such compounds."""
+    separator = "-" if "-" in strip_punctuation(token) else " "
+    words = list_spoken_forms(token)[0].replace(" ", separator).split()
+    return any(
+        model.prob([word]) * LOG10_PER_UNIT < UNKNOWN_WORD_LOG10_PROBABILITY for word in words
+    )
+
+
+def _is_in_script_line(tokens: Sequence[TimedToken], index: int) -> bool:
+    return any(token.is_written for token in tokens[max(0, index - 1) : index + 2])

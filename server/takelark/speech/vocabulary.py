@@ -9,7 +9,7 @@ from rapidfuzz.distance import Indel, LCSseq
 
 from takelark.speech.alignment import Candidate, Slot
 from takelark.speech.pronunciation import list_pronunciations
-from takelark.speech.spoken_forms import combine_variants
+from takelark.speech.spoken_forms import combine_variants, list_spoken_forms
 from takelark.speech.tokens import copy_punctuation, join_keys, split_tokens, strip_punctuation
 
 MIN_PHONE_SIMILARITY = 0.55
@@ -53,14 +53,20 @@ def offer_name(slots: Sequence[Slot], name: str, decoder: Decoder) -> list[Slot]
         similarity, name_phones = max(
             (Indel.normalized_similarity(phones, variant), variant) for variant in name_variants
         )
-        advantage = PENALTY_PER_SHARED_PHONE * (
-            LCSseq.similarity(phones, name_phones) - NEUTRAL_PHONE_COUNT
-        )
+        shared_phone_count = LCSseq.similarity(phones, name_phones)
+        if _is_in_dictionary(phrase, decoder):
+            shared_phone_count -= NEUTRAL_PHONE_COUNT
+        advantage = PENALTY_PER_SHARED_PHONE * shared_phone_count
         if join_keys(phrase) == join_keys(written.tokens):
             mentions.append(Mention(indexes, 1, [written]))
         elif similarity >= MIN_PHONE_SIMILARITY and advantage > 0:
             mentions.append(Mention(indexes, similarity, [Candidate(phrase, advantage), written]))
     return _replace_slots(slots, mentions)
+
+
+def _is_in_dictionary(tokens: Sequence[str], decoder: Decoder) -> bool:
+    words = (word for token in tokens for word in list_spoken_forms(token)[0].split())
+    return all(map(decoder.lookup_word, words))
 
 
 def _inflect_name(name_tokens: Sequence[str], last_recognized_token: str) -> list[str]:

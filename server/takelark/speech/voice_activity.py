@@ -1,8 +1,11 @@
 """Finds speech with Moonshine's built-in Silero detector, and groups it into utterances."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import pairwise
+
+import numpy as np
+from moonshine_voice import Transcriber
 
 from takelark.speech.audio import (
     SAMPLE_RATE,
@@ -19,8 +22,15 @@ from takelark.speech.settings import SpeechSettings
 
 # The detector's run time is quadratic in the length of its input.
 BLOCK_MS = 32_000
-# The detector's state is global to the process. Leading silence clears the previous input.
+# The detector's state is global to the process, and adapted to the previous input. Silence and a
+# copy of the block's opening therefore precede each block.
 RESET_MS = 1024
+WARM_UP_MS = 3072
+PEAK_FRAME_MS = 100
+TYPICAL_PEAK_PERCENTILE = 90
+TYPICAL_PEAK_HEADROOM = 2
+# Protects the speech in a block that is mostly silent.
+MAX_CLIPPING_RATIO = 20
 UTTERANCE_PAUSE_MS = 500
 MIN_UTTERANCE_MS = 150
 MAX_UTTERANCE_MS = 12_000
@@ -36,8 +46,7 @@ class Utterance:
 
 def detect_voice(samples: Samples, settings: SpeechSettings) -> list[TimeRange]:
     duration_ms = get_duration_ms(samples)
-    silence = [0.0] * (RESET_MS * SAMPLES_PER_MS)
-    voice_ranges = []
+    voice_ranges: list[TimeRange] = []
     with open_transcriber(
         settings,
         skip_transcription="true",
@@ -46,13 +55,7 @@ def detect_voice(samples: Samples, settings: SpeechSettings) -> list[TimeRange]:
     ) as detector:
         for block_start_ms in range(0, duration_ms, BLOCK_MS):
             block = TimeRange(block_start_ms, min(block_start_ms + BLOCK_MS, duration_ms))
-            audio = silence + normalize_peak(slice_samples(samples, block)).tolist()
-            for line in detector.transcribe_without_streaming(audio, SAMPLE_RATE).lines:
-                start_ms = block.start_ms - RESET_MS + round(line.start_time * 1000)
-                end_ms = start_ms + round(line.duration * 1000)
-                voice = TimeRange(max(start_ms, block.start_ms), min(end_ms, block.end_ms))
-                if voice.duration_ms > 0:
-                    voice_ranges.append(voice)
+            voice_ranges += _detect_block_voice(detector, samples, block)
     return voice_ranges
 
 
@@ -82,6 +85,29 @@ def group_utterances(voice_ranges: Sequence[TimeRange], duration_ms: int) -> lis
 
 def get_extent(ranges: Sequence[TimeRange]) -> TimeRange:
     return TimeRange(ranges[0].start_ms, ranges[-1].end_ms)
+
+
+def _detect_block_voice(
+    detector: Transcriber, samples: Samples, block: TimeRange
+) -> Iterator[TimeRange]:
+    audio = normalize_peak(_clip_transients(slice_samples(samples, block))).tolist()
+    prefix = [0.0] * (RESET_MS * SAMPLES_PER_MS) + audio[: WARM_UP_MS * SAMPLES_PER_MS]
+    offset_ms = block.start_ms - len(prefix) // SAMPLES_PER_MS
+    for line in detector.transcribe_without_streaming(prefix + audio, SAMPLE_RATE).lines:
+        start_ms = offset_ms + round(line.start_time * 1000)
+        end_ms = start_ms + round(line.duration * 1000)
+        voice = TimeRange(max(start_ms, block.start_ms), min(end_ms, block.end_ms))
+        if voice.duration_ms > 0:
+            yield voice
+
+
+def _clip_transients(samples: Samples) -> Samples:
+    """Otherwise one knock on the phone sets the gain, and the detector misses quiet speech."""
+    frame_indexes = range(0, len(samples), PEAK_FRAME_MS * SAMPLES_PER_MS)
+    peaks = np.maximum.reduceat(np.abs(samples), frame_indexes)
+    typical_peak = np.percentile(peaks, TYPICAL_PEAK_PERCENTILE)
+    limit = float(max(TYPICAL_PEAK_HEADROOM * typical_peak, peaks.max() / MAX_CLIPPING_RATIO))
+    return samples.clip(-limit, limit)
 
 
 def _split_long_run(run: list[TimeRange]) -> list[list[TimeRange]]:

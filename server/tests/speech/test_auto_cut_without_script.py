@@ -1,0 +1,95 @@
+import pytest
+
+from tests.fixtures.speech import cut_takes, get_cut_text, get_kept_text
+
+SENTENCE = "We bake every loaf before the sun comes up."
+NEXT_SENTENCE = "Come by before ten and try a slice."
+
+
+def test_first_of_two_equal_sentences_is_a_retake():
+    transcript = cut_takes(f"{SENTENCE} | {SENTENCE}")
+
+    assert [word.cut_reason for word in transcript] == ["retake"] * 9 + [None] * 9
+
+
+def test_one_of_three_attempts_is_kept():
+    assert get_kept_text(cut_takes(f"We bake every | {SENTENCE} | {SENTENCE}")) == SENTENCE
+
+
+def test_retake_with_recognition_errors_is_cut():
+    transcript = cut_takes(f"We baked every loaf before the son comes up. | {SENTENCE}")
+
+    assert get_kept_text(transcript) == SENTENCE
+
+
+def test_retake_of_two_sentences_is_cut():
+    text = f"{SENTENCE} {NEXT_SENTENCE}"
+
+    assert get_kept_text(cut_takes(f"{text} | {text}")) == text
+
+
+def test_abandoned_phrase_is_a_false_start():
+    transcript = cut_takes(f"We bake every | {SENTENCE}")
+
+    assert get_cut_text(transcript, "false_start") == "We bake every"
+
+
+def test_false_start_without_a_pause_is_cut():
+    assert get_kept_text(cut_takes(f"We bake every {SENTENCE}")) == SENTENCE
+
+
+def test_restart_in_the_middle_of_a_sentence_is_cut():
+    transcript = cut_takes("We bake every loaf before the sun | before the sun comes up.")
+
+    assert get_kept_text(transcript) == SENTENCE
+
+
+def test_false_start_that_ends_in_part_of_a_word_is_cut():
+    assert get_kept_text(cut_takes(f"We bake every low | {SENTENCE}")) == SENTENCE
+
+
+def test_false_start_after_a_complete_attempt_is_cut():
+    transcript = cut_takes(f"{SENTENCE} | We bake every | {NEXT_SENTENCE}")
+
+    assert get_kept_text(transcript) == f"{SENTENCE} {NEXT_SENTENCE}"
+
+
+def test_false_start_at_the_end_of_a_take_is_cut():
+    assert get_kept_text(cut_takes(f"{SENTENCE} | We bake every")) == SENTENCE
+
+
+def test_apology_before_a_restart_is_cut():
+    transcript = cut_takes(f"We bake every | Sorry, one more time. | {SENTENCE}")
+
+    assert get_kept_text(transcript) == SENTENCE
+
+
+def test_filler_before_a_restart_is_cut():
+    assert get_kept_text(cut_takes(f"We bake every | um | {SENTENCE}")) == SENTENCE
+
+
+def test_attempts_share_a_group():
+    transcript = cut_takes(f"{SENTENCE} | {SENTENCE} | {SENTENCE}")
+
+    assert {word.attempt_group_id for word in transcript} == {"take1:18"}
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("It is very, very good.", id="emphasis"),
+        pytest.param("Thank you, thank you so much.", id="repeated phrase without a pause"),
+        pytest.param("On day one we mix the dough. | On day two we mix the dough.", id="numbers"),
+        pytest.param("A small loaf is $4. | A large loaf is $6.", id="prices"),
+        pytest.param("We open on Saturday. | We open on Sunday.", id="parallel sentences"),
+        pytest.param("You can freeze it. | You can't freeze it twice.", id="negation"),
+        pytest.param("You can freeze bread for weeks. | You can freeze cake.", id="same opening"),
+        pytest.param("Call five five one five five one now.", id="phone number"),
+        pytest.param("No sugar. | No butter. | No shortcuts.", id="list"),
+        pytest.param(f"{SENTENCE} | {NEXT_SENTENCE} | {SENTENCE}", id="refrain"),
+        pytest.param(f"{SENTENCE} | _ | {NEXT_SENTENCE}", id="unrecognized speech"),
+        pytest.param("Sorry, we are closed on Monday. | See you on Tuesday.", id="real apology"),
+    ],
+)
+def test_deliberate_speech_is_kept(text):
+    assert get_kept_text(cut_takes(text)) == text.replace("| ", "")

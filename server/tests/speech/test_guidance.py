@@ -1,0 +1,95 @@
+import pytest
+
+from takelark.speech.alignment import Aligner
+from takelark.speech.guidance import build_slots
+from takelark.speech.pronunciation import list_pronunciations
+from takelark.speech.script import parse_script
+from takelark.speech.vocabulary import offer_name
+
+
+@pytest.fixture(scope="module")
+def decoder():
+    return Aligner().decoder
+
+
+def build_utterance_slots(recognized_text, script=""):
+    return build_slots([recognized_text.split()], parse_script(script))[0]
+
+
+def get_preferred_text(slots):
+    """Returns what the aligner chooses if every candidate fits the audio equally well."""
+    candidates = (min(slot, key=lambda candidate: candidate.penalty) for slot in slots)
+    return " ".join(token for candidate in candidates for token in candidate.tokens)
+
+
+def list_offered_tokens(slots):
+    return [token for slot in slots for candidate in slot for token in candidate.tokens]
+
+
+@pytest.mark.parametrize(
+    ("recognized_text", "script"),
+    [
+        pytest.param("we love new york", "We LOVE New York!", id="capitals and punctuation"),
+        pytest.param("loaves are four fifty until eleven", "Loaves are $4.50 until 11", id="price"),
+        pytest.param("try our sour dough today", "Try our sourdough today.", id="compound"),
+        pytest.param("we need the doe by hand", "We knead the dough by hand.", id="homophones"),
+        pytest.param("we bake bread daily", "We bake the bread daily.", id="missed word"),
+    ],
+)
+def test_script_text_is_preferred(recognized_text, script):
+    assert get_preferred_text(build_utterance_slots(recognized_text, script)) == script
+
+
+def test_deviation_is_offered_beside_the_script():
+    slots = build_utterance_slots("we bake lovely bread daily", "We bake fresh bread daily.")
+
+    assert [candidate.tokens for candidate in slots[2]] == [["lovely"], ["fresh"]]
+
+
+@pytest.mark.parametrize("recognized_text", ["We bake fifty loaves a day", "We make 50 lows a day"])
+def test_script_number_is_not_offered_for_another_number(recognized_text):
+    slots = build_utterance_slots(recognized_text, "We bake 15 loaves a day.")
+
+    assert "15" not in list_offered_tokens(slots)
+
+
+def test_skipped_line_is_not_preferred():
+    script = "We bake fresh bread.\nOur oven is older than the shop.\nCome and try it."
+
+    slots = build_utterance_slots("We bake fresh bread. Come and try it.", script)
+
+    assert get_preferred_text(slots) == "We bake fresh bread. Come and try it."
+
+
+def test_filler_inside_a_script_line_is_kept():
+    slots = build_utterance_slots("We bake um fresh bread", "We bake fresh bread.")
+
+    assert get_preferred_text(slots) == "We bake um fresh bread."
+
+
+@pytest.mark.parametrize(
+    ("recognized_text", "name", "expected"),
+    [
+        ("Welcome to take lark.", "Takelark", "Welcome to Takelark."),
+        ("Welcome to Ryan Rise.", "Rye & Rise", "Welcome to Rye & Rise."),
+        ("Try Brightwell's new class", "Brytewell", "Try Brytewell's new class"),
+        ("The room is ready", "Bloom", "The room is ready"),
+        ("The room is ready", "🍞", "The room is ready"),
+    ],
+)
+def test_name_replaces_only_words_that_sound_like_it(decoder, recognized_text, name, expected):
+    slots = offer_name(build_utterance_slots(recognized_text), name, decoder)
+
+    assert get_preferred_text(slots) == expected
+
+
+@pytest.mark.parametrize(
+    ("token", "expected"),
+    [
+        pytest.param("Takelark", "T EY K L AA R K", id="compound"),
+        pytest.param("Zenvora", "Z EH N V AO R AH", id="spelling rules"),
+        pytest.param("KLZ", "K EY EH L Z IY", id="acronym"),
+    ],
+)
+def test_unknown_word_gets_a_pronunciation(decoder, token, expected):
+    assert expected in list_pronunciations(decoder, token)

@@ -1,0 +1,34 @@
+import runpy
+import shutil
+
+import pytest
+
+from takelark.speech.recognition import SpeechModelError, check_speech_model
+from takelark.speech.settings import BUNDLED_MODEL_DIRECTORY, SpeechSettings
+from takelark.speech.transcription import transcribe_file
+from tests.fixtures.speech import CLIP_DIRECTORY
+
+
+def test_model_is_loaded_from_the_configured_directory(tmp_path, monkeypatch):
+    model_directory = shutil.copytree(BUNDLED_MODEL_DIRECTORY, tmp_path / "model")
+    monkeypatch.setenv("SPEECH_MODEL_DIRECTORY", str(model_directory))
+
+    assert SpeechSettings().speech_model_directory == model_directory
+    assert transcribe_file(CLIP_DIRECTORY / "fifty.m4a")
+
+
+def test_missing_directory_fails_at_start_up_and_names_the_setting(tmp_path, monkeypatch):
+    monkeypatch.setenv("SPEECH_MODEL_DIRECTORY", str(tmp_path / "missing"))
+
+    with pytest.raises(SpeechModelError, match="SPEECH_MODEL_DIRECTORY"):
+        runpy.run_module("dev.entry")
+
+
+def test_directory_without_a_model_names_the_setting(tmp_path):
+    with pytest.raises(SpeechModelError, match="SPEECH_MODEL_DIRECTORY"):
+        check_speech_model(SpeechSettings(speech_model_directory=tmp_path))
+
+
+def test_wrong_architecture_names_the_setting():
+    with pytest.raises(SpeechModelError, match="SPEECH_MODEL_ARCHITECTURE=base"):
+        check_speech_model(SpeechSettings(speech_model_architecture="base"))
