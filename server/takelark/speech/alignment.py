@@ -9,7 +9,7 @@ from itertools import accumulate, count, pairwise
 import numpy as np
 from pocketsphinx import Decoder
 
-from takelark.speech.audio import Samples, normalize_peak, slice_samples
+from takelark.speech.audio import Samples, get_duration_ms, normalize_peak, slice_samples
 from takelark.speech.numbers import is_number
 from takelark.speech.pronunciation import list_pronunciations
 from takelark.speech.tokens import get_key
@@ -19,6 +19,10 @@ FRAME_MS = 10
 # Moonshine omits many fillers, so the grammar allows one between any two slots.
 OPTIONAL_FILLERS = ("um", "uh")
 FILLER_PENALTY = 25
+# Moonshine invents an ending for speech that the end of the file cuts off, so the grammar of such
+# an utterance may end after any slot.
+TRUNCATION_MARGIN_MS = 50
+TRUNCATION_PENALTY = 20
 # A path with a larger penalty could fall outside the decoder's beams.
 MAX_PENALTY = 80
 FAILED_ALIGNMENT_SCORE = -6.0
@@ -73,7 +77,12 @@ class Aligner:
     ) -> list[TimedToken]:
         if not slots:
             return []
-        grammar = self.decoder.create_fsg(SEARCH_NAME, 0, len(slots), self._list_transitions(slots))
+        final_state = len(slots)
+        transitions = self._list_transitions(slots)
+        if get_duration_ms(samples) - utterance.voice_ranges[-1].end_ms < TRUNCATION_MARGIN_MS:
+            probability = 10**-TRUNCATION_PENALTY
+            transitions += [(state, final_state, probability) for state in range(1, final_state)]
+        grammar = self.decoder.create_fsg(SEARCH_NAME, 0, final_state, transitions)
         self.decoder.add_fsg(SEARCH_NAME, grammar)
         self.decoder.activate_search(SEARCH_NAME)
         audio = normalize_peak(slice_samples(samples, utterance.time_range))

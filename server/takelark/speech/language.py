@@ -65,7 +65,9 @@ def discard_invented_text(
         kept_indexes |= {
             index
             for index in recognized
-            if evidence[index] >= MIN_EVIDENCE or consistencies[index] >= MIN_CONSISTENCY
+            if evidence[index] >= MIN_EVIDENCE
+            or consistencies[index] >= MIN_CONSISTENCY
+            or all(token.is_written for token in recognized[index])
         }
     return [tokens if i in kept_indexes else [] for i, tokens in enumerate(tokens_by_utterance)]
 

@@ -11,6 +11,7 @@ MAX_PRONUNCIATION_COUNT = 32
 MIN_SUBWORD_LENGTH = 4
 MAX_COMPOUND_COUNT = 4
 MAX_ACRONYM_LENGTH = 5
+POSSESSIVE_ENDINGS = ("Z", "S", "IH Z")
 
 # A consonant and a silent final "e" lengthen the vowel before them.
 LONG = "(?=[^aeiour]es?$)"
@@ -42,8 +43,9 @@ def list_pronunciations(decoder: Decoder, token: str) -> list[str]:
 
 
 def _list_word_variants(decoder: Decoder, word: str, is_uppercase: bool) -> list[str]:
-    entries = (word if number == 1 else f"{word}({number})" for number in count(1))
-    variants: list[str] = list(takewhile(bool, map(decoder.lookup_word, entries)))
+    variants = _look_up_variants(decoder, word) or combine_variants(
+        [_look_up_variants(decoder, word.removesuffix("'s")), POSSESSIVE_ENDINGS]
+    )
     letters = word.replace("'", "")
     may_be_acronym = len(letters) <= MAX_ACRONYM_LENGTH and (is_uppercase or not variants)
     if not variants:
@@ -51,6 +53,11 @@ def _list_word_variants(decoder: Decoder, word: str, is_uppercase: bool) -> list
     if may_be_acronym:
         variants.append(" ".join(decoder.lookup_word(f"{letter}.") for letter in letters))
     return variants
+
+
+def _look_up_variants(decoder: Decoder, word: str) -> list[str]:
+    entries = (word if number == 1 else f"{word}({number})" for number in count(1))
+    return list(takewhile(bool, map(decoder.lookup_word, entries)))
 
 
 def _guess_variants(decoder: Decoder, letters: str) -> list[str]:

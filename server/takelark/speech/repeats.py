@@ -10,6 +10,7 @@ from rapidfuzz.distance import Indel
 from takelark.speech.contrasts import is_parallel
 from takelark.speech.numbers import is_number
 from takelark.speech.passages import (
+    MAX_RESTART_REMARK_WORD_COUNT,
     PAUSE_MS,
     TakeWord,
     cut_words,
@@ -83,11 +84,12 @@ class RepeatFinder:
         self._boundaries = [i for i in range(len(words) + 1) if self._is_phrase_boundary(i)]
 
     def find_repeats(self) -> Iterator[Repeat]:
-        for position, start_index in enumerate(self._boundaries):
-            limit = bisect_left(self._boundaries, start_index + MAX_PHRASE_WORD_COUNT)
-            for end_position in range(position + 1, limit):
-                phrase = range(start_index, self._boundaries[end_position])
-                yield from self._find_restarts(phrase, self._boundaries[end_position:limit])
+        for position, end_index in enumerate(self._boundaries):
+            restart_indexes = self._list_restart_indexes(position)
+            first_position = bisect_left(self._boundaries, end_index - MAX_PHRASE_WORD_COUNT)
+            for start_index in self._boundaries[first_position:position]:
+                phrase = range(start_index, end_index)
+                yield from self._find_restarts(phrase, restart_indexes)
                 yield from self._find_trailing_false_start(phrase)
         yield from self._find_stumbles()
 
@@ -104,15 +106,22 @@ class RepeatFinder:
             ):
                 yield Repeat(removed, kept, "false_start", score=0)
 
+    def _list_restart_indexes(self, position: int) -> list[int]:
+        """Returns the boundary at `position`, and those after a remark there, such as "sorry"."""
+        end_index = self._boundaries[position]
+        return [
+            index
+            for index in self._boundaries[position : position + MAX_RESTART_REMARK_WORD_COUNT]
+            if index < len(self._words)
+            and (index == end_index or is_restart_remark(self._words[end_index:index]))
+        ]
+
     def _find_restarts(self, phrase: range, restart_indexes: Sequence[int]) -> Iterator[Repeat]:
-        """Finds `phrase` said again, directly after it or after a remark such as "sorry"."""
+        min_pause_ms = MIN_RESTART_PAUSES_MS.get(len(phrase), 0)
         for index in restart_indexes:
-            if index == len(self._words) or not (result := self._match_phrase(phrase, index)):
-                continue
-            kept, score = result
-            is_next = index == phrase.stop or is_restart_remark(self._words[phrase.stop : index])
-            min_pause_ms = MIN_RESTART_PAUSES_MS.get(len(phrase), 0)
-            if is_next and self._words[index].pause_before_ms >= min_pause_ms:
+            has_pause = self._words[index].pause_before_ms >= min_pause_ms
+            if has_pause and (result := self._match_phrase(phrase, index)):
+                kept, score = result
                 is_complete = self._is_sentence_boundary(kept.stop)
                 reason: CutReason = "retake" if is_complete else "false_start"
                 yield Repeat(range(phrase.start, index), kept, reason, score)

@@ -33,11 +33,24 @@ def list_offered_tokens(slots):
         pytest.param("loaves are four fifty until eleven", "Loaves are $4.50 until 11", id="price"),
         pytest.param("try our sour dough today", "Try our sourdough today.", id="compound"),
         pytest.param("we need the doe by hand", "We knead the dough by hand.", id="homophones"),
-        pytest.param("we bake bread daily", "We bake the bread daily.", id="missed word"),
     ],
 )
 def test_script_text_is_preferred(recognized_text, script):
     assert get_preferred_text(build_utterance_slots(recognized_text, script)) == script
+
+
+def test_word_that_the_recognizer_missed_is_offered():
+    slots = build_utterance_slots("we bake bread daily", "We bake the bread daily.")
+
+    assert [candidate.tokens for candidate in slots[2]] == [[], ["the"]]
+
+
+def test_isolated_word_is_guided_by_the_utterance_before_it():
+    script = parse_script("We only use rye, always.")
+
+    slots_by_utterance = build_slots([["We", "only", "use", "rye."], ["Hallways."]], script)
+
+    assert "always." in list_offered_tokens(slots_by_utterance[1])
 
 
 def test_deviation_is_offered_beside_the_script():
@@ -88,6 +101,7 @@ def test_name_replaces_only_words_that_sound_like_it(decoder, recognized_text, n
     [
         pytest.param("Takelark", "T EY K L AA R K", id="compound"),
         pytest.param("Zenvora", "Z EH N V AO R AH", id="spelling rules"),
+        pytest.param("Siobhan's", "SH AH V AO N Z", id="possessive"),
         pytest.param("KLZ", "K EY EH L Z IY", id="acronym"),
     ],
 )

@@ -52,7 +52,7 @@ def test_text_that_is_not_spoken_is_dropped():
     assert split_tokens("• **Fresh** bread 🍞 — today") == ["Fresh", "bread", "today"]
 
 
-@pytest.mark.parametrize("token", ["um", "Uh,", "erm", "Hmm."])
+@pytest.mark.parametrize("token", ["um", "Uh,", "ah", "erm", "Hmm."])
 def test_hesitation_is_a_filler(token):
     assert is_filler(token)
 
