@@ -12,6 +12,7 @@ from takelark.speech.tokens import join_keys
 
 # A reading that omits more of the sentence's opening continues the attempt before it.
 MAX_OMITTED_OPENING_TOKEN_COUNT = 2
+MAX_OMITTED_OPENING_RATIO = 0.2
 # An attempt is complete if it ends within this share of the sentence from the furthest attempt.
 MAX_OMITTED_ENDING_RATIO = 0.1
 # A take that stops before this share of its last sentence ends with a false start.
@@ -32,7 +33,7 @@ def cut_attempts(takes: Sequence[Sequence[Passage]], script: Script) -> None:
             if passage.sentence:
                 readings_by_sentence[passage.sentence].append(passage)
     for sentence, readings in readings_by_sentence.items():
-        _keep_last_complete_attempt(_splice_attempts(readings), sentence)
+        _keep_last_complete_attempt(_splice_attempts(readings, sentence), sentence)
     for passages in takes:
         _cut_trailing_false_start(passages)
         _cut_misrecognized_false_starts(passages, script)
@@ -61,13 +62,16 @@ def order_passages(takes: Sequence[Sequence[Passage]]) -> list[Passage]:
     return [passage for _, passage in sorted(positioned, key=lambda entry: entry[0])]
 
 
-def _splice_attempts(readings: Sequence[Passage]) -> list[Attempt]:
+def _splice_attempts(readings: Sequence[Passage], sentence: ScriptSentence) -> list[Attempt]:
     """Joins each mid-sentence restart to the attempt before it, and cuts the words it replaces."""
+    tolerance = min(
+        MAX_OMITTED_OPENING_TOKEN_COUNT, MAX_OMITTED_OPENING_RATIO * sentence.token_count
+    )
     attempts = [[readings[0]]]
     for reading in readings[1:]:
         attempt = attempts[-1]
         restart_index = reading.script_indexes[0]
-        if restart_index <= attempt[0].script_indexes[0] + MAX_OMITTED_OPENING_TOKEN_COUNT:
+        if restart_index <= attempt[0].script_indexes[0] + tolerance:
             attempts.append([reading])
         elif reading.script_indexes[-1] < _get_last_script_index(attempt):
             cut_words(reading.words, "false_start")

@@ -119,6 +119,18 @@ def test_ad_lib_that_quotes_the_script_is_kept():
     assert get_kept_text(transcript) == f"{LINE_1} {LINE_2} {ad_lib} {LINE_3}"
 
 
+def test_ad_lib_that_resembles_a_short_line_does_not_replace_it():
+    transcript = cut_takes("Use a scale. | Don't use a cup.", script="Use a scale.")
+
+    assert get_kept_text(transcript) == "Use a scale. Don't use a cup."
+
+
+def test_repeated_ending_of_a_short_line_keeps_its_opening():
+    transcript = cut_takes("Use a hot oven. | a hot oven.", script="Use a hot oven.")
+
+    assert get_kept_text(transcript) == "Use a hot oven."
+
+
 def test_ad_lib_inside_a_sentence_is_kept():
     text = "On day one we feed the starter, his name is Gerald by the way, and leave it alone."
 
