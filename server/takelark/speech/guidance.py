@@ -18,10 +18,10 @@ from takelark.speech.script_phrases import list_connecting_phrases, list_false_s
 from takelark.speech.tokens import is_filler, join_keys, strip_punctuation
 
 # Recognised text that resembles the script is more likely an error than a deviation.
-DEVIATION_PENALTY = 14
-PENALTY_PER_SHARED_LETTER = 8
+DEVIATION_PENALTY = 6
+PENALTY_PER_SHARED_LETTER = 10
 # The recogniser counts words better than the aligner, which readily adds or drops a short one.
-PENALTY_PER_EXTRA_TOKEN = 14
+PENALTY_PER_EXTRA_TOKEN = 12
 # A longer gap is an ad-lib.
 MAX_GAP_TOKEN_COUNT = 10
 # How many more tokens than were recognised the script may supply in one gap.
