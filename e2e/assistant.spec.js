@@ -50,7 +50,7 @@ const waitForLiveUpdates = async page => {
   );
 };
 
-/** Captures the end of Connections. Scrolled on the smallest phone, it stays in view on the others. */
+/** Captures Connections, scrolled so that the smallest phone shows the assistant section. */
 const captureSection = async (page, name) => {
   await page.setViewportSize({width: 320, height: 568});
   await page
