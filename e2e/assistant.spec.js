@@ -9,6 +9,7 @@ const {
   linkClaude,
   startAuthorization,
 } = require('./support/assistant');
+const {selectTab} = require('./support/controls');
 const {API_URL} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {captureScreen} = require('./support/screens');
@@ -59,8 +60,6 @@ const captureSection = async (page, name) => {
   await captureScreen(page, name);
 };
 
-const openTab = (page, name) => page.getByRole('tab', {name}).click();
-
 test('a series appears in the open app, marked with its source', async ({
   page,
   owner,
@@ -72,8 +71,8 @@ test('a series appears in the open app, marked with its source', async ({
   const connection = waitForLiveUpdates(page);
   await page.goto('/calendar');
   await expect(page.getByText('Nothing planned')).toBeVisible();
-  await openTab(page, 'Ideas');
-  await openTab(page, 'Home');
+  await selectTab(page, 'Ideas');
+  await selectTab(page, 'Home');
   await expect(page.getByText('No shoots yet')).toBeVisible();
   await connection;
 
@@ -84,12 +83,12 @@ test('a series appears in the open app, marked with its source', async ({
 
   await expect(page.getByText('From assistant')).toHaveCount(SERIES.length);
   await captureScreen(page, 'assistant-home');
-  await openTab(page, 'Ideas');
+  await selectTab(page, 'Ideas');
   await expect(page.getByTestId('idea-card').first()).toContainText(
     /From Claude.*Meet the starter/,
   );
   await captureScreen(page, 'assistant-ideas');
-  await openTab(page, 'Calendar');
+  await selectTab(page, 'Calendar');
   await expect(
     page.getByRole('button', {name: /^Meet the starter.*From Claude/}),
   ).toBeVisible();
@@ -150,7 +149,7 @@ test('a code that expired in the background offers a new one', async ({
 }) => {
   await page.clock.install();
   await page.goto('/connections');
-  await openTab(page, 'ChatGPT');
+  await selectTab(page, 'ChatGPT');
   await requestCode(page);
 
   await page.clock.fastForward('10:00');

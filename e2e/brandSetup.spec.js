@@ -1,8 +1,7 @@
+const {pressButton} = require('./support/controls');
 const {expect, test} = require('./support/fixtures');
 const {getDemoPath} = require('./support/footage');
 const {captureScreen} = require('./support/screens');
-
-const pressButton = (page, name) => page.getByRole('button', {name}).click();
 
 test('Brand setup saves the logo, colours and fonts', async ({
   page,
@@ -22,7 +21,7 @@ test('Brand setup saves the logo, colours and fonts', async ({
   await page.getByLabel('Hex code').fill(' 27423a');
   await captureScreen(page, 'brand-colour');
   await pressButton(page, 'Use colour');
-  await pressButton(page, 'Body font');
+  await pressButton(page, /^Body font/);
   await captureScreen(page, 'brand-font');
   await page.getByRole('radio', {name: 'Nunito'}).click();
   await captureScreen(page, 'brand-appearance');

@@ -1,12 +1,11 @@
 const {randomUUID} = require('node:crypto');
 
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {
   SHORT_FOOTAGE,
   createSpokenFootage,
-  getButton,
   getSavedEdit,
   openEditor,
-  openTab,
 } = require('./support/editor');
 const {expect, test} = require('./support/fixtures');
 const {uploadAsset} = require('./support/footage');
@@ -16,16 +15,16 @@ const {captureScreen} = require('./support/screens');
 const getStyleOption = (page, name) => page.getByRole('radio', {name});
 
 const selectCaptionStyle = async (page, name) => {
-  await openTab(page, 'Captions');
+  await selectTab(page, 'Captions');
   await getStyleOption(page, name).click();
 };
 
 test('acceptance check 6: edit survives leaving', async ({page, owner}) => {
   await openEditor(page, owner, createSpokenFootage());
-  await getButton(page, 'taste').click();
+  await pressButton(page, 'taste');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Edit').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit');
 
   await expect(getButton(page, 'taste, cut')).toBeVisible();
 });
@@ -42,7 +41,7 @@ test('an offline change survives a restart and is sent later', async ({
   await expect(getButton(page, 'On phone')).toBeVisible();
 
   await page.reload();
-  await getButton(page, 'On phone').click();
+  await pressButton(page, 'On phone');
   await captureScreen(page, 'editor-offline');
   await page.unrouteAll();
 
@@ -56,7 +55,7 @@ test('a change survives the app being killed during its save', async ({
   owner,
 }) => {
   const shoot = await openEditor(page, owner, SHORT_FOOTAGE);
-  await openTab(page, 'Captions');
+  await selectTab(page, 'Captions');
   // The request gets no response, and never reaches the server.
   await page.route('**/edit', () => {});
   const saveRequest = page.waitForRequest(
@@ -112,9 +111,9 @@ test('a conflict with another phone asks the owner', async ({page, owner}) => {
   ).toBeVisible();
   await captureScreen(page, 'editor-conflict');
   await page.getByRole('radio', {name: 'Other phone'}).click();
-  await getButton(page, 'Keep selected edit').click();
+  await pressButton(page, 'Keep selected edit');
 
-  await openTab(page, 'Captions');
+  await selectTab(page, 'Captions');
   await expect(getStyleOption(page, 'Boxed')).toBeChecked();
 });
 
@@ -124,7 +123,7 @@ test("a new take's words appear and no change is lost", async ({
 }) => {
   const shoot = await openEditor(page, owner, SHORT_FOOTAGE);
   await selectCaptionStyle(page, 'Karaoke');
-  await openTab(page, 'Words');
+  await selectTab(page, 'Words');
 
   await uploadAsset(owner, createSpokenFootage().takePath, {
     shootId: shoot.id,
@@ -132,7 +131,7 @@ test("a new take's words appear and no change is lost", async ({
   });
 
   await expect(getButton(page, 'taste')).toBeVisible();
-  await openTab(page, 'Captions');
+  await selectTab(page, 'Captions');
   await expect(getStyleOption(page, 'Karaoke')).toBeChecked();
 });
 
@@ -142,7 +141,7 @@ test('a new shoot inherits the last caption style', async ({page, owner}) => {
   await getSavedEdit(page, owner, firstShoot);
 
   await openEditor(page, owner, SHORT_FOOTAGE);
-  await openTab(page, 'Captions');
+  await selectTab(page, 'Captions');
 
   await expect(getStyleOption(page, 'Karaoke')).toBeChecked();
 });

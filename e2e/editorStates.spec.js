@@ -1,11 +1,10 @@
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {
   SHORT_FOOTAGE,
   createSpokenFootage,
-  getButton,
   getStage,
   openEditor,
   openSentenceMenu,
-  openTab,
   seekFilmstrip,
 } = require('./support/editor');
 const {BRAND, expect, test} = require('./support/fixtures');
@@ -17,29 +16,29 @@ test('every tab of the demo shoot is accessible', async ({page, owner}) => {
   test.slow();
   await openEditor(page, owner, {hasBroll: true, hasLogo: true});
   await expect(getStage(page)).toContainText('loaf');
-  await getButton(page, 'every').click();
+  await pressButton(page, 'every');
   await captureScreen(page, 'editor-words');
 
-  await openTab(page, 'Captions');
+  await selectTab(page, 'Captions');
   await captureScreen(page, 'editor-captions');
 
-  await openTab(page, 'Brand');
+  await selectTab(page, 'Brand');
   await captureScreen(page, 'editor-brand');
 
-  await openTab(page, 'Text');
+  await selectTab(page, 'Text');
   await page.getByRole('radio', {name: 'Lower third'}).click();
   await page.getByRole('textbox', {name: 'Name'}).fill('Maya Okafor');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await page.getByRole('textbox', {name: 'Role'}).fill('Head baker');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await captureScreen(page, 'editor-text');
 
-  await openTab(page, 'Zoom');
+  await selectTab(page, 'Zoom');
   await page.getByRole('checkbox', {name: 'Hide jump cuts'}).click();
   await seekFilmstrip(page, 3);
   await captureScreen(page, 'editor-zoom');
 
-  await openTab(page, 'B-roll');
+  await selectTab(page, 'B-roll');
   await seekFilmstrip(page, 11);
   await captureScreen(page, 'editor-broll');
 });
@@ -75,7 +74,7 @@ test('an edit that fails to load offers Retry', async ({page, owner}) => {
   await captureScreen(page, 'editor-error');
   await page.unrouteAll();
 
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
 
   await expect(getButton(page, 'Export · 2 credits')).toBeVisible();
 });
@@ -87,7 +86,7 @@ test('Export is disabled with a reason when every word is cut', async ({
   await openEditor(page, owner, createSpokenFootage());
   await openSentenceMenu(page, 'This loaf');
 
-  await getButton(page, 'Cut sentence').click();
+  await pressButton(page, 'Cut sentence');
 
   await expect(getButton(page, 'Export · 2 credits')).toBeDisabled();
   await expect(page.getByText('Every word is cut.')).toBeVisible();
@@ -106,11 +105,11 @@ test('the longest names leave Export on the smallest screen', async ({
     ...createSpokenFootage(),
     shoot: {title: longText},
   });
-  await openTab(page, 'Text');
+  await selectTab(page, 'Text');
   await page.getByRole('radio', {name: 'Title'}).click();
 
   await page.getByRole('textbox', {name: 'Title', exact: true}).fill(longText);
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
 
   await expect(getButton(page, 'Export · 2 credits')).toBeInViewport({
     ratio: 1,
@@ -123,14 +122,14 @@ test('leaving full screen while typing brings the tabs back', async ({
   owner,
 }) => {
   await openEditor(page, owner, SHORT_FOOTAGE);
-  await openTab(page, 'Text');
+  await selectTab(page, 'Text');
   await page.getByRole('radio', {name: 'Hook'}).click();
   await page.getByRole('textbox', {name: 'Hook'}).fill('Fresh at seven');
   // A mouse click would blur the field first, which a tap on a phone does not.
   await getButton(page, 'Full screen').dispatchEvent('click');
   await captureScreen(page, 'editor-full-screen');
 
-  await getButton(page, 'Exit full screen').click();
+  await pressButton(page, 'Exit full screen');
 
   await expect(
     page.getByRole('tab', {name: 'Text', selected: true}),

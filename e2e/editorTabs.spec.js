@@ -1,17 +1,16 @@
 const {randomUUID} = require('node:crypto');
 
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {
   SHORT_FOOTAGE,
   dragPointer,
   dragSlider,
   exportVideo,
-  getButton,
   getCenter,
   getSavedEdit,
   getStage,
   getTimelinePoint,
   openEditor,
-  openTab,
 } = require('./support/editor');
 const {
   downloadLatestRender,
@@ -43,7 +42,7 @@ const openBrollTab = async (page, owner) => {
     shootId: shoot.id,
     role: 'broll',
   });
-  await openTab(page, 'B-roll');
+  await selectTab(page, 'B-roll');
   await expect(getTrayClip(page, 'oven.mp4')).toBeVisible();
   return shoot;
 };
@@ -52,7 +51,7 @@ test('acceptance check 7: zoom disabled with reason', async ({page, owner}) => {
   await openBrollTab(page, owner);
   await getTrayClip(page, 'oven.mp4').click();
 
-  await openTab(page, 'Zoom');
+  await selectTab(page, 'Zoom');
 
   await expect(getButton(page, 'Add zoom')).toBeDisabled();
   await expect(page.getByText('B-roll covers this moment')).toBeVisible();
@@ -110,9 +109,9 @@ test('b-roll can be moved, trimmed and removed without dragging', async ({
 }) => {
   const shoot = await openBrollTab(page, owner);
   await getTrayClip(page, 'oven.mp4').click();
-  await getButton(page, 'Timing').click();
+  await pressButton(page, 'Timing');
 
-  await getButton(page, 'Move later').click();
+  await pressButton(page, 'Move later');
   await getButton(page, 'Shorten').click({clickCount: 2});
   await dragSlider(page, 'Start within the clip', 1);
 
@@ -123,7 +122,7 @@ test('b-roll can be moved, trimmed and removed without dragging', async ({
     (await getSavedEdit(page, owner, shoot)).broll[0].sourceStartFrame,
   ).toBe(30);
   await captureScreen(page, 'editor-broll-timing');
-  await getButton(page, 'Remove b-roll').click();
+  await pressButton(page, 'Remove b-roll');
   await expect(getSelectedRange(page)).toBeHidden();
 });
 
@@ -132,7 +131,7 @@ test('a transparent photo imported in the editor lies over the footage', async (
   owner,
 }) => {
   await openEditor(page, owner, SHORT_FOOTAGE);
-  await openTab(page, 'B-roll');
+  await selectTab(page, 'B-roll');
   await captureScreen(page, 'editor-broll-empty');
 
   await pickFiles(page, 'Import b-roll', [getDemoPath('logo.png')]);
@@ -148,8 +147,8 @@ test('a zoom is lengthened by its handle and scaled by its slider', async ({
   owner,
 }) => {
   const shoot = await openEditor(page, owner, SHORT_FOOTAGE);
-  await openTab(page, 'Zoom');
-  await getButton(page, 'Add zoom').click();
+  await selectTab(page, 'Zoom');
+  await pressButton(page, 'Add zoom');
   await dragSlider(page, 'Zoom scale', 1);
 
   const {x, y, width} = await getSelectedRange(page).boundingBox();
@@ -178,7 +177,7 @@ test('horizontal footage is too small to zoom and can be fitted', async ({
   owner,
 }) => {
   await openEditor(page, owner, {takePath: getDemoPath('oven.mp4')});
-  await openTab(page, 'Zoom');
+  await selectTab(page, 'Zoom');
   await expect(page.getByText('Footage too small to zoom')).toBeVisible();
   await captureScreen(page, 'editor-framing');
 
@@ -194,11 +193,11 @@ test('one Undo reverts a whole drag of the caption size', async ({
   owner,
 }) => {
   await openEditor(page, owner, SHORT_FOOTAGE);
-  await openTab(page, 'Captions');
+  await selectTab(page, 'Captions');
   await dragSlider(page, 'Caption size', 1);
   await expect(page.getByText('36 pt')).toBeVisible();
 
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
 
   await expect(page.getByText('24 pt')).toBeVisible();
   await expect(getButton(page, 'Undo')).toBeDisabled();
@@ -206,13 +205,13 @@ test('one Undo reverts a whole drag of the caption size', async ({
 
 test('text slots keep their words across layouts', async ({page, owner}) => {
   await openEditor(page, owner, SHORT_FOOTAGE);
-  await openTab(page, 'Text');
+  await selectTab(page, 'Text');
   await page.getByRole('radio', {name: 'Title'}).click();
   await page
     .getByRole('textbox', {name: 'Title', exact: true})
     .fill('Sourdough');
   await captureScreen(page, 'editor-text-typing');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await page.getByRole('textbox', {name: 'Subtitle'}).fill('Fridays');
   await page.keyboard.press('Enter');
 
@@ -225,7 +224,7 @@ test('text slots keep their words across layouts', async ({page, owner}) => {
 
 test('the logo moves to the chosen corner', async ({page, owner}) => {
   await openEditor(page, owner, {...SHORT_FOOTAGE, hasLogo: true});
-  await openTab(page, 'Brand');
+  await selectTab(page, 'Brand');
 
   await page.getByRole('radio', {name: 'Top right'}).click();
 
@@ -260,7 +259,7 @@ test('a recap exports its photos without a transcript', async ({
   await uploadAsset(owner, getDemoPath('logo.png'), photoFields);
   await expect(page.getByText('Photo 1 of 2')).toBeVisible();
   await captureScreen(page, 'editor-recap');
-  await getButton(page, 'Later').click();
+  await pressButton(page, 'Later');
   await expect(page.getByText('Photo 2 of 2')).toBeVisible();
   await exportVideo(page);
 

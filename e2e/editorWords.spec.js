@@ -1,8 +1,8 @@
+const {getButton, pressButton} = require('./support/controls');
 const {
   SHORT_FOOTAGE,
   createSpokenFootage,
   exportVideo,
-  getButton,
   getStage,
   openEditor,
   openSentenceMenu,
@@ -31,7 +31,7 @@ const playPreviewUntil = async (page, lastText) => {
     return texts;
   });
   const getShownText = () => shownTexts.evaluate(texts => texts.join(' '));
-  await getButton(page, 'Play').click();
+  await pressButton(page, 'Play');
   await expect.poll(getShownText).toContain(lastText);
   return getShownText();
 };
@@ -58,7 +58,7 @@ test('acceptance check 5: word deletion', async ({page, owner}) => {
     return ranges.some(([start, end]) => start <= startMs && endMs <= end);
   };
 
-  await getButton(page, 'taste').click();
+  await pressButton(page, 'taste');
   await expect(getButton(page, 'taste, cut')).toBeVisible();
 
   await test.step('the preview omits the word', async () => {
@@ -94,12 +94,12 @@ test('a corrected word appears in the captions', async ({page, owner}) => {
   await openEditor(page, owner, createSpokenFootage());
   await openSentenceMenu(page, 'This loaf');
   await captureScreen(page, 'editor-sentence-menu');
-  await getButton(page, 'Correct a word').click();
+  await pressButton(page, 'Correct a word');
   await getButton(page.getByRole('dialog'), 'loaf').click();
 
   await page.getByLabel('Caption text').fill('boule');
   await captureScreen(page, 'editor-correct-word');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
 
   await expect(getStage(page)).toContainText('boule');
 });

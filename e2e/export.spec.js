@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {getTotalCredits, setCredits} = require('./support/credits');
 const {
   EXPORT_TIMEOUT_MS,
@@ -7,9 +8,7 @@ const {
   createSpokenFootage,
   dragSlider,
   exportVideo,
-  getButton,
   openEditor,
-  openTab,
   waitForExport,
 } = require('./support/editor');
 const {expect, test} = require('./support/fixtures');
@@ -37,7 +36,7 @@ test('a first cut exports without the editor and saves to the device', async ({
   await captureScreen(page, 'export-ready');
 
   const downloadPromise = page.waitForEvent('download');
-  await getButton(page, 'Save to device').click();
+  await pressButton(page, 'Save to device');
 
   const download = await downloadPromise;
   expect(download.suggestedFilename()).toBe('Three-day sourdough.mp4');
@@ -49,7 +48,7 @@ test('a first cut exports without the editor and saves to the device', async ({
     await page.evaluate(() => {
       globalThis.devServices.videoSaver.requestPermission = async () => false;
     });
-    await getButton(page, 'Save to device').click();
+    await pressButton(page, 'Save to device');
     await expect(getButton(page, 'Open Settings')).toBeVisible();
     await captureScreen(page, 'export-permission-denied');
   });
@@ -63,7 +62,7 @@ test('an export continues after the app is closed', async ({page, owner}) => {
     const json = {...(await response.json()), state: 'running', progress: 0.62};
     await route.fulfill({response, json});
   });
-  await getButton(page, 'Export · 2 credits').click();
+  await pressButton(page, 'Export · 2 credits');
   await expect(
     page.getByRole('progressbar', {name: 'Export progress'}),
   ).toBeVisible();
@@ -73,7 +72,7 @@ test('an export continues after the app is closed', async ({page, owner}) => {
   await page.goto(`/shoots/${shoot.id}/export`);
 
   await waitForExport(page);
-  await getButton(page, 'Schedule').click();
+  await pressButton(page, 'Schedule');
   await expect(page).toHaveURL(
     `/schedule?renderId=${(await getLatestRender(owner, shoot)).id}`,
   );
@@ -92,13 +91,13 @@ test('a failed export is refunded and can be retried', async ({
     }),
   );
 
-  await getButton(page, 'Export · 2 credits').click();
+  await pressButton(page, 'Export · 2 credits');
 
   await expect(page.getByText("The export didn't finish")).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(initialCreditCount);
   await captureScreen(page, 'export-failed');
   await page.unrouteAll();
-  await getButton(page, 'Retry · 2 credits').click();
+  await pressButton(page, 'Retry · 2 credits');
   await waitForExport(page);
 });
 
@@ -108,7 +107,7 @@ test('a lost response to an export is charged once', async ({page, owner}) => {
   // The refetched shoot would report the render.
   await page.route(`**/shoots/${shoot.id}`, route => route.abort());
   await dropResponses(page, 'POST', '**/renders');
-  await getButton(page, 'Export · 2 credits').click();
+  await pressButton(page, 'Export · 2 credits');
   await expect(page.getByRole('alert')).toContainText("You're offline");
   await captureScreen(page, 'export-offline');
   await page.unroute('**/renders');
@@ -124,8 +123,8 @@ test('an export that finishes on another screen gives a notice', async ({
 }) => {
   const shoot = await openExport(page, owner);
   const releaseExport = await deferRequests(page, '**/renders');
-  await getButton(page, 'Export · 2 credits').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Export · 2 credits');
+  await pressButton(page, 'Back');
 
   releaseExport();
   await getButton(page.getByRole('status'), 'Open').click({
@@ -157,7 +156,7 @@ test('a take whose words have not loaded stops a direct export', async ({
   await uploadAsset(owner, SHORT_FOOTAGE.takePath, {shootId: shoot.id});
   await page.reload();
 
-  await getButton(page, 'Export').click();
+  await pressButton(page, 'Export');
 
   await expect(page.getByText('Ready to export')).toBeVisible();
   await expect(
@@ -170,11 +169,11 @@ test('a new cover frame is free', async ({page, owner}) => {
   const shoot = await openExport(page, owner);
   await exportVideo(page);
   const creditCount = await getTotalCredits(owner);
-  await getButton(page, 'Cover').click();
+  await pressButton(page, 'Cover');
 
   await dragSlider(page, 'Cover frame', 1);
   await captureScreen(page, 'export-cover');
-  await getButton(page, 'Use this frame').click();
+  await pressButton(page, 'Use this frame');
 
   await waitForExport(page);
   expect((await getLatestRender(owner, shoot)).coverFrame).toBeGreaterThan(90);
@@ -184,10 +183,10 @@ test('a new cover frame is free', async ({page, owner}) => {
 test('Export has a cost again only after a change', async ({page, owner}) => {
   const shoot = await openEditor(page, owner, SHORT_FOOTAGE);
   await exportVideo(page);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getButton(page, 'Export')).toBeVisible();
 
-  await openTab(page, 'Brand');
+  await selectTab(page, 'Brand');
   await page.getByRole('radio', {name: 'Top right'}).click();
 
   await expect(getButton(page, 'Export · 2 credits')).toBeVisible();

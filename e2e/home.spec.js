@@ -1,5 +1,6 @@
 const {randomUUID} = require('node:crypto');
 
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {expect, test} = require('./support/fixtures');
 const {
   createPlannedShoot,
@@ -8,15 +9,12 @@ const {
 } = require('./support/footage');
 const {captureScreen} = require('./support/screens');
 const {
-  getButton,
   getMediaPath,
   listShoots,
   LONGEST_TITLE,
   openEmptyHome,
   pickFiles,
   pollShoot,
-  pressButton,
-  selectTab,
   setSlowestPace,
 } = require('./support/shoots');
 

@@ -2,17 +2,15 @@ const fs = require('node:fs');
 
 const {PNG} = require('pngjs');
 
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {expect, test} = require('./support/fixtures');
 const {createPlannedShoot, getDemoPath} = require('./support/footage');
 const {captureScreen} = require('./support/screens');
 const {
-  getButton,
   getMediaPath,
   openPlan,
   pickFiles,
   pollShoot,
-  pressButton,
-  selectTab,
 } = require('./support/shoots');
 
 const MISNAMED_HEIC = {

@@ -1,4 +1,5 @@
-const {getButton, exportVideo} = require('./support/editor');
+const {getButton, pressButton} = require('./support/controls');
+const {exportVideo} = require('./support/editor');
 const {expect, test} = require('./support/fixtures');
 const {getDemoPath} = require('./support/footage');
 const {pickFiles} = require('./support/shoots');
@@ -12,21 +13,21 @@ test('a newcomer turns an imported clip into a finished video', async ({
     await signIn(page, createEmail());
     await page.getByLabel('Business name').fill('Rye & Rise');
     await page.getByLabel('What you do').fill('Neighbourhood bakery');
-    await getButton(page, 'Continue').click();
+    await pressButton(page, 'Continue');
     await pickFiles(page, 'Add logo', getDemoPath('logo.png'));
     await page.getByText('logo.png').waitFor();
-    await getButton(page, 'Save brand').click();
+    await pressButton(page, 'Save brand');
   });
 
   await test.step('import a clip and cut a word', async () => {
-    await getButton(page, 'New shoot').click();
+    await pressButton(page, 'New shoot');
     await pickFiles(page, 'Import', getDemoPath('take.mp4'));
     await getButton(page, 'Edit').click({timeout: 120_000});
-    await getButton(page, 'taste').click();
+    await pressButton(page, 'taste');
   });
 
   await exportVideo(page);
-  await getButton(page, 'Play').click();
+  await pressButton(page, 'Play');
 
   const video = page.locator('video').filter({visible: true});
   await expect(video).toHaveJSProperty('videoWidth', 1080);

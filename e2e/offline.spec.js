@@ -1,3 +1,4 @@
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {API_URL} = require('./support/environment');
 const {BRAND, expect, test} = require('./support/fixtures');
 const {
@@ -10,13 +11,10 @@ const {captureScreen} = require('./support/screens');
 const {
   createShootWithPhoto,
   expectOneSyncedShoot,
-  getButton,
   openEmptyHome,
   openPlan,
   pickFiles,
   pollShoot,
-  pressButton,
-  selectTab,
 } = require('./support/shoots');
 
 const API_ROUTES = `${API_URL}/**`;

@@ -1,5 +1,6 @@
 const {randomUUID} = require('node:crypto');
 
+const {getButton, pressButton} = require('./support/controls');
 const {setCredits} = require('./support/credits');
 const {expect, test} = require('./support/fixtures');
 const {getDemoPath, uploadAsset} = require('./support/footage');
@@ -10,7 +11,6 @@ const {
 } = require('./support/previewFrames');
 const {countReactCommits, getCommitCount} = require('./support/reactCommits');
 const {captureScreen} = require('./support/screens');
-const {getButton} = require('./support/shoots');
 
 // Red identifies the take, and green rises with time, so a colour names a frame.
 const TAKES = [
@@ -71,7 +71,7 @@ const openLoadedEditor = async (page, shootId) => {
 };
 
 const playToEnd = async (page, duration) => {
-  await getButton(page, 'Play').click();
+  await pressButton(page, 'Play');
   await expect(page.getByTestId('preview-time')).toHaveText(
     `${duration} / ${duration}`,
   );
@@ -126,7 +126,7 @@ test('a recap plays its photos to the end, also in full screen', async ({
     mime: 'image/png',
   });
   await page.goto(`/shoots/${shootId}/editor`);
-  await getButton(page, 'Full screen').click();
+  await pressButton(page, 'Full screen');
 
   await playToEnd(page, '0:03');
 
@@ -148,7 +148,7 @@ test('a failed proxy download offers Retry', async ({page, owner}) => {
   await expect(page.getByText("The preview didn't load")).toBeVisible();
   await captureScreen(page, 'preview-failed');
   await page.unrouteAll();
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
 
   await playToEnd(page, '0:01');
 });

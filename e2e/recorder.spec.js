@@ -4,13 +4,12 @@ const {
   startRecording,
   waitForTimer,
 } = require('./support/camera');
+const {getButton, pressButton} = require('./support/controls');
 const {expect, test} = require('./support/fixtures');
 const {createPlannedShoot} = require('./support/footage');
 const {captureScreen} = require('./support/screens');
 
 test.use(createCaptureOptions({volume: 1}));
-
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 
 /** Opens a new shoot's plan, and returns a function that reads the shoot from the server. */
 const openPlan = async (page, owner) => {
@@ -22,7 +21,7 @@ const openPlan = async (page, owner) => {
 
 const openRecorder = async (page, owner) => {
   const getShoot = await openPlan(page, owner);
-  await getButton(page, 'Record').click();
+  await pressButton(page, 'Record');
   return getShoot;
 };
 
@@ -35,7 +34,7 @@ test('words spoken into the microphone reach the editor', async ({
   await expect(page.getByText('Sound recorded')).toBeVisible();
   await captureScreen(page, 'take-review');
 
-  await getButton(page, 'Keep').click();
+  await pressButton(page, 'Keep');
   await getButton(page, 'Edit').click({timeout: 120_000});
 
   await expect(page.getByRole('button', {name: /^starter/})).toBeVisible();
@@ -46,7 +45,7 @@ test('a take stores the look and retouch that the recorder showed', async ({
   owner,
 }) => {
   const getShoot = await openRecorder(page, owner);
-  await getButton(page, 'Look').click();
+  await pressButton(page, 'Look');
   await page.getByRole('radio', {name: 'Warm'}).click();
   await page.getByRole('switch', {name: 'Retouch'}).click();
   await expect(page.getByTestId('color-layer')).toHaveCount(2);
@@ -67,7 +66,7 @@ test('Retake archives the take and reopens the camera', async ({
   const getShoot = await openRecorder(page, owner);
   await recordTake(page, 1);
 
-  await getButton(page, 'Retake').click();
+  await pressButton(page, 'Retake');
 
   await expect(getButton(page, 'Start recording')).toBeEnabled();
   await expect.poll(getShoot).toMatchObject({assets: [{isArchived: true}]});
@@ -79,7 +78,7 @@ test('the title can be edited in review', async ({page, owner}) => {
   await getButton(page, 'Keep').waitFor();
 
   await page.getByRole('textbox', {name: /title/i}).fill('Slow bread');
-  await getButton(page, 'Keep').click();
+  await pressButton(page, 'Keep');
 
   await expect.poll(getShoot).toMatchObject({title: 'Slow bread'});
 });
@@ -109,7 +108,7 @@ test('closing during a take saves it and returns to the plan', async ({
   await startRecording(page);
   await waitForTimer(page, 1);
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
 
   await expect(page.getByRole('heading', {name: 'Shoot plan'})).toBeVisible();
   await expect
@@ -125,7 +124,7 @@ test('a take recorded offline uploads when the connection returns', async ({
   const getShoot = await openRecorder(page, owner);
   await context.setOffline(true);
   await recordTake(page, 1);
-  await getButton(page, 'Keep').click();
+  await pressButton(page, 'Keep');
 
   await context.setOffline(false);
 
@@ -146,7 +145,7 @@ test('a denied microphone is explained, with Open Settings', async ({
     });
   });
 
-  await getButton(page, 'Record').click();
+  await pressButton(page, 'Record');
 
   await expect(page.getByText('Allow the microphone')).toBeVisible();
   await expect(getButton(page, 'Open Settings')).toBeVisible();
@@ -159,7 +158,7 @@ test('low storage warns before recording', async ({page, owner}) => {
     window.devServices.camera.getAvailableBytes = async () => 250_000_000;
   });
 
-  await getButton(page, 'Record').click();
+  await pressButton(page, 'Record');
 
   await expect(
     page.getByText("There's room for about 2:00 of video."),

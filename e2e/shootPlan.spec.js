@@ -1,3 +1,4 @@
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {API_URL} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {
@@ -8,13 +9,10 @@ const {
 } = require('./support/footage');
 const {captureScreen} = require('./support/screens');
 const {
-  getButton,
   LONGEST_TITLE,
   openPlan,
   pickFiles,
   pollShoot,
-  pressButton,
-  selectTab,
   setSlowestPace,
 } = require('./support/shoots');
 

@@ -1,3 +1,4 @@
+const {getButton, pressButton} = require('./support/controls');
 const {API_URL} = require('./support/environment');
 const {BRAND, createApiCaller, expect, test} = require('./support/fixtures');
 const {
@@ -10,14 +11,12 @@ const {
   createShootWithPhoto,
   createThreePartVideo,
   expectOneSyncedShoot,
-  getButton,
   listShoots,
   openEmptyHome,
   openPlan,
   PART_URL,
   pickFiles,
   pollShoot,
-  pressButton,
 } = require('./support/shoots');
 const {signIn} = require('./support/signIn');
 

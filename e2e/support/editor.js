@@ -2,6 +2,7 @@ const {execFileSync} = require('node:child_process');
 
 const {expect, test} = require('@playwright/test');
 
+const {getButton, pressButton} = require('./controls');
 const {createShootWithFootage, getDemoPath} = require('./footage');
 
 const EXPORT_TIMEOUT_MS = 180_000;
@@ -27,8 +28,6 @@ const createSpokenFootage = () => {
   return {takePath};
 };
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
-
 const getStage = page =>
   page.getByTestId('preview-stage').filter({visible: true});
 
@@ -39,8 +38,6 @@ const openEditor = async (page, owner, footageOptions) => {
   await expect(getButton(page, 'Play')).toBeEnabled();
   return shoot;
 };
-
-const openTab = (page, name) => page.getByRole('tab', {name}).click();
 
 const openSentenceMenu = (page, text) =>
   page
@@ -93,7 +90,7 @@ const getSavedEdit = async (page, owner, shoot) => {
 };
 
 const exportVideo = async page => {
-  await getButton(page, 'Export · 2 credits').click();
+  await pressButton(page, 'Export · 2 credits');
   await waitForExport(page);
 };
 
@@ -109,14 +106,12 @@ module.exports = {
   dragPointer,
   dragSlider,
   exportVideo,
-  getButton,
   getCenter,
   getSavedEdit,
   getStage,
   getTimelinePoint,
   openEditor,
   openSentenceMenu,
-  openTab,
   seekFilmstrip,
   waitForExport,
 };

@@ -1,6 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
+const {getButton, pressButton} = require('./controls');
 const {expect} = require('./fixtures');
 const {getDemoPath} = require('./footage');
 
@@ -11,13 +12,6 @@ const LONGEST_TITLE =
   'Why we get up at four every morning to bake the bread you will have at breakfast';
 
 const getMediaPath = fileName => path.resolve(__dirname, 'media', fileName);
-
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
-
-const pressButton = (page, name) => getButton(page, name).click();
-
-const selectTab = (page, name) =>
-  page.getByRole('tab', {name, exact: true}).click();
 
 /** Presses the button `name`, and fills the photo library's stand-in with `files`. */
 const pickFiles = async (page, name, files) => {
@@ -97,14 +91,11 @@ module.exports = {
   createShootWithPhoto,
   createThreePartVideo,
   expectOneSyncedShoot,
-  getButton,
   getMediaPath,
   listShoots,
   openEmptyHome,
   openPlan,
   pickFiles,
   pollShoot,
-  pressButton,
-  selectTab,
   setSlowestPace,
 };
