@@ -1,6 +1,8 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useEffectEvent} from 'react';
 
 import {clearAccountStorage} from './accountStorage';
+import {shouldRetryRequest} from './api/shouldRetryRequest';
 import {useUnsentEditCount} from './editing/EditsContext';
 import {formatCount} from './format';
 import {useServices} from './ServicesContext';
@@ -24,29 +26,42 @@ export const useSignOut = () => {
   return () => Promise.allSettled([api.DELETE('/auth/session'), endSession()]);
 };
 
-/** Deletes the account on the server, then everything that this phone holds for it. */
-export const useDeleteAccount = () => {
-  const {api, session, endSession} = useSession();
+/** Returns a function that deletes everything this phone holds for the account, and signs out. */
+const useClearLocalData = () => {
+  const {session, endSession} = useSession();
   const {fileCache} = useServices();
   const {clearUploads} = useUploads();
   const queryClient = useQueryClient();
+  return async () => {
+    // The account is gone, so a file that cannot be deleted must not stop the sign-out.
+    await Promise.allSettled([
+      clearUploads(),
+      fileCache.clearAccount(session.userId),
+    ]);
+    // Emptied while its provider is mounted, so that a delayed write stores no data.
+    queryClient.removeQueries();
+    await endSession();
+    await clearAccountStorage(session.userId);
+  };
+};
+
+export const useDeleteAccount = () => {
+  const {api} = useSession();
+  const clearLocalData = useClearLocalData();
   return useMutation({
-    mutationFn: async () => {
-      await api.DELETE('/account').catch(error => {
-        // After a lost response, the deleted account's token gets 401 on the retry.
-        if (error.status !== 401) {
-          throw error;
-        }
-      });
-      // The account is gone, so a file that cannot be deleted must not stop the sign-out.
-      await Promise.allSettled([
-        clearUploads(),
-        fileCache.clearAccount(session.userId),
-      ]);
-      // Emptied while its provider is mounted, so that a delayed write stores no data.
-      queryClient.removeQueries();
-      await endSession();
-      await clearAccountStorage(session.userId);
-    },
+    mutationFn: () => api.DELETE('/account'),
+    retry: shouldRetryRequest,
+    onSuccess: clearLocalData,
   });
+};
+
+/** Clears the phone after a deletion whose response was lost, or that another phone made. */
+export const useDeletedAccountCleanup = () => {
+  const {isAccountDeleted} = useSession();
+  const clearLocalData = useEffectEvent(useClearLocalData());
+  useEffect(() => {
+    if (isAccountDeleted) {
+      clearLocalData();
+    }
+  }, [isAccountDeleted]);
 };
