@@ -27,7 +27,7 @@ from takelark.media.timeline import FRAME_RATE
 
 CHUNK_TIMEOUT_SECONDS = 10 * 60
 EXPORT_ENCODER_ARGUMENTS = (
-    *build_h264_arguments(crf=23, gop_frame_count=2 * FRAME_RATE),
+    *build_h264_arguments(crf=22, gop_frame_count=2 * FRAME_RATE),
     # Each chunk starts with a full buffer, so the rate leaves a margin below 10 Mbit/s.
     *("-maxrate", "8M", "-bufsize", "3M"),
 )
