@@ -144,7 +144,7 @@ def _describe_order(order: Order) -> StorePurchase:
     if purchase.state is PurchaseState.PENDING:
         return purchase
     if purchase.kind is ProductKind.PACK:
-        return replace(purchase, needs_acknowledgement=not order.is_consumed)
+        return replace(purchase, should_acknowledge=not order.is_consumed)
     period_count = elapsed_time // PLAN_PERIOD + 1
     return replace(
         purchase,

@@ -1,4 +1,4 @@
-"""Serves the five fake APIs to loopback callers, with the routes through which tests steer them."""
+"""Serves the five fake APIs to loopback callers, with their control routes for tests."""
 
 import threading
 from ipaddress import ip_address

@@ -28,8 +28,11 @@ def issue_user_token() -> ResponseReturnValue:
     if request.args.get("grant_type") == "fb_exchange_token":
         username = meta.require_graph_token(PLATFORM, "fb_exchange_token").username
         return {"access_token": oauth.issue_token(PLATFORM, username, meta.LONG_LIFETIME_SECONDS)}
-    username = (oauth.redeem_code() or meta.abort_with_graph_error("Invalid code", 100)).username
-    return {"access_token": oauth.issue_token(PLATFORM, username, meta.SHORT_LIFETIME_SECONDS)}
+    authorization = oauth.redeem_code()
+    if authorization is None:
+        meta.abort_with_graph_error("Invalid code", 100)
+    token = oauth.issue_token(PLATFORM, authorization.username, meta.SHORT_LIFETIME_SECONDS)
+    return {"access_token": token}
 
 
 @blueprint.get(f"{API_PATH}/me/permissions")

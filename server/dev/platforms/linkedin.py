@@ -123,7 +123,10 @@ def _initialize_upload(token: Token, fields: dict[str, Any]) -> ResponseReturnVa
 
 
 def _require_token() -> Token:
-    return oauth.find_header_token(PLATFORM) or _abort_with_code(401, "EXPIRED_ACCESS_TOKEN")
+    token = oauth.find_header_token(PLATFORM)
+    if token is None:
+        _abort_with_code(401, "EXPIRED_ACCESS_TOKEN")
+    return token
 
 
 def _require_rest_token() -> Token:
@@ -141,7 +144,9 @@ def _check_author(token: Token, author_urn: str) -> None:
 
 def _require_upload(video_urn: str) -> Upload:
     upload = get_state().uploads.get(video_urn.removeprefix(VIDEO_URN_PREFIX))
-    return upload or _abort_with_code(404, "NOT_FOUND")
+    if upload is None:
+        _abort_with_code(404, "NOT_FOUND")
+    return upload
 
 
 def _abort_with_code(status_code: int, code: str) -> NoReturn:

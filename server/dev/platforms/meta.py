@@ -19,8 +19,13 @@ def abort_with_graph_error(message: str, code: int, subcode: int | None = None) 
 
 def require_graph_token(platform: Platform, parameter: str = "access_token") -> Token:
     token = find_token(platform, request.values.get(parameter, ""))
-    return token or abort_with_graph_error("Error validating access token", 190, 463)
+    if token is None:
+        abort_with_graph_error("Error validating access token", 190, 463)
+    return token
 
 
 def require_graph_upload(upload_id: str) -> Upload:
-    return get_state().uploads.get(upload_id) or abort_with_graph_error("Unknown object", 100, 33)
+    upload = get_state().uploads.get(upload_id)
+    if upload is None:
+        abort_with_graph_error("Unknown object", 100, 33)
+    return upload

@@ -1,4 +1,4 @@
-"""What the fake platforms remember. It is kept in a file, so it survives a reload of the API."""
+"""The state of the fake platforms. It is kept in a file, so it survives a reload of the API."""
 
 import secrets
 import zlib

@@ -109,7 +109,10 @@ def read_status() -> ResponseReturnValue:
 
 
 def _require_token() -> Token:
-    return oauth.find_header_token(PLATFORM) or _abort_with_code(401, "access_token_invalid")
+    token = oauth.find_header_token(PLATFORM)
+    if token is None:
+        _abort_with_code(401, "access_token_invalid")
+    return token
 
 
 def _create_response(**data: object) -> ResponseReturnValue:

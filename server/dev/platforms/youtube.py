@@ -119,7 +119,10 @@ def _append_chunk(upload: Upload, chunk: bytes) -> None:
 
 
 def _require_token() -> Token:
-    return oauth.find_header_token(PLATFORM) or _abort_with_reason(401, "authError")
+    token = oauth.find_header_token(PLATFORM)
+    if token is None:
+        _abort_with_reason(401, "authError")
+    return token
 
 
 def _abort_with_reason(status_code: int, reason: str) -> NoReturn:

@@ -11,12 +11,15 @@ MIN_WORD_COUNT = 62
 MAX_SUMMARY_WORD_COUNT = 70
 QUESTION_WORD_PATTERN = re.compile(r"(?:why|how|what|where|when|who)\b", re.IGNORECASE)
 DIRECT_QUESTION_PATTERN = re.compile(
-    r"(?:(?:wh\w+|how(?: long| much| often)?) )?(?:do|does|is|are|can|should) ", re.I
+    r"(?:(?:wh\w+|how(?: long| much| often)?) )?(?:do|does|is|are|can|should) ", re.IGNORECASE
 )
 STATEMENT_PATTERN = re.compile(
-    r"(?:we|i|you|it|this|stop|meet|don['’]t|never|try|come|watch)\b|.*\b(?:is|are)\b", re.I
+    r"(?:we|i|you|it|this|stop|meet|don['’]t|never|try|come|watch)\b|.*\b(?:is|are)\b",
+    re.IGNORECASE,
 )
-DIRECTION_PATTERN = re.compile(r"(?:show|explain|share|describe|introduce|walk|talk)\b", re.I)
+DIRECTION_PATTERN = re.compile(
+    r"(?:show|explain|share|describe|introduce|walk|talk)\b", re.IGNORECASE
+)
 SUPPORTING_LINES = (
     ("It's been on our minds at {name}, and I wanted you to hear it from me.", "place_shot"),
     ("{belief}", "work_shot"),

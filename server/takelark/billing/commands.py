@@ -2,7 +2,7 @@
 
 import click
 from flask.cli import with_appcontext
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from takelark.accounts.models import User
 from takelark.billing.ledger import get_credit_balance, grant_pack_credits
@@ -18,7 +18,7 @@ MAX_GRANT_COUNT = 100_000
 @with_appcontext
 def grant_credits(email: str, count: int) -> None:
     """Add COUNT credits that never expire to the account of EMAIL."""
-    user = db.session.scalar(select(User).where(func.lower(User.email) == email.strip().lower()))
+    user = db.session.scalar(select(User).where(User.email == email.strip().lower()))
     if user is None:
         raise click.ClickException(f"No account has email={email}")
     grant_pack_credits(user.id, count)

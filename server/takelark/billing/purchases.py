@@ -181,7 +181,7 @@ def _update_plan_credits(user_id: uuid.UUID, payment_key: str, report: StorePurc
 
 
 def _is_acknowledgement_due(purchase: Purchase, report: StorePurchase) -> bool:
-    return report.needs_acknowledgement and not purchase.is_acknowledged
+    return report.should_acknowledge and not purchase.is_acknowledged
 
 
 def _is_change_imminent(report: StorePurchase) -> bool:

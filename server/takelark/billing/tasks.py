@@ -14,7 +14,7 @@ from takelark.integrations.receipts.interface import InvalidReceiptError, StoreU
 from takelark.queues import enqueue_task
 from takelark.services import get_current_time, get_services
 
-# Bounds one sweep, so that a backlog does not delay the mail and posts on the same queue.
+# Bounds one sweep, so that a backlog does not delay the mail and sweeps on the same queue.
 MAX_SWEEP_SIZE = 50
 
 logger = logging.getLogger(__name__)

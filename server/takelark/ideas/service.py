@@ -2,7 +2,6 @@
 
 import uuid
 from collections.abc import Sequence
-from datetime import date
 
 from sqlalchemy import select
 
@@ -20,7 +19,6 @@ def create_idea(
     title: str,
     summary: str = "",
     source: IdeaSource = IdeaSource.USER,
-    planned_date: date | None = None,
     *,
     category: str = OWN_IDEA_CATEGORY,
     idea_id: uuid.UUID | None = None,
@@ -31,7 +29,6 @@ def create_idea(
         title=title,
         summary=summary,
         source=source,
-        planned_date=planned_date,
         category=category,
     )
     db.session.add(idea)

@@ -1,7 +1,7 @@
-"""Lists and creates calendar entries. Each list takes a fixed number of queries."""
+"""Lists calendar entries and failed posts. Each list takes a fixed number of queries."""
 
 import uuid
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, select
@@ -10,8 +10,7 @@ from sqlalchemy.orm import joinedload, subqueryload
 from takelark.database import db
 from takelark.errors import ApiError
 from takelark.ideas.models import Idea
-from takelark.ideas.schemas import IdeaChangesRequest
-from takelark.ideas.service import describe_ideas, update_idea
+from takelark.ideas.service import describe_ideas
 from takelark.paging import PageQuery, fetch_page
 from takelark.posts.models import Delivery, Post, PostState
 from takelark.posts.schemas import CalendarQuery, CalendarResponse, PostListResponse
@@ -37,12 +36,6 @@ def list_calendar_entries(user_id: uuid.UUID, query: CalendarQuery) -> CalendarR
         .order_by(Idea.planned_date, Idea.created_at)
     )
     return CalendarResponse(posts=posts.all(), ideas=describe_ideas(ideas.all()))
-
-
-def create_calendar_entry(user_id: uuid.UUID, idea_id: uuid.UUID, planned_date: date) -> Idea:
-    """Put an idea on the calendar. The caller commits, then calls publish_idea_change."""
-    changes = IdeaChangesRequest(planned_date=planned_date, is_dismissed=False)
-    return update_idea(user_id, idea_id, changes)
 
 
 def list_failed_posts(user_id: uuid.UUID, query: PageQuery) -> PostListResponse:

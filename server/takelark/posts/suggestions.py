@@ -94,7 +94,8 @@ def _find_free_date(user_id: uuid.UUID, local_now: datetime) -> date:
             Idea.user_id == user_id, ~Idea.is_dismissed, Idea.planned_date >= today
         )
     )
-    taken_dates = {*idea_dates, *(at.astimezone(local_now.tzinfo).date() for at in post_times)}
+    post_dates = (post_time.astimezone(local_now.tzinfo).date() for post_time in post_times)
+    taken_dates = {*idea_dates, *post_dates}
     free_date = today if local_now.hour < LAST_POSTING_HOUR else today + timedelta(days=1)
     while free_date in taken_dates:
         free_date += timedelta(days=1)

@@ -38,7 +38,10 @@ def create_video_response(token: str, requested_range: Range | None) -> Response
     response = Response(mimetype="video/mp4")
     start_byte, end_byte = 0, video.size_bytes
     if requested_range:
-        start_byte, end_byte = requested_range.range_for_length(video.size_bytes) or abort(416)
+        byte_range = requested_range.range_for_length(video.size_bytes)
+        if byte_range is None:
+            abort(416)
+        start_byte, end_byte = byte_range
         response.status_code = 206
         response.content_range = requested_range.make_content_range(video.size_bytes)
     response.response = _read_blocks(video, start_byte, end_byte)

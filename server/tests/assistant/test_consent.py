@@ -82,7 +82,7 @@ def test_new_code_replaces_the_earlier_one(assistant, client):
     assert assistant.submit_consent({"code": earlier_code}).status_code == 400
 
 
-def test_app_learns_that_its_code_was_used(assistant, client):
+def test_consent_clears_the_unused_code_id(assistant, client):
     code = client.post("/connector/codes").json
     assert client.get("/connector").json["unusedCodeId"] == code["id"]
 

@@ -86,7 +86,7 @@ def test_planned_idea_is_not_moved(linked_assistant, client):
     assert "Only the owner can move it" in get_error_text(result)
 
 
-def test_past_date_is_answered_with_todays(linked_assistant, client):
+def test_past_date_is_refused_with_the_current_date(linked_assistant, client):
     result = plan_idea(linked_assistant, create_own_idea(client), get_future_date(-2))
 
     assert "is in the past. Today is" in get_error_text(result)

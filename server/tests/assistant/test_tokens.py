@@ -56,7 +56,7 @@ def test_second_exchange_revokes_the_first(assistant, client):
     assert not assistant.has_access()
 
 
-def test_access_token_expires_when_it_says(linked_assistant, services):
+def test_access_token_expires_after_its_stated_lifetime(linked_assistant, services):
     services.clock.advance_time(timedelta(seconds=linked_assistant.tokens["expires_in"]))
 
     assert not linked_assistant.has_access()

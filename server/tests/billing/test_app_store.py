@@ -42,7 +42,7 @@ def plan(pack):
 
 @pytest.fixture
 def redeem_receipt(client, app_store):
-    def redeem(receipt=None, sender=client, **overrides):
+    def post_receipt(receipt=None, sender=client, **overrides):
         body = {
             "store": "app_store",
             "productId": app_store.transaction["productId"],
@@ -50,7 +50,7 @@ def redeem_receipt(client, app_store):
         }
         return sender.post("/purchases", json=body | overrides)
 
-    return redeem
+    return post_receipt
 
 
 def test_pack_credits_its_verified_quantity(owner, pack, redeem_receipt):
@@ -107,7 +107,9 @@ def test_malformed_receipt_is_refused(pack, redeem_receipt):
         {"type": "Non-Consumable"},
     ],
 )
-def test_transaction_for_something_else_is_refused(pack, redeem_receipt, changes):
+def test_transaction_of_another_app_environment_or_product_is_refused(
+    pack, redeem_receipt, changes
+):
     pack.update(changes)
 
     assert redeem_receipt().json["code"] == "invalid_receipt"

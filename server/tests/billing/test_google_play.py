@@ -194,7 +194,9 @@ def test_resubscription_before_expiry_keeps_the_balance(
     assert get_credit_balance(owner.id).plan_credits == 58
 
 
-def test_forgotten_token_is_no_longer_checked(client, google_play, plan, reconcile_after):
+def test_token_unknown_to_the_store_is_no_longer_checked(
+    client, google_play, plan, reconcile_after
+):
     redeem_token(client, PLAN_ID)
     google_play.resources.clear()
 

@@ -25,12 +25,12 @@ def make_shoot_path(client):
 
 @pytest.fixture
 def finish_job(client, run_queued_tasks):
-    def finish(path, **fields):
+    def run_job(path, **fields):
         job = client.post(path, json={"id": str(uuid.uuid4()), **fields}).json
         run_queued_tasks()
         return client.get(f"/writing-jobs/{job['id']}").json
 
-    return finish
+    return run_job
 
 
 def test_each_broll_shot_names_its_script_line(

@@ -4,7 +4,6 @@ import pytest
 
 from takelark.database import db
 from takelark.ideas.service import create_idea
-from takelark.posts.calendar import create_calendar_entry
 from takelark.shoots.models import Shoot
 from tests.fixtures.shoots import record_statements
 
@@ -16,6 +15,10 @@ SUGGESTION_PATH = "/suggestion?timeZone=Europe/London"
 @pytest.fixture(autouse=True)
 def freeze_clock(services, monkeypatch):
     monkeypatch.setattr(services, "clock", lambda: NOW)
+
+
+def create_planned_idea(user, planned_date):
+    create_idea(user.id, "Planned").planned_date = planned_date
 
 
 def move_post(client, post_id, target_date, time_zone="Europe/London"):
@@ -64,14 +67,14 @@ def test_calendar_range_follows_the_local_day(client, schedule_post):
 
 def test_calendar_lists_only_planned_ideas(client, owner):
     create_idea(owner.id, "Unplanned")
-    create_calendar_entry(owner.id, create_idea(owner.id, "Planned").id, date(2027, 3, 9))
+    create_planned_idea(owner, date(2027, 3, 9))
 
     assert [idea["title"] for idea in client.get(MARCH_PATH).json["ideas"]] == ["Planned"]
 
 
 def test_calendar_omits_the_entries_of_another_owner(other_client, owner, schedule_post):
     schedule_post("instagram")
-    create_idea(owner.id, "Planned", planned_date=date(2027, 3, 9))
+    create_planned_idea(owner, date(2027, 3, 9))
 
     assert other_client.get(MARCH_PATH).json == {"posts": [], "ideas": []}
 
@@ -92,7 +95,7 @@ def test_invalid_calendar_query_is_refused(client, path):
 def test_query_count_does_not_grow_with_the_entries(client, owner, schedule_post, path):
     def count_queries_after_adding(entry_count):
         for _ in range(entry_count):
-            create_idea(owner.id, "Planned", planned_date=date(2027, 3, 9))
+            create_planned_idea(owner, date(2027, 3, 9))
             schedule_post("instagram", "linkedin")
         with record_statements() as statements:
             assert client.get(path).status_code == 200
@@ -129,7 +132,7 @@ def test_suggestion_skips_an_idea_that_has_a_shoot(client, owner):
 
 
 def test_suggestion_prefers_a_planned_idea(client, owner):
-    create_idea(owner.id, "Planned", planned_date=date(2027, 3, 9))
+    create_planned_idea(owner, date(2027, 3, 9))
     create_idea(owner.id, "Unplanned")
 
     assert client.get(SUGGESTION_PATH).json["idea"]["title"] == "Planned"
@@ -137,7 +140,7 @@ def test_suggestion_prefers_a_planned_idea(client, owner):
 
 def test_suggested_day_is_the_first_without_an_entry(client, owner, schedule_post):
     schedule_post("instagram")
-    create_idea(owner.id, "Planned", planned_date=date(2027, 3, 2))
+    create_planned_idea(owner, date(2027, 3, 2))
 
     assert client.get(SUGGESTION_PATH).json["freeDate"] == "2027-03-03"
 

@@ -60,7 +60,7 @@ def use_two_youtube_chunks(monkeypatch):
 def intercept_step(platform_transport, monkeypatch):
     """Calls `callback` once, before the step's request is sent or after its response."""
 
-    def intercept(platform, step, timing, callback):
+    def intercept_request(platform, step, timing, callback):
         send_request = platform_transport.send_request
         request_indexes = itertools.count()
 
@@ -75,7 +75,7 @@ def intercept_step(platform_transport, monkeypatch):
 
         monkeypatch.setattr(platform_transport, "send_request", send_with_callback)
 
-    return intercept
+    return intercept_request
 
 
 @pytest.mark.parametrize("timing", ["before", "after"])

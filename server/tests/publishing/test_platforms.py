@@ -191,11 +191,8 @@ def test_tiktok_interactions_need_both_the_owner_and_the_creator_setting(
     run_scheduler()
 
     fields = list_live_posts(client)[0]["fields"]
-    assert [fields[f"disable_{name}"] for name in ("comment", "duet", "stitch")] == [
-        False,
-        True,
-        True,
-    ]
+    disabled_names = [name for name in ("comment", "duet", "stitch") if fields[f"disable_{name}"]]
+    assert disabled_names == ["duet", "stitch"]
 
 
 def test_youtube_receives_the_title_and_the_audience(client, schedule_post, run_scheduler):

@@ -19,12 +19,12 @@ pytestmark = pytest.mark.usefixtures("platform_transport")
 
 @pytest.fixture
 def check_accounts_after(run_queued_tasks):
-    def check(day_count):
+    def check_accounts(day_count):
         advance_clock(days=day_count)
         dispatch_account_checks()
         run_queued_tasks()
 
-    return check
+    return check_accounts
 
 
 def test_concurrent_callers_share_one_refresh(app, client):

@@ -109,4 +109,5 @@ def _plan_idea(idea: Idea, planned_date: date | None) -> Idea:
     # The owner's local date can be a day behind UTC.
     if planned_date < today - timedelta(days=1):
         raise ToolError(f"plannedDate={planned_date} is in the past. Today is {today} in UTC.")
-    return calendar.create_calendar_entry(idea.user_id, idea.id, planned_date)
+    idea.planned_date = planned_date
+    return idea

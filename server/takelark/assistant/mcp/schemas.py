@@ -23,7 +23,7 @@ Batch = Annotated[list[ItemT], Field(min_length=1, max_length=MAX_BATCH_SIZE)]
 
 
 class Arguments(Schema):
-    # Otherwise a misspelt field would be dropped without a word.
+    # Otherwise a misspelt field would be silently ignored.
     model_config = ConfigDict(extra="forbid")
 
 

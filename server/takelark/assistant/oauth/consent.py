@@ -126,7 +126,8 @@ def handle_rate_limit(_error: RateLimitExceeded) -> Response:
 
 
 def _render_form(redirect_uri: str, status_code: int = 200, error: str | None = None) -> Response:
-    assistant = Assistant(str(identify_assistant(redirect_uri)))
+    assistant = identify_assistant(redirect_uri)
+    assert assistant is not None, f"{redirect_uri=} was not verified"
     return _render_page(
         "consent_form.html",
         status_code,

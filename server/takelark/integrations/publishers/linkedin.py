@@ -28,6 +28,7 @@ SCOPES = ("openid", "profile", "w_member_social")
 # Every reserved character but the # that starts a hashtag.
 RESERVED_PATTERN = re.compile(r"[\\|{}@\[\]()<>*_~]|(?<=\S)#|#(?!\d*[^\W\d_])")
 
+DUPLICATE_STATUS_CODE = 422
 KIND_BY_STATUS_CODE = {
     401: ErrorKind.RECONNECT,
     403: ErrorKind.RECONNECT,
@@ -174,8 +175,8 @@ def _parse_error(response: PlatformResponse) -> PlatformError:
         KIND_BY_STATUS_CODE.get(response.status_code, ErrorKind.PERMANENT),
         f"status_code={response.status_code} code={response.body.get('code')}",
     )
-    # 422 reports a duplicate, which can be this very post.
-    error.is_ambiguous = response.status_code == 422
+    # The post that LinkedIn already has can be this very post.
+    error.is_ambiguous = response.status_code == DUPLICATE_STATUS_CODE
     return error
 
 

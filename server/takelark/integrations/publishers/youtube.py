@@ -89,7 +89,9 @@ class YouTubePublisher:
         return self._fetch_channel(access_token)[1]
 
     def publish_video(self, publication: Publication, progress: Progress) -> LivePost | None:
-        video_id = progress.checkpoint.post_id or self._upload_video(publication, progress)
+        video_id = progress.checkpoint.post_id
+        if video_id is None:
+            video_id = self._upload_video(publication, progress)
         videos = self._list_items("videos", publication.access_token, part="status", id=video_id)
         # A new video can be missing from the list at first.
         status = videos[0]["status"] if videos else {}
@@ -120,9 +122,9 @@ class YouTubePublisher:
         return list(response.body.get("items", []))
 
     def _upload_video(self, publication: Publication, progress: Progress) -> str:
-        upload_url = progress.checkpoint.upload_id or progress.save_upload_id(
-            self._create_upload_url(publication)
-        )
+        upload_url = progress.checkpoint.upload_id
+        if upload_url is None:
+            upload_url = progress.save_upload_id(self._create_upload_url(publication))
         try:
             # An empty chunk asks for the offset, or for the video if the upload has ended.
             response = self._put_chunk(publication, upload_url, "*", b"")

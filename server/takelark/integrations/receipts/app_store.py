@@ -163,7 +163,7 @@ def _convert_transaction(transaction: JWSTransactionDecodedPayload) -> StorePurc
         expires_at=_convert_timestamp(transaction.expiresDate),
         is_sandbox=transaction.environment is Environment.SANDBOX,
         # The phone offers a pack again until it is finished. A plan is always an entitlement.
-        needs_acknowledgement=kind is ProductKind.PACK and not is_refunded,
+        should_acknowledge=kind is ProductKind.PACK and not is_refunded,
     )
 
 

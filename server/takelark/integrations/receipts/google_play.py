@@ -147,7 +147,7 @@ def _convert_pack(token: str, pack: ProductPurchase) -> StorePurchase:
         quantity=offer.quantity,
         refunded_quantity=refunded_quantity,
         is_sandbox=pack.test_purchase_context is not None,
-        needs_acknowledgement=state is PurchaseState.PAID and not is_consumed,
+        should_acknowledge=state is PurchaseState.PAID and not is_consumed,
     )
 
 
@@ -169,5 +169,5 @@ def _convert_subscription(token: str, subscription: SubscriptionPurchase) -> Sto
         expires_at=item.expiry_time,
         will_renew=item.auto_renewing_plan.auto_renew_enabled,
         is_sandbox=subscription.test_purchase is not None,
-        needs_acknowledgement=state is PurchaseState.PAID and is_unacknowledged,
+        should_acknowledge=state is PurchaseState.PAID and is_unacknowledged,
     )

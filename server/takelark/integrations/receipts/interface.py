@@ -44,7 +44,7 @@ class StorePurchase:
     expires_at: datetime | None = None
     will_renew: bool = False
     is_sandbox: bool = False
-    needs_acknowledgement: bool = False
+    should_acknowledge: bool = False
 
 
 @dataclass(frozen=True)
