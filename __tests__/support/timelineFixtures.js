@@ -102,8 +102,8 @@ export const applyOperations = (inputs, ...operations) => {
 
 export const deleteWords =
   (...wordIds) =>
-  ({edit}) =>
-    setWordsDeleted(edit, wordIds, true);
+  composition =>
+    setWordsDeleted(composition, wordIds, true);
 
 /** Returns each range as [startFrame, endFrame]. */
 export const listRanges = ranges =>

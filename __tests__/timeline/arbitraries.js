@@ -102,13 +102,14 @@ const inputsArbitrary = fc
 const OPERATIONS = {
   toggleWord: [
     'words',
-    ({edit}, word) => setWordsDeleted(edit, [word.id], !word.isDeleted),
+    (composition, word) =>
+      setWordsDeleted(composition, [word.id], !word.isDeleted),
   ],
   toggleSentence: [
     'sentences',
-    ({edit}, {words, isDeleted}) =>
+    (composition, {words, isDeleted}) =>
       setWordsDeleted(
-        edit,
+        composition,
         words.map(word => word.id),
         !isDeleted,
       ),

@@ -23,6 +23,9 @@ import {
 const createInputsWithGap = pauseBeforeMs =>
   createInputs({sentences: ['Hello.', {text: 'Welcome.', pauseBeforeMs}]});
 
+const restoreWord = wordId => composition =>
+  setWordsDeleted(composition, [wordId], false);
+
 const RETAKE_INPUTS = createInputs({
   sentences: [
     {text: 'We bake.', attemptGroupId: 'line', cutReason: 'retake'},
@@ -48,7 +51,7 @@ test('restoring a word gives back the original timeline', () => {
   const restored = applyOperations(
     createInputs(),
     deleteWords('take:2'),
-    ({edit}) => setWordsDeleted(edit, ['take:2'], false),
+    restoreWord('take:2'),
   );
 
   expect(restored.timeline).toEqual(composeEdit(createInputs()).timeline);
@@ -171,6 +174,37 @@ test('a new take adds its words and keeps earlier changes', () => {
   );
 
   expect(keptWords.map(word => word.text)).toEqual(['Two.', 'Three.', 'One']);
+});
+
+describe('a line that is recorded again plays once', () => {
+  const line = {text: 'We bake.', attemptGroupId: 'line'};
+  const retake = {...line, cutReason: 'retake'};
+  const inputsBefore = createInputs({sentences: [retake, line]});
+  const inputsAfter = createInputs({
+    assets: [createAsset('take'), createAsset('second')],
+    words: [
+      ...createWords('take', [retake, retake]),
+      ...createWords('second', [line]),
+    ],
+  });
+  const listKeptWordIds = (...operations) => {
+    const {edit} = applyOperations(inputsBefore, ...operations);
+    return composeEdit({...inputsAfter, edit})
+      .words.filter(word => !word.isDeleted)
+      .map(word => word.id);
+  };
+
+  test('after one of its words was cut and restored', () => {
+    expect(
+      listKeptWordIds(deleteWords('take:3'), restoreWord('take:3')),
+    ).toEqual(['second:0', 'second:1']);
+  });
+
+  test('after an earlier attempt was selected', () => {
+    expect(
+      listKeptWordIds(current => selectAttempt(current, 'take:sentence-0')),
+    ).toEqual(['second:0', 'second:1']);
+  });
 });
 
 test('the spoken word changes on the first frame of the next word', () => {

@@ -92,7 +92,7 @@ test('a zoom disappears with its words and returns with them', () => {
   );
   const restored = composeEdit({
     ...inputs,
-    edit: setWordsDeleted(cut.edit, ['take:1'], false),
+    edit: setWordsDeleted(cut, ['take:1'], false),
   });
 
   expect(listRanges(cut.zooms)).toEqual([]);

@@ -15,7 +15,7 @@ export const createDefaultEdit = previousEdit => {
   const inherited = isEditSupported(previousEdit) ? previousEdit : {};
   return {
     formatVersion: FORMAT_VERSION,
-    // Word id to {isDeleted?, text?, isPauseDeleted?}.
+    // Word id to {isDeleted?, autoKeptWordId?, text?, isPauseDeleted?}.
     words: {},
     // The first word id of each sentence in play order. Empty until a sentence is moved.
     sentenceOrder: [],

@@ -99,20 +99,37 @@ const deriveSentence = (transcriptWords, overrides, neighbors, memoize) => {
   };
 };
 
+/** A restored word follows the auto-cut again once a newer attempt has replaced its line. */
+const expireOverride = (override, autoCutWordIds) =>
+  override?.isDeleted === false && autoCutWordIds.has(override.autoKeptWordId)
+    ? {...override, isDeleted: undefined}
+    : override;
+
+const indexTranscript = transcriptWords => ({
+  wordGroups: groupConsecutive(transcriptWords, word => word.sentenceId),
+  neighbors: findSourceNeighbors(transcriptWords),
+  autoCutWordIds: new Set(
+    transcriptWords.filter(word => word.cutReason).map(word => word.id),
+  ),
+});
+
 /** Applies the Edit's overrides to the transcript, and returns the sentences of `mainAssets` in play order. */
 export const deriveSentences = (
   {transcriptWords, mainAssets, edit},
   memoize,
 ) => {
-  const {wordGroups, neighbors} = memoize(transcriptWords, [], () => ({
-    wordGroups: groupConsecutive(transcriptWords, word => word.sentenceId),
-    neighbors: findSourceNeighbors(transcriptWords),
-  }));
+  const {wordGroups, neighbors, autoCutWordIds} = memoize(
+    transcriptWords,
+    [],
+    () => indexTranscript(transcriptWords),
+  );
   const mainAssetIds = new Set(mainAssets.map(asset => asset.id));
   const sentences = wordGroups
     .filter(words => mainAssetIds.has(words[0].assetId))
     .map(words => {
-      const overrides = words.map(word => edit.words[word.id]);
+      const overrides = words.map(word =>
+        expireOverride(edit.words[word.id], autoCutWordIds),
+      );
       return memoize(words, overrides, () =>
         deriveSentence(words, overrides, neighbors, memoize),
       );

@@ -13,8 +13,33 @@ const overrideWords = (edit, wordIds, override) => {
 
 const getIds = words => words.map(word => word.id);
 
-export const setWordsDeleted = (edit, wordIds, isDeleted) =>
-  overrideWords(edit, wordIds, {isDeleted});
+/** Lists the words of every attempt at the line that holds `wordId`. */
+const listLineWords = (sentences, wordId) =>
+  groupAttempts(sentences)
+    .find(attempts =>
+      attempts.some(({words}) => words.some(word => word.id === wordId)),
+    )
+    .flatMap(attempt => attempt.words);
+
+const deleteWords = (edit, wordIds) =>
+  overrideWords(edit, wordIds, {isDeleted: true});
+
+/** `autoKeptWordId` names the attempt that the auto-cut keeps now, so that a newer one can be detected. */
+const restoreWords = ({edit, sentences}, wordIds) => {
+  const autoKeptWord = listLineWords(sentences, wordIds[0]).find(
+    word => word.cutReason === null,
+  );
+  return overrideWords(edit, wordIds, {
+    isDeleted: false,
+    autoKeptWordId: autoKeptWord?.id ?? null,
+  });
+};
+
+/** Cuts or restores words of one sentence. */
+export const setWordsDeleted = (composition, wordIds, isDeleted) =>
+  isDeleted
+    ? deleteWords(composition.edit, wordIds)
+    : restoreWords(composition, wordIds);
 
 /** Cuts or restores the pause that follows the word. */
 export const setPauseDeleted = (edit, wordId, isDeleted) =>
@@ -26,20 +51,22 @@ export const correctWord = (edit, wordId, text) =>
     text: normalizeText(truncateText(text, MAX_CORRECTION_LENGTH)),
   });
 
+export const shouldCheckWord = word => word.isUncertain && !word.isDeleted;
+
 export const listKeptFillers = composition =>
   composition.words.filter(word => word.isFiller && !word.isDeleted);
 
 export const removeFillers = composition =>
-  setWordsDeleted(composition.edit, getIds(listKeptFillers(composition)), true);
+  deleteWords(composition.edit, getIds(listKeptFillers(composition)));
 
 /** Plays this attempt at its line instead of the others. */
 export const selectAttempt = ({edit, sentences}, sentenceId) => {
-  const selected = sentences.find(sentence => sentence.id === sentenceId);
-  const lineWords = groupAttempts(sentences)
-    .find(attempts => attempts.includes(selected))
-    .flatMap(attempt => attempt.words);
-  const editWithoutLine = setWordsDeleted(edit, getIds(lineWords), true);
-  return setWordsDeleted(editWithoutLine, getIds(selected.words), false);
+  const {words} = sentences.find(sentence => sentence.id === sentenceId);
+  const lineWordIds = getIds(listLineWords(sentences, words[0].id));
+  return restoreWords(
+    {edit: deleteWords(edit, lineWordIds), sentences},
+    getIds(words),
+  );
 };
 
 /** `direction` is -1 for earlier or 1 for later. At either end, the Edit is returned unchanged. */

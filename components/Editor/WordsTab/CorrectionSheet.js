@@ -5,6 +5,7 @@ import {spacing} from '../../../constants/theme';
 import {
   correctWord,
   MAX_CORRECTION_LENGTH,
+  shouldCheckWord,
 } from '../../../tools/timeline/wordOperations';
 import Button from '../../common/Button';
 import Sheet from '../../common/Sheet';
@@ -14,8 +15,6 @@ import Word from './Word';
 
 // How much of the sentence stays in view before the selected word.
 const LEADING_CONTEXT_WIDTH = 110;
-
-export const shouldCheckWord = word => word.isUncertain && !word.isDeleted;
 
 /** Changes a word's caption text. The typed text is applied on leaving the word, in any way. */
 const CorrectionSheet = ({composition, wordId, onSelectWord}) => {

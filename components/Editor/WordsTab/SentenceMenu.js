@@ -49,7 +49,7 @@ const SentenceMenu = ({composition, sentence, onCorrectWord, onClose}) => {
       icon: isDeleted ? 'refresh' : 'cut-outline',
       isDestructive: !isDeleted,
       onPress: () =>
-        applyChange(({edit}) => setWordsDeleted(edit, wordIds, !isDeleted)),
+        applyChange(current => setWordsDeleted(current, wordIds, !isDeleted)),
     },
   ];
   return (

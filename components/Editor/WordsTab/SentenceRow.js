@@ -28,7 +28,7 @@ const SentenceRow = ({sentence, spokenWordId, onOpenMenu, onCorrectWord}) => {
       if (!playback.getState().isPlaying) {
         playback.seek(getWordFrame(composition, sentence.words[0].id));
       }
-      return operation(composition.edit);
+      return operation(composition);
     });
   };
 
@@ -41,7 +41,7 @@ const SentenceRow = ({sentence, spokenWordId, onOpenMenu, onCorrectWord}) => {
         label={`Pause of ${duration}, ${pause.isDeleted ? 'cut' : 'kept'}`}
         isAccented={!pause.isDeleted}
         onPress={() =>
-          applyCut(edit => setPauseDeleted(edit, id, !pause.isDeleted))
+          applyCut(({edit}) => setPauseDeleted(edit, id, !pause.isDeleted))
         }
       />
     );
@@ -64,8 +64,8 @@ const SentenceRow = ({sentence, spokenWordId, onOpenMenu, onCorrectWord}) => {
               word={word}
               isHighlighted={word.id === spokenWordId}
               onPress={() =>
-                applyCut(edit =>
-                  setWordsDeleted(edit, [word.id], !word.isDeleted),
+                applyCut(composition =>
+                  setWordsDeleted(composition, [word.id], !word.isDeleted),
                 )
               }
               onLongPress={() => onCorrectWord(word.id)}

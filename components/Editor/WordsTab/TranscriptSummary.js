@@ -6,12 +6,12 @@ import {formatCount, formatDuration} from '../../../tools/format';
 import {
   listKeptFillers,
   removeFillers,
+  shouldCheckWord,
   summarizeAutoCut,
 } from '../../../tools/timeline/wordOperations';
 import {useEditor} from '../EditorContext';
 import Hint from '../Hint';
 import PendingFootageHint from '../PendingFootageHint';
-import {shouldCheckWord} from './CorrectionSheet';
 import InlineChip from './InlineChip';
 import UsageHint from './UsageHint';
 
