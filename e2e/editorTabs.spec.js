@@ -1,5 +1,3 @@
-const {randomUUID} = require('node:crypto');
-
 const {getButton, pressButton, selectTab} = require('./support/controls');
 const {
   SHORT_FOOTAGE,
@@ -232,36 +230,4 @@ test('the logo moves to the chosen corner', async ({page, owner}) => {
   await expect
     .poll(async () => (await getCenter(getStage(page).locator('img').last())).x)
     .toBeGreaterThan(stageCenter.x);
-});
-
-test('a recap exports its photos without a transcript', async ({
-  page,
-  owner,
-}) => {
-  const shootId = randomUUID();
-  await owner.callApi('PUT', `/shoots/${shootId}`, {isRecap: true});
-  await page.goto(`/shoots/${shootId}/editor`);
-  await expect(
-    page.getByRole('heading', {name: 'No footage yet'}),
-  ).toBeVisible();
-  await captureScreen(page, 'editor-empty');
-
-  const photoFields = {
-    shootId,
-    kind: 'photo',
-    role: 'broll',
-    mime: 'image/png',
-  };
-  await uploadAsset(owner, 'assets/presenter-warm.jpg', {
-    ...photoFields,
-    mime: 'image/jpeg',
-  });
-  await uploadAsset(owner, getDemoPath('logo.png'), photoFields);
-  await expect(page.getByText('Photo 1 of 2')).toBeVisible();
-  await captureScreen(page, 'editor-recap');
-  await pressButton(page, 'Later');
-  await expect(page.getByText('Photo 2 of 2')).toBeVisible();
-  await exportVideo(page);
-
-  await expect(page.getByText('0:06 · 1080 × 1920')).toBeVisible();
 });

@@ -50,7 +50,7 @@ const getRecord = () => store.getRecord(SHOOT_ID);
 const changeContent = (content, groupKey) =>
   store.changeContent(SHOOT_ID, {
     content,
-    previousContent: getRecord().content ?? 'default',
+    undoStep: {content: getRecord().content ?? 'default'},
     groupKey,
   });
 const waitForSend = () => jest.advanceTimersByTimeAsync(SEND_DEBOUNCE_MS);

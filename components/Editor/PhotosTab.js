@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
-import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import {useImport} from '../Import/useImport';
+import {useEditor} from './EditorContext';
 import Filmstrip from './Filmstrip';
 import FramingControls from './FramingControls';
 import PendingFootageHint from './PendingFootageHint';
@@ -18,7 +18,7 @@ const MOVES = [
 
 /** Orders and frames the photos of a recap. */
 const PhotosTab = ({shoot, composition}) => {
-  const {updateShoot} = useShootChanges();
+  const {swapAssets} = useEditor();
   const {startImport, isImporting, importSheet} = useImport({
     shootId: shoot.id,
     role: 'broll',
@@ -27,13 +27,8 @@ const PhotosTab = ({shoot, composition}) => {
   const {clips} = composition;
   const clipIndex = usePlayheadClipIndex(composition);
 
-  const swapWithClip = otherClip => {
-    const [firstId, secondId] = [clips[clipIndex].asset.id, otherClip.asset.id];
-    const replacements = {[firstId]: secondId, [secondId]: firstId};
-    updateShoot(shoot.id, {
-      assetOrder: shoot.assets.map(({id}) => replacements[id] ?? id),
-    });
-  };
+  const swapWithClip = otherClip =>
+    swapAssets([clips[clipIndex].asset.id, otherClip.asset.id]);
 
   return (
     <>

@@ -1,38 +1,38 @@
+// A step is {content, swappedAssetIds?}. It restores `content`. The order of assets belongs to
+// the shoot, so a step that swapped two of them names them, to be swapped again.
 const MAX_UNDO_COUNT = 100;
 
 export const EMPTY_HISTORY = {undoStack: [], redoStack: [], groupKey: null};
 
-/**
- * Records `previousContent` as an undo step. Consecutive changes with the same
- * `groupKey`, such as the values of one slider drag, form a single step.
- */
-export const recordChange = (history, previousContent, groupKey = null) =>
+/** Consecutive changes with one `groupKey`, such as the values of a slider drag, form a single step. */
+export const addUndoStep = (history, step, groupKey = null) =>
   groupKey !== null && groupKey === history.groupKey
     ? history
     : {
-        undoStack: [...history.undoStack, previousContent].slice(
-          -MAX_UNDO_COUNT,
-        ),
+        undoStack: [...history.undoStack, step].slice(-MAX_UNDO_COUNT),
         redoStack: [],
         groupKey,
       };
 
 export const closeGroup = history => ({...history, groupKey: null});
 
-export const undoChange = ({content, history}) => ({
-  content: history.undoStack.at(-1),
-  history: {
-    undoStack: history.undoStack.slice(0, -1),
-    redoStack: [...history.redoStack, content],
+/** Returns the `step` to apply, and the `history` in which redo reverts it. */
+export const popUndoStep = ({content, history: {undoStack, redoStack}}) => {
+  const step = undoStack.at(-1);
+  const history = {
+    undoStack: undoStack.slice(0, -1),
+    redoStack: [...redoStack, {...step, content}],
     groupKey: null,
-  },
-});
+  };
+  return {step, history};
+};
 
-export const redoChange = ({content, history}) => ({
-  content: history.redoStack.at(-1),
-  history: {
-    undoStack: [...history.undoStack, content],
-    redoStack: history.redoStack.slice(0, -1),
+export const popRedoStep = ({content, history: {undoStack, redoStack}}) => {
+  const step = redoStack.at(-1);
+  const history = {
+    undoStack: [...undoStack, {...step, content}],
+    redoStack: redoStack.slice(0, -1),
     groupKey: null,
-  },
-});
+  };
+  return {step, history};
+};

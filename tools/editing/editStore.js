@@ -1,7 +1,7 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {randomUUID} from 'expo-crypto';
 
-import {closeGroup, recordChange, redoChange, undoChange} from './editHistory';
+import {addUndoStep, closeGroup, popRedoStep, popUndoStep} from './editHistory';
 import {
   createRecord,
   getPersistentFields,
@@ -154,12 +154,14 @@ export const createEditStore = ({storage, server}) => {
     scheduleSend(shootId, SEND_DEBOUNCE_MS);
   };
 
-  const stepHistory = (shootId, applyStep) => {
-    const changes = applyStep(records.get(shootId));
+  /** Returns the step whose content it restored, if any. */
+  const applyHistoryStep = (shootId, popStep) => {
+    const {step, history} = popStep(records.get(shootId));
     // A second press can arrive before an empty stack disables its button.
-    if (changes.content) {
-      commitChange(shootId, changes);
+    if (step) {
+      commitChange(shootId, {content: step.content, history});
     }
+    return step;
   };
 
   const restoreRecords = async () => {
@@ -212,11 +214,11 @@ export const createEditStore = ({storage, server}) => {
         );
       }
     },
-    changeContent: (shootId, {content, previousContent, groupKey}) => {
+    changeContent: (shootId, {content, undoStep, groupKey}) => {
       const {history} = records.get(shootId);
       commitChange(shootId, {
         content,
-        history: recordChange(history, previousContent, groupKey),
+        history: addUndoStep(history, undoStep, groupKey),
       });
     },
     /** Saves the default edit without an undo step, so that later defaults do not alter it. */
@@ -229,8 +231,8 @@ export const createEditStore = ({storage, server}) => {
       updateRecord(shootId, {
         history: closeGroup(records.get(shootId).history),
       }),
-    undo: shootId => stepHistory(shootId, undoChange),
-    redo: shootId => stepHistory(shootId, redoChange),
+    undo: shootId => applyHistoryStep(shootId, popUndoStep),
+    redo: shootId => applyHistoryStep(shootId, popRedoStep),
 
     keepLocalCopy: shootId =>
       commitChange(shootId, {
@@ -246,7 +248,7 @@ export const createEditStore = ({storage, server}) => {
         createRecord({
           version: conflictingCopy.version,
           content: conflictingCopy.content,
-          history: recordChange(history, content),
+          history: addUndoStep(history, {content}),
         }),
       );
     },

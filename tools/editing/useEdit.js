@@ -2,31 +2,72 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 import {useEffect, useLayoutEffect, useMemo, useRef} from 'react';
 
 import {useBrand} from '../api/brand';
+import {useShootChanges} from '../shoots/ShootChangesContext';
 import {createDefaultEdit} from '../timeline/edit';
 import {useComposition} from '../timeline/useComposition';
 import {useEditStore} from './EditsContext';
 
+const createActions = ({store, updateShoot, shootId, latestRef}) => {
+  // The store is ahead of the composition when two changes precede one render.
+  const getEdit = () =>
+    store.getRecord(shootId).content ?? latestRef.current.composition.edit;
+
+  const reorderAssets = ([firstId, secondId]) => {
+    const assetIds = latestRef.current.assets.map(asset => asset.id);
+    // Either asset may have been deleted since the step that named it.
+    if (assetIds.includes(firstId) && assetIds.includes(secondId)) {
+      const replacements = {[firstId]: secondId, [secondId]: firstId};
+      const assetOrder = assetIds.map(id => replacements[id] ?? id);
+      updateShoot(shootId, {assetOrder});
+    }
+  };
+  const repeatSwap = step => {
+    if (step?.swappedAssetIds) {
+      reorderAssets(step.swappedAssetIds);
+    }
+  };
+
+  return {
+    /** `operation` maps the composition to a new Edit. Changes with one `groupKey` undo together. */
+    applyChange: (operation, groupKey) => {
+      const edit = getEdit();
+      const content = replaceEqualDeep(
+        edit,
+        operation({...latestRef.current.composition, edit}),
+      );
+      if (content !== edit) {
+        const undoStep = {content: edit};
+        store.changeContent(shootId, {content, undoStep, groupKey});
+      }
+    },
+    swapAssets: swappedAssetIds => {
+      const content = getEdit();
+      const undoStep = {content, swappedAssetIds};
+      store.changeContent(shootId, {content, undoStep});
+      reorderAssets(swappedAssetIds);
+    },
+    closeUndoGroup: () => store.closeUndoGroup(shootId),
+    undo: () => repeatSwap(store.undo(shootId)),
+    redo: () => repeatSwap(store.redo(shootId)),
+  };
+};
+
 /** Composes the shoot's Edit, and returns stable `actions` that change and save it. */
 export const useEdit = ({shoot, transcript, record}) => {
   const store = useEditStore();
+  const {updateShoot} = useShootChanges();
   const brand = useBrand().data;
-  const shootId = shoot.id;
+  const {id: shootId, assets} = shoot;
   const edit = useMemo(
     () => record.content ?? createDefaultEdit(record.inheritedContent),
     [record.content, record.inheritedContent],
   );
-  const composition = useComposition({
-    transcript,
-    edit,
-    assets: shoot.assets,
-    shoot,
-    brand,
-  });
+  const composition = useComposition({transcript, edit, assets, shoot, brand});
 
-  const compositionRef = useRef(composition);
+  const latestRef = useRef({composition, assets});
   useLayoutEffect(() => {
-    compositionRef.current = composition;
-  }, [composition]);
+    latestRef.current = {composition, assets};
+  }, [composition, assets]);
 
   useEffect(
     () => () => {
@@ -36,28 +77,8 @@ export const useEdit = ({shoot, transcript, record}) => {
   );
 
   const actions = useMemo(
-    () => ({
-      /** `operation` maps the composition to a new Edit. Changes with one `groupKey` undo together. */
-      applyChange: (operation, groupKey) => {
-        // The store is ahead of the composition when two changes precede one render.
-        const previousContent =
-          store.getRecord(shootId).content ?? compositionRef.current.edit;
-        const content = replaceEqualDeep(
-          previousContent,
-          operation({
-            ...compositionRef.current,
-            edit: previousContent,
-          }),
-        );
-        if (content !== previousContent) {
-          store.changeContent(shootId, {content, previousContent, groupKey});
-        }
-      },
-      closeUndoGroup: () => store.closeUndoGroup(shootId),
-      undo: () => store.undo(shootId),
-      redo: () => store.redo(shootId),
-    }),
-    [store, shootId],
+    () => createActions({store, updateShoot, shootId, latestRef}),
+    [store, updateShoot, shootId],
   );
 
   return {composition, brand, actions};
