@@ -1,5 +1,6 @@
 const {getButton, pressButton, selectTab} = require('./support/controls');
 const {
+  FILMSTRIP_POINTS_PER_SECOND,
   SHORT_FOOTAGE,
   dragPointer,
   dragSlider,
@@ -19,7 +20,21 @@ const {getDemoPath, uploadAsset} = require('./support/footage');
 const {captureScreen} = require('./support/screens');
 const {pickFiles} = require('./support/shoots');
 
+const HANDLE_OFFSET = 5;
+
 const getSelectedRange = page => page.getByRole('img', {name: /, selected$/});
+
+const dragTrimHandle = async (page, edge, offsetSeconds) => {
+  const {x, y, width, height} = await getSelectedRange(page).boundingBox();
+  const handle = {
+    x: edge === 'start' ? x - HANDLE_OFFSET : x + width + HANDLE_OFFSET,
+    y: y + height / 2,
+  };
+  await dragPointer(page, handle, {
+    ...handle,
+    x: handle.x + offsetSeconds * FILMSTRIP_POINTS_PER_SECOND,
+  });
+};
 
 const getTrayClip = (page, fileName) =>
   getButton(page, `Add ${fileName} at the playhead`);
@@ -101,6 +116,20 @@ test('b-roll dragged onto the timeline may run past the end', async ({
   await expect(page.getByTestId('preview-time')).toContainText('/ 0:07');
 });
 
+test("b-roll's start handle leaves its end in position", async ({
+  page,
+  owner,
+}) => {
+  await openBrollTab(page, owner);
+  await getTrayClip(page, 'oven.mp4').click();
+
+  await dragTrimHandle(page, 'start', 1.5);
+
+  await expect(getSelectedRange(page)).toHaveAccessibleName(
+    /from 1.\d s to 5.0 s/,
+  );
+});
+
 test('b-roll can be moved, trimmed and removed without dragging', async ({
   page,
   owner,
@@ -149,9 +178,7 @@ test('a zoom is lengthened by its handle and scaled by its slider', async ({
   await pressButton(page, 'Add zoom');
   await dragSlider(page, 'Zoom scale', 1);
 
-  const {x, y, width} = await getSelectedRange(page).boundingBox();
-  const handle = {x: x + width + 5, y: y + 20};
-  await dragPointer(page, handle, {...handle, x: handle.x + 72});
+  await dragTrimHandle(page, 'end', 1.5);
 
   await expect(getSelectedRange(page)).toHaveAccessibleName(
     /from 0.0 s to 3.\d s/,

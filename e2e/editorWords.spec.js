@@ -104,6 +104,15 @@ test('a corrected word appears in the captions', async ({page, owner}) => {
   await expect(getStage(page)).toContainText('boule');
 });
 
+test('holding a word focuses its caption text', async ({page, owner}) => {
+  await openEditor(page, owner, createSpokenFootage());
+
+  await getButton(page, 'loaf').hover();
+  await page.mouse.down();
+
+  await expect(page.getByLabel('Caption text')).toBeFocused();
+});
+
 test('footage without speech plays whole and says why', async ({
   page,
   owner,

@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useMemo, useState} from 'react';
+import {Modal} from 'react-native';
 
 import {EditorContext} from '../../components/Editor/EditorContext';
 import WordsTab from '../../components/Editor/WordsTab';
@@ -182,4 +183,31 @@ test('closing the correction sheet keeps the typed text', async () => {
   pressButton('Close');
 
   expect(screen.getByLabelText('make')).toBeOnTheScreen();
+});
+
+test('a word is a full touch target high', async () => {
+  await renderWords(['We bake daily.']);
+
+  expect(screen.getByLabelText('bake')).toHaveStyle({minHeight: 44});
+});
+
+test("the correction sheet replaces the menu's Modal, as iOS requires", async () => {
+  await renderWords(['We bake.']);
+  pressButton('Options for “We bake.”');
+
+  pressButton('Correct a word');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  expect(screen.getByLabelText('Caption text')).toBeOnTheScreen();
+});
+
+test("a sentence's menu closes when the sentence leaves the transcript", async () => {
+  await renderWords(['We bake.', 'Come in.']);
+  pressButton('Options for “Come in.”');
+
+  screen.rerender(
+    <TestEditor inputs={createInputs({sentences: ['We bake.']})} />,
+  );
+
+  expect(screen.queryByText('Play from here')).toBeNull();
 });

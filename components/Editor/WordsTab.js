@@ -13,8 +13,11 @@ const getSentenceKey = sentence => sentence.id;
 
 const WordsTab = ({shoot, composition, isFirstEdit}) => {
   const {spokenWordId, spokenIndex, listProps} = useSpokenWord(composition);
-  const [menuSentence, setMenuSentence] = useState(null);
+  const [menuSentenceId, setMenuSentenceId] = useState(null);
   const [correctedWordId, setCorrectedWordId] = useState(null);
+  const menuSentence = composition.sentences.find(
+    ({id}) => id === menuSentenceId,
+  );
 
   if (composition.words.length === 0) {
     return <NoSpeech shoot={shoot} composition={composition} />;
@@ -23,7 +26,7 @@ const WordsTab = ({shoot, composition, isFirstEdit}) => {
     <SentenceRow
       sentence={item}
       spokenWordId={index === spokenIndex ? spokenWordId : null}
-      onOpenMenu={setMenuSentence}
+      onOpenMenu={setMenuSentenceId}
       onCorrectWord={setCorrectedWordId}
     />
   );
@@ -52,7 +55,7 @@ const WordsTab = ({shoot, composition, isFirstEdit}) => {
           composition={composition}
           sentence={menuSentence}
           onCorrectWord={setCorrectedWordId}
-          onClose={() => setMenuSentence(null)}
+          onClose={() => setMenuSentenceId(null)}
         />
       )}
       {correctedWordId && (

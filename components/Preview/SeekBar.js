@@ -5,15 +5,17 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {FRAME_RATE} from '../../constants/video';
+import {getSeekAccessibilityProps} from './seekAccessibility';
 import {usePlaybackState} from './usePreviewPlayback';
 
 const THUMB_SIZE = 14;
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 const SeekBar = ({playback, frameCount}) => {
   const [width, setWidth] = useState(0);
-  const second = usePlaybackState(playback, ({frame}) =>
-    Math.round(frame / FRAME_RATE),
+  // Whole seconds, so that playback renders the bar once a second.
+  const announcedFrame = usePlaybackState(
+    playback,
+    ({frame}) => Math.round(frame / FRAME_RATE) * FRAME_RATE,
   );
   const {frameValue} = playback;
   const lastFrame = Math.max(1, frameCount - 1);
@@ -35,22 +37,15 @@ const SeekBar = ({playback, frameCount}) => {
     width: (frameValue.get() / lastFrame) * width,
   }));
 
-  const stepOneSecond = ({nativeEvent: {actionName}}) =>
-    playback.seek(
-      (second + (actionName === 'increment' ? 1 : -1)) * FRAME_RATE,
-    );
-
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
         aria-label="Position in the video"
-        aria-valuemin={0}
-        aria-valuemax={Math.round(frameCount / FRAME_RATE)}
-        aria-valuenow={second}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={stepOneSecond}
+        {...getSeekAccessibilityProps({
+          frame: announcedFrame,
+          frameCount,
+          onSeek: playback.seek,
+        })}
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
         style={styles.container}>
         <View style={styles.track}>

@@ -101,6 +101,7 @@ const waitForExport = page =>
 
 module.exports = {
   EXPORT_TIMEOUT_MS,
+  FILMSTRIP_POINTS_PER_SECOND,
   SHORT_FOOTAGE,
   createSpokenFootage,
   dragPointer,

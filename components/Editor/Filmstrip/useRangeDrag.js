@@ -18,7 +18,7 @@ export const useRangeDrag = ({
   scrubGesture,
   onDrop,
 }) => {
-  const {frameValue} = useEditor().playback;
+  const {frameValue, pause} = useEditor().playback;
   const draggedRange = useSharedValue({startFrame, frameCount});
   const [dropCount, setDropCount] = useState(0);
   const rangeStyle = useAnimatedStyle(() => getRangeStyle(draggedRange.get()));
@@ -38,6 +38,10 @@ export const useRangeDrag = ({
     Gesture.Pan()
       .minDistance(1)
       .blocksExternalGesture(scrubGesture)
+      .onStart(() => {
+        // Playing would scroll the range from under the finger, and could deselect it.
+        scheduleOnRN(pause);
+      })
       .onUpdate(({translationX}) => {
         draggedRange.set(
           getDraggedRange({

@@ -10,6 +10,7 @@ import {
 import Button from '../../common/Button';
 import Sheet from '../../common/Sheet';
 import TextField from '../../common/TextField';
+import {useSheetAutoFocus} from '../../common/useSheetAutoFocus';
 import {useEditor} from '../EditorContext';
 import Word from './Word';
 
@@ -19,6 +20,7 @@ const LEADING_CONTEXT_WIDTH = 110;
 /** Changes a word's caption text. The typed text is applied on leaving the word, in any way. */
 const CorrectionSheet = ({composition, wordId, onSelectWord}) => {
   const {applyChange} = useEditor();
+  const inputRef = useSheetAutoFocus();
   const scrollRef = useRef(null);
   const [typedText, setTypedText] = useState(null);
   const wordIndex = composition.words.findIndex(({id}) => id === wordId);
@@ -74,12 +76,12 @@ const CorrectionSheet = ({composition, wordId, onSelectWord}) => {
         )}
       </ScrollView>
       <TextField
+        ref={inputRef}
         label="Caption text"
         hint="The audio stays the same"
         value={text}
         placeholder={word.originalText}
         maxLength={MAX_CORRECTION_LENGTH}
-        autoFocus
         autoCapitalize="none"
         autoCorrect={false}
         selectTextOnFocus

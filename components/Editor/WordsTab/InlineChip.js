@@ -1,16 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, spacing} from '../../../constants/theme';
+import {colors, radii, sizes, spacing} from '../../../constants/theme';
 import AppText from '../../common/AppText';
 import Icon from '../../common/Icon';
 import Touchable from '../../common/Touchable';
-import {LINE_HEIGHT} from './Word';
 
 /** A button as high as a line of the transcript. */
-const InlineChip = ({icon, text, isAccented, style, ...touchableProps}) => {
+const InlineChip = ({icon, text, isAccented, ...touchableProps}) => {
   const color = isAccented ? 'accentText' : 'textMuted';
   return (
-    <Touchable style={[styles.target, style]} {...touchableProps}>
+    <Touchable style={styles.target} {...touchableProps}>
       <View style={[styles.chip, isAccented && styles.accented]}>
         {icon && <Icon name={icon} size={12} color={color} />}
         <AppText variant="caption" color={color} isTabular>
@@ -24,7 +23,7 @@ const InlineChip = ({icon, text, isAccented, style, ...touchableProps}) => {
 const styles = StyleSheet.create({
   target: {
     justifyContent: 'center',
-    minHeight: LINE_HEIGHT,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: 3,
   },
   chip: {

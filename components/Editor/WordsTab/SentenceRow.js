@@ -2,7 +2,7 @@ import {selectionAsync} from 'expo-haptics';
 import {Fragment, memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../../constants/theme';
+import {colors, spacing} from '../../../constants/theme';
 import {formatSeconds, getSentenceText} from '../../../tools/editing/labels';
 import {convertMsToFrames} from '../../../tools/timeline/frames';
 import {getWordFrame} from '../../../tools/timeline/timeMapping';
@@ -19,7 +19,7 @@ const CUT_REASON_TITLES = {retake: 'Retake', false_start: 'False start'};
 
 const SentenceRow = ({sentence, spokenWordId, onOpenMenu, onCorrectWord}) => {
   const {playback, applyChange} = useEditor();
-  const openMenu = () => onOpenMenu(sentence);
+  const openMenu = () => onOpenMenu(sentence.id);
 
   const applyCut = operation => {
     selectionAsync();
@@ -86,12 +86,16 @@ const SentenceRow = ({sentence, spokenWordId, onOpenMenu, onCorrectWord}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', paddingLeft: spacing.md + 1},
+  row: {
+    flexDirection: 'row',
+    paddingLeft: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
   words: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingVertical: spacing.xs,
   },
 });
 

@@ -49,7 +49,6 @@ const TranscriptSummary = ({
               text={`Cut ${formatCount(fillerCount, 'filler')}`}
               isAccented
               onPress={() => applyChange(removeFillers)}
-              style={styles.action}
             />
           )}
           {uncertainWords.length > 0 && (
@@ -57,7 +56,6 @@ const TranscriptSummary = ({
               text={`Check ${formatCount(uncertainWords.length, 'word')}`}
               isAccented
               onPress={() => onCorrectWord(uncertainWords[0].id)}
-              style={styles.action}
             />
           )}
         </View>
@@ -73,7 +71,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
   autoCut: {flexGrow: 1, flexBasis: 150, minHeight: sizes.touchTarget},
   actions: {flexDirection: 'row', marginHorizontal: -3},
-  action: {minHeight: sizes.touchTarget},
   usageHint: {marginTop: -spacing.xs, marginBottom: spacing.xs},
 });
 

@@ -1,11 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, scaleFontSize, spacing} from '../../../constants/theme';
+import {colors, scaleFontSize, sizes, spacing} from '../../../constants/theme';
 import {getWordText} from '../../../tools/editing/labels';
 import AppText from '../../common/AppText';
 import Touchable from '../../common/Touchable';
 
-export const LINE_HEIGHT = 36;
+// A word is as wide as its text, so that sentences stay readable. This is WCAG's minimum.
+const MIN_TARGET_WIDTH = 24;
 
 const getLabel = word =>
   [
@@ -37,9 +38,15 @@ const Word = ({word, isHighlighted, ...touchableProps}) => {
 };
 
 const styles = StyleSheet.create({
-  target: {justifyContent: 'center', minHeight: LINE_HEIGHT, maxWidth: '100%'},
+  target: {
+    justifyContent: 'center',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    minWidth: MIN_TARGET_WIDTH,
+    maxWidth: '100%',
+  },
   word: {
-    paddingHorizontal: spacing.xs - 1,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 2,
     borderRadius: 6,
   },
