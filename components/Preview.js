@@ -17,11 +17,10 @@ const Preview = ({
   timeline,
   assets,
   brand,
-  hasSeekBar = false,
+  hasSeekBar,
   isFullScreen,
   onToggleFullScreen,
   actions,
-  style,
 }) => {
   const frameCount = timeline?.frameCount ?? 0;
 
@@ -39,7 +38,7 @@ const Preview = ({
   }, [isFullScreen, onToggleFullScreen]);
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <PortraitFrame>
         {timeline ? (
           <Stage

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../constants/theme';
 import {FRAME_HEIGHT, FRAME_WIDTH} from '../../constants/video';
 import {updateFraming} from '../../tools/timeline/edit';
-import {getFillScale} from '../../tools/timeline/framing';
+import {isReframeable} from '../../tools/timeline/framing';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import {useEditor} from './EditorContext';
@@ -13,10 +13,6 @@ const MODES = [
   {mode: 'fit', title: 'Fit', icon: 'contract-outline'},
   {mode: 'fill', title: 'Fill', icon: 'expand-outline'},
 ];
-const MIN_VISIBLE_SCALE = 1.01;
-
-/** Whether fit and fill look different for `asset`. */
-export const isReframeable = asset => getFillScale(asset) >= MIN_VISIBLE_SCALE;
 
 /** Fit or Fill, and the horizontal position, for a `clip` that is not 9:16. */
 const FramingControls = ({clip}) => {

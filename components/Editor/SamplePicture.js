@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii} from '../../constants/theme';
-import {getImageSource} from '../../tools/api/assets';
+import {getLogoSources} from '../../tools/editing/imageSources';
 import Icon from '../common/Icon';
 import FrameGraphics from '../Preview/FrameGraphics';
 
@@ -15,7 +15,7 @@ const SamplePicture = ({graphics, viewport, width, logo}) => (
   <LinearGradient colors={BACKGROUND_COLORS} style={styles.picture}>
     <FrameGraphics
       graphics={graphics}
-      imageUris={logo ? {[logo.assetId]: getImageSource(logo.url)} : {}}
+      imageUris={getLogoSources(logo)}
       width={width}
       viewport={viewport}
     />

@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {applyOpacity, colors} from '../../constants/theme';
 import {useIsOnline} from '../../tools/connectivity';
+import {getThumbnailSource} from '../../tools/editing/imageSources';
 import ActionBar from '../common/ActionBar';
 import Button from '../common/Button';
 import PortraitFrame from '../common/PortraitFrame';
 import TopBar from '../common/TopBar';
-import {getThumbnailSource} from '../Editor/assetSources';
 import ExportStatus from './ExportStatus';
 import ProgressRing from './ProgressRing';
 

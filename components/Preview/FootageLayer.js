@@ -3,12 +3,12 @@ import {Image} from 'expo-image';
 import {useLayoutEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {getThumbnailSource} from '../../tools/editing/imageSources';
 import {
   containsFrame,
   getLastBoundary,
   isPhoto,
 } from '../../tools/timeline/frames';
-import {getThumbnailSource} from '../Editor/assetSources';
 import FootageView from './FootageView';
 import {usePlaybackState} from './usePreviewPlayback';
 import VideoSlot from './VideoSlot';

@@ -62,13 +62,7 @@ const Emoji = ({text, rectStyle}) => (
  * Draws the graphics of one frame on a transparent ground, `width` points wide.
  * `viewport` crops the frame, and `imageUris` maps asset ids to pictures.
  */
-const FrameGraphics = ({
-  graphics,
-  imageUris = {},
-  width,
-  viewport = FULL_FRAME,
-  style,
-}) => {
+const FrameGraphics = ({graphics, imageUris, width, viewport = FULL_FRAME}) => {
   const scale = width / viewport.width;
   const height = viewport.height * scale;
   const elements = graphics.flatMap(graphic => graphic.elements);
@@ -80,7 +74,7 @@ const FrameGraphics = ({
       scale,
     );
   return (
-    <View aria-hidden style={[styles.container, {width, height}, style]}>
+    <View aria-hidden style={[styles.container, {width, height}]}>
       <Svg
         width={width}
         height={height}

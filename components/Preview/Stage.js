@@ -4,6 +4,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {colors} from '../../constants/theme';
 import {FRAME_HEIGHT, FRAME_WIDTH} from '../../constants/video';
 import {useIsOnline} from '../../tools/connectivity';
+import {getLogoSources} from '../../tools/editing/imageSources';
 import {listSegments} from '../../tools/playback/segments';
 import {useProxies} from '../../tools/playback/useProxies';
 import {containsFrame} from '../../tools/timeline/frames';
@@ -28,9 +29,7 @@ const GraphicsLayer = ({playback, graphics, logo, width}) => {
   return (
     <FrameGraphics
       graphics={getVisibleGraphics(graphics, frame)}
-      imageUris={
-        logo ? {[logo.assetId]: {uri: logo.url, cacheKey: logo.assetId}} : {}
-      }
+      imageUris={getLogoSources(logo)}
       width={width}
     />
   );
@@ -91,11 +90,11 @@ const Stage = ({playback, timeline, assets, logo}) => {
   }
 
   const scale = width / FRAME_WIDTH;
-  const onError = () => {
+  const handlePlayerError = () => {
     playback.pause();
     setHasPlayerFailed(true);
   };
-  const layerProps = {playback, uris, scale, onError};
+  const layerProps = {playback, uris, scale, onError: handlePlayerError};
   return (
     <>
       {/* Screen readers use the Play button instead. */}

@@ -57,22 +57,25 @@ const cueSlot = (slot, segment, frame, nowMs) => {
  */
 export const createVideoTrack = onChange => {
   const slots = [createSlot(), createSlot()];
-  let [active, idle] = slots;
+  let [activeSlot, idleSlot] = slots;
   let segments = [];
   // The slot whose player is playing, and when it was started.
-  let running = null;
+  let runningSlot = null;
+  let startTimeMs = 0;
 
   const stopPlayer = () => {
-    if (running) {
-      running.slot.player.pause();
+    if (runningSlot) {
+      runningSlot.player.pause();
       // It stops a little late, so its position is unknown until the next seek.
-      running.slot.sourceFrame = null;
-      running = null;
+      runningSlot.sourceFrame = null;
+      runningSlot = null;
     }
   };
 
   const isInIdleSlot = segment =>
-    idle.isLoaded && idle.segment === segment && active.segment !== segment;
+    idleSlot.isLoaded &&
+    idleSlot.segment === segment &&
+    activeSlot.segment !== segment;
 
   const findNextSegment = frame =>
     segments.find(segment => segment.startFrame > frame);
@@ -83,7 +86,7 @@ export const createVideoTrack = onChange => {
     isSlotVisible: (slotIndex, frame) => {
       const segment = findRangeAt(segments, frame);
       // While the clock waits at a cut, the slot that has just finished keeps showing.
-      const slot = isInIdleSlot(segment) ? idle : active;
+      const slot = isInIdleSlot(segment) ? idleSlot : activeSlot;
       return (
         slot === slots[slotIndex] &&
         slot.isLoaded &&
@@ -104,7 +107,9 @@ export const createVideoTrack = onChange => {
       onChange();
       return () => {
         Object.assign(slot, createSlot(), {segment: slot.segment});
-        running = running?.slot === slot ? null : running;
+        if (runningSlot === slot) {
+          runningSlot = null;
+        }
       };
     },
 
@@ -118,10 +123,10 @@ export const createVideoTrack = onChange => {
 
     /** Returns the playing player's position in output frames, or null when it cannot give one. */
     readPosition: () => {
-      if (!running) {
+      if (!runningSlot) {
         return null;
       }
-      const {player, segment} = running.slot;
+      const {player, segment} = runningSlot;
       const sourcePosition = player.currentTime * FRAME_RATE + CUT_LEAD_FRAMES;
       const hasSourceEnded = sourcePosition >= player.duration * FRAME_RATE;
       return hasSourceEnded
@@ -131,15 +136,15 @@ export const createVideoTrack = onChange => {
 
     /** True when the system paused the player, for a call or for unplugged headphones. */
     isInterrupted: nowMs =>
-      running !== null &&
-      nowMs - running.startTimeMs > START_TIMEOUT_MS &&
-      !running.slot.player.playing &&
-      running.slot.player.status === 'readyToPlay',
+      runningSlot !== null &&
+      nowMs - startTimeMs > START_TIMEOUT_MS &&
+      !runningSlot.player.playing &&
+      runningSlot.player.status === 'readyToPlay',
 
     /** Records that the playing player has reached `frame` by itself. */
     advanceTo: frame => {
-      if (running) {
-        running.slot.sourceFrame = getSourceFrame(running.slot.segment, frame);
+      if (runningSlot) {
+        runningSlot.sourceFrame = getSourceFrame(runningSlot.segment, frame);
       }
     },
 
@@ -149,16 +154,17 @@ export const createVideoTrack = onChange => {
       if (!segment) {
         return true;
       }
-      if (running && isCued(active, segment, frame)) {
-        active.segment = segment;
+      if (runningSlot && isCued(activeSlot, segment, frame)) {
+        activeSlot.segment = segment;
         return true;
       }
       stopPlayer();
-      const shouldSwap = !hasAsset(active, segment) || isInIdleSlot(segment);
-      const slot = shouldSwap ? idle : active;
+      const shouldSwap =
+        !hasAsset(activeSlot, segment) || isInIdleSlot(segment);
+      const slot = shouldSwap ? idleSlot : activeSlot;
       cueSlot(slot, segment, frame, nowMs);
       if (shouldSwap && slot.isLoaded) {
-        [active, idle] = [idle, active];
+        [activeSlot, idleSlot] = [idleSlot, activeSlot];
       }
       return isSettled(slot, nowMs);
     },
@@ -166,7 +172,7 @@ export const createVideoTrack = onChange => {
     preloadNextSegment: (frame, nowMs) => {
       const segment = findNextSegment(frame);
       if (segment) {
-        cueSlot(idle, segment, segment.startFrame, nowMs);
+        cueSlot(idleSlot, segment, segment.startFrame, nowMs);
       }
     },
 
@@ -175,9 +181,10 @@ export const createVideoTrack = onChange => {
       const segment = findRangeAt(segments, frame);
       if (!segment || segment.isHeld) {
         stopPlayer();
-      } else if (!running) {
-        active.player.play();
-        running = {slot: active, startTimeMs: nowMs};
+      } else if (!runningSlot) {
+        activeSlot.player.play();
+        runningSlot = activeSlot;
+        startTimeMs = nowMs;
       }
     },
 

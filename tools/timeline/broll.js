@@ -13,8 +13,7 @@ import {
 import {getFillScale} from './framing';
 import {createAnchor, resolveAnchor} from './timeMapping';
 
-export const MIN_BROLL_FRAME_COUNT = 10;
-
+const MIN_BROLL_FRAME_COUNT = 10;
 const MAX_DEFAULT_FRAME_COUNT = 5 * FRAME_RATE;
 
 const getSourceFrameCount = asset =>

@@ -47,7 +47,7 @@ const getExportDisabledReason = (frameCount, words) => {
  * Passing the same `memoize` to each call skips the sentences that have not changed.
  */
 export const composeEdit = (
-  {transcript, edit, assets, shoot, brand, fontMetrics},
+  {transcript, edit, assets, shoot, brand},
   memoize = createMemoizer(),
 ) => {
   const {mainAssets, brollAssets} = selectFootage({transcript, assets, shoot});
@@ -69,9 +69,7 @@ export const composeEdit = (
     mainTrack.mainFrameCount,
     ...broll.map(getEndFrame),
   );
-  const kit = memoize(brand, [fontMetrics], () =>
-    createBrandKit(brand, fontMetrics),
-  );
+  const kit = memoize(brand, [], () => createBrandKit(brand));
   const {graphics, textCard} = buildGraphics({
     spans: mainTrack.spans,
     frameCount,

@@ -3,6 +3,7 @@ import {FRAME_HEIGHT, FRAME_WIDTH} from '../../constants/video';
 import {isPhoto} from './frames';
 
 const MAX_RECT_LENGTH = 32768;
+const MIN_VISIBLE_SCALE = 1.01;
 
 const getFitFactor = ({width, height}) =>
   Math.min(FRAME_WIDTH / width, FRAME_HEIGHT / height);
@@ -16,6 +17,9 @@ export const getFillScale = ({width, height}) =>
     Math.max(FRAME_WIDTH / width, FRAME_HEIGHT / height),
     MAX_RECT_LENGTH / Math.max(width, height),
   ) / getFitFactor({width, height});
+
+/** Whether fit and fill look different for `asset`. */
+export const isReframeable = asset => getFillScale(asset) >= MIN_VISIBLE_SCALE;
 
 export const getFootageRect = (asset, scale, position = 0.5) => {
   const factor = getFitFactor(asset) * scale;

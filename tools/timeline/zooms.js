@@ -15,7 +15,8 @@ export const MIN_ZOOM_FRAME_COUNT = 10;
 
 const DEFAULT_FRAME_COUNT = 2 * FRAME_RATE;
 const AUTO_ZOOM_SCALE = 1.15;
-const MIN_SOURCE_HEIGHT = FRAME_HEIGHT / 1.1;
+const MAX_UPSCALE_RATIO = 1.1;
+const MIN_SOURCE_HEIGHT = FRAME_HEIGHT / MAX_UPSCALE_RATIO;
 const TOO_SMALL_REASON = 'Footage too small to zoom';
 
 const isZoomable = clip => clip.asset.height >= MIN_SOURCE_HEIGHT;

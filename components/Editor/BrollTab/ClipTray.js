@@ -4,10 +4,10 @@ import Animated from 'react-native-reanimated';
 
 import {colors, spacing} from '../../../constants/theme';
 import {isAssetInUse} from '../../../tools/editing/footageStatus';
+import {getThumbnailSource} from '../../../tools/editing/imageSources';
 import AppText from '../../common/AppText';
 import IconButton from '../../common/IconButton';
 import {useImport} from '../../Import/useImport';
-import {getThumbnailSource} from '../assetSources';
 import {useEditor} from '../EditorContext';
 import {useIsShortWindow} from '../useIsShortWindow';
 import TrayClip, {tileStyle} from './TrayClip';

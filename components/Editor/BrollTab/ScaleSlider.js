@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 
 import {updateBroll} from '../../../tools/timeline/broll';
+import {isReframeable} from '../../../tools/timeline/framing';
 import EditSlider from '../EditSlider';
-import {isReframeable} from '../FramingControls';
 import Hint from '../Hint';
 
 /** Scales one b-roll clip from fit to fill. */

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
 import {colors, radii, scaleSize, spacing} from '../../../constants/theme';
+import {getThumbnailSource} from '../../../tools/editing/imageSources';
 import {formatPercent} from '../../../tools/editing/labels';
 import {formatDuration} from '../../../tools/format';
 import {isPhoto} from '../../../tools/timeline/frames';
@@ -11,13 +12,15 @@ import {useUploads} from '../../../tools/uploads/UploadsContext';
 import AppText from '../../common/AppText';
 import Icon from '../../common/Icon';
 import Touchable from '../../common/Touchable';
-import {getThumbnailSource} from '../assetSources';
 
 export const TILE_SIZE = scaleSize(60);
 
-const getPendingText = ({status, progress}) =>
-  ({queued: 'Queued', uploading: formatPercent(progress)})[status] ??
-  'Preparing';
+const getPendingText = ({status, progress}) => {
+  if (status === 'uploading') {
+    return formatPercent(progress);
+  }
+  return status === 'queued' ? 'Queued' : 'Preparing';
+};
 
 const FailedClip = ({asset}) => {
   const {showToast} = useToast();

@@ -2,8 +2,8 @@ import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
 
 import {getImageSource} from '../../../tools/api/assets';
+import {getThumbnailSource} from '../../../tools/editing/imageSources';
 import {convertFramesToMs} from '../../../tools/timeline/frames';
-import {getThumbnailSource} from '../assetSources';
 import {listVisibleOffsets, POINTS_PER_FRAME, TRACK_HEIGHT} from './geometry';
 
 const TILE_FRAME_COUNT = 20;

@@ -1,9 +1,9 @@
 import {BRAND_FONTS} from '../../../constants/brandFonts';
-import generatedFontMetrics from '../../../constants/generated/fontMetrics.json';
+import fontMetrics from '../../../constants/generated/fontMetrics.json';
 import {createPalette} from './palette';
 
 /** Resolves a brand to what graphics are drawn with. A font is its metrics and its `face`. */
-export const createBrandKit = (brand, fontMetrics = generatedFontMetrics) => {
+export const createBrandKit = brand => {
   const getFont = (family, role) => {
     const face = (BRAND_FONTS[family] ?? BRAND_FONTS.Roboto)[role];
     return {face, ...fontMetrics[face]};

@@ -4,6 +4,7 @@ import {measureText} from './text';
 
 const EMOJI_SIZE_EM = 1.08;
 const EMOJI_ASCENT_EM = 0.88;
+const MIN_STEP_RADII = 1.5;
 
 export const roundRect = ({x, y, width, height}) => ({
   x: Math.round(x),
@@ -24,7 +25,10 @@ export const mergeSimilarRects = (rects, cornerRadius) => {
   const merged = [];
   for (const rect of rects) {
     const previous = merged[merged.length - 1];
-    if (previous && Math.abs(previous.x - rect.x) < 1.5 * cornerRadius) {
+    if (
+      previous &&
+      Math.abs(previous.x - rect.x) < MIN_STEP_RADII * cornerRadius
+    ) {
       previous.x = Math.min(previous.x, rect.x);
       previous.width = Math.max(previous.width, rect.width);
       previous.height = rect.y + rect.height - previous.y;
@@ -57,7 +61,9 @@ export const createBox = ({
 // Neither renderer draws a space at the end of a run, so those next to an emoji become an offset.
 const getTrimOffsetEm = (text, font) => {
   const spaceCount = Number(text.startsWith(' ')) - Number(text.endsWith(' '));
-  return spaceCount && (spaceCount * measureText(' ', font).widthEm) / 2;
+  return spaceCount === 0
+    ? 0
+    : (spaceCount * measureText(' ', font).widthEm) / 2;
 };
 
 /** Draws measured text from `left`, in `color`, with an optional outline. */

@@ -4,6 +4,7 @@ const METRIC_UNITS_PER_EM = 100;
 // A character that the font lacks is drawn in a system font, which is rarely wider than this.
 const FALLBACK_ADVANCE = METRIC_UNITS_PER_EM;
 const EMOJI_WIDTH_EM = 1.2;
+const WRAP_STEP_EM = 0.5;
 const ASCII_PATTERN = /^[ -~]*$/;
 // Soft hyphens, zero-width spaces and direction marks, which come with pasted text.
 const INVISIBLE_PATTERN =
@@ -129,7 +130,7 @@ export const wrapWords = (words, options) => {
   for (
     let widthEm = meanWidthEm;
     lineCount > 1 && widthEm < options.maxWidthEm;
-    widthEm += 0.5
+    widthEm += WRAP_STEP_EM
   ) {
     const evenLines = wrapGreedily(words, widthEm, options);
     if (evenLines.length === lineCount) {
