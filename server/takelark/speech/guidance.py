@@ -20,7 +20,7 @@ from takelark.speech.tokens import is_filler, join_keys, strip_punctuation
 # Recognised text that resembles the script is more likely an error than a deviation.
 DEVIATION_PENALTY = 6
 PENALTY_PER_SHARED_LETTER = 10
-# The recogniser counts words better than the aligner, which readily adds or drops a short one.
+# The aligner readily fits a short script word into a breath or the decay of the word before.
 PENALTY_PER_EXTRA_TOKEN = 12
 # A longer gap is an ad-lib.
 MAX_GAP_TOKEN_COUNT = 10
@@ -147,7 +147,7 @@ def _get_script_advantage(recognized: Sequence[str], phrase: Sequence[str]) -> f
     if compare_numbers(recognized, phrase) == "ambiguous":
         return 0
     shared_letter_count = LCSseq.similarity(join_keys(recognized), join_keys(phrase))
-    extra_token_count = abs(len(phrase) - len(recognized))
+    extra_token_count = max(0, len(phrase) - len(recognized))
     return (
         DEVIATION_PENALTY
         + PENALTY_PER_SHARED_LETTER * shared_letter_count
