@@ -130,9 +130,8 @@ def _is_credible(reading: Reading, words: Sequence[TakeWord], is_only_reading: b
         is_restarted = following is not None and following.sentence == sentence
         is_long_enough = exact_count >= min(MIN_OPENING_MATCH_COUNT, sentence.token_count)
         # "Don't use a cup" must not replace the line "Use a scale".
-        is_unambiguous = (
-            is_only_reading or word_count == exact_count or sentence.token_count > word_count
-        )
+        max_slip_count = 1 if word_count < sentence.token_count else 0
+        is_unambiguous = is_only_reading or word_count - exact_count <= max_slip_count
         return is_separate and (is_restarted or (is_long_enough and is_unambiguous))
     resumes_previous = (
         previous is not None

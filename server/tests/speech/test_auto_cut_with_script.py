@@ -125,6 +125,12 @@ def test_ad_lib_that_resembles_a_short_line_does_not_replace_it():
     assert get_kept_text(transcript) == "Use a scale. Don't use a cup."
 
 
+def test_ad_lib_that_opens_like_the_line_before_is_kept():
+    text = f"{LINE_2} | On day trips too, | it comes along in a jar."
+
+    assert "On day trips too," in get_kept_text(cut_second_line(text))
+
+
 def test_repeated_ending_of_a_short_line_keeps_its_opening():
     transcript = cut_takes("Use a hot oven. | a hot oven.", script="Use a hot oven.")
 
