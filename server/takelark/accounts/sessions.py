@@ -1,13 +1,14 @@
 """Session tokens, and the bearer authentication that routes use."""
 
 import uuid
-from typing import cast
+from typing import Any, cast
 
 import jwt
 from apiflask import HTTPTokenAuth
 
-from takelark.accounts.models import UserSession
+from takelark.accounts.models import User, UserSession
 from takelark.database import db
+from takelark.errors import ApiError
 from takelark.services import get_settings
 
 TOKEN_ALGORITHM = "HS256"
@@ -23,11 +24,8 @@ def create_session_token(user_id: uuid.UUID) -> str:
 
 
 def find_session(token: str) -> UserSession | None:
-    try:
-        claims = jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
-    except (jwt.InvalidTokenError, UnicodeEncodeError):
-        return None
-    return db.session.get(UserSession, uuid.UUID(claims["jti"]))
+    claims = _decode_claims(token)
+    return db.session.get(UserSession, uuid.UUID(claims["jti"])) if claims else None
 
 
 def get_current_session() -> UserSession:
@@ -38,9 +36,26 @@ def get_current_user_id() -> uuid.UUID:
     return get_current_session().user_id
 
 
+def _verify_token(token: str) -> UserSession | None:
+    """The error code `account_deleted` tells the app to delete its copy of the account's data."""
+    if session := find_session(token):
+        return session
+    claims = _decode_claims(token)
+    if claims and db.session.get(User, uuid.UUID(claims["sub"])) is None:
+        raise ApiError(401, "account_deleted", "This account has been deleted.")
+    return None
+
+
+def _decode_claims(token: str) -> dict[str, Any] | None:
+    try:
+        return jwt.decode(token, _load_signing_key(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE)
+    except (jwt.InvalidTokenError, UnicodeEncodeError):
+        return None
+
+
 def _load_signing_key() -> jwt.Key:
     return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 session_auth = HTTPTokenAuth()
-session_auth.verify_token(find_session)
+session_auth.verify_token(_verify_token)

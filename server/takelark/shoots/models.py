@@ -38,6 +38,8 @@ class Shoot(OwnedRecord):
     )
 
     source: Mapped[ShootSource] = mapped_column(default=ShootSource.USER)
+    # Such as "Claude". None unless `source` is ASSISTANT.
+    assistant_name: Mapped[str | None]
     idea_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("ideas.id", ondelete="SET NULL"), index=True
     )

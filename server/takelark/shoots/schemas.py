@@ -1,5 +1,5 @@
 import uuid
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal, Self
 
 from pydantic import AfterValidator, Field, StrictBool, model_validator
@@ -52,6 +52,7 @@ class ShootSummary(Schema):
     is_recap: bool
     status: ShootStatus
     source: ShootSource
+    assistant_name: str | None
     idea_id: uuid.UUID | None
     asset_count: int
     thumbnail_url: str | None
@@ -80,6 +81,7 @@ class ShootIdea(Schema):
     id: uuid.UUID
     title: str
     summary: str
+    planned_date: date | None
 
 
 class ShootResponse(ShootSummary):

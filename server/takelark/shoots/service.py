@@ -24,6 +24,7 @@ def create_shoot(
     *,
     shoot_id: uuid.UUID | None = None,
     source: ShootSource = ShootSource.USER,
+    assistant_name: str | None = None,
     idea_id: uuid.UUID | None = None,
 ) -> Shoot:
     """Add a shoot. Raise NotFoundError if `idea_id` is not an idea of the account."""
@@ -33,6 +34,7 @@ def create_shoot(
         id=shoot_id or uuid.uuid4(),
         user_id=user_id,
         source=source,
+        assistant_name=assistant_name,
         idea_id=idea_id,
         pace_wpm=get_default_pace(user_id),
     )

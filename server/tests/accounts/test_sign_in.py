@@ -184,3 +184,9 @@ def test_sign_out_revokes_only_its_own_session(app, owner, client):
 
     assert client.get("/account").status_code == 401
     assert second_client.get("/account").status_code == 200
+
+
+def test_revoked_session_is_not_reported_as_a_deleted_account(client):
+    client.delete("/auth/session")
+
+    assert client.get("/account").json["code"] == "unauthorized"

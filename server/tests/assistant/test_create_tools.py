@@ -36,6 +36,13 @@ def test_idea_is_marked_with_its_assistant(linked_assistant, client):
     assert (idea["source"], idea["category"]) == ("assistant", "From Claude")
 
 
+def test_shoot_is_marked_with_its_assistant(linked_assistant, client):
+    linked_assistant.call_create_tool("create_shoots", shoots=[build_shoot()])
+
+    [shoot] = list_items(client, "/shoots")
+    assert (shoot["source"], shoot["assistantName"]) == ("assistant", "Claude")
+
+
 def test_shoot_is_ready_to_record(linked_assistant, client):
     linked_assistant.call_create_tool("create_shoots", shoots=[build_shoot()])
 

@@ -86,7 +86,11 @@ def _create_shoot(link: AssistantLink, item: schemas.NewShoot) -> Shoot:
         if ideas.describe_ideas([idea])[0].shoot_id:
             raise ToolError(f"ideaId={idea.id} already has a shoot. Omit ideaId to add another.")
     return create_shoot(
-        link.user_id, item.build_request(), source=ShootSource.ASSISTANT, idea_id=idea.id
+        link.user_id,
+        item.build_request(),
+        source=ShootSource.ASSISTANT,
+        assistant_name=link.name,
+        idea_id=idea.id,
     )
 
 

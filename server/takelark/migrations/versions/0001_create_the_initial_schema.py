@@ -401,6 +401,7 @@ def upgrade() -> None:
             sa.Enum("user", "ai", "assistant", name="shootsource", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("assistant_name", sa.Text(), nullable=True),
         sa.Column("idea_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("script", sa.Text(), nullable=False),
