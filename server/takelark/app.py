@@ -101,14 +101,14 @@ def _configure_sockets(app: APIFlask, settings: Settings) -> None:
         "logger": logging.getLogger("socketio"),
         "engineio_logger": logging.getLogger("engineio"),
     }
-    SocketIO(app, **options).on_event("connect", _join_account_room)
+    SocketIO(app, **options).on_event("connect", _join_session_room)
     # One thread keeps the events in order.
     app.extensions["event_executor"] = ThreadPoolExecutor(max_workers=1)
 
 
-def _join_account_room(auth: object = None) -> bool:
+def _join_session_room(auth: object = None) -> bool:
     session = find_session(str(auth.get("token"))) if isinstance(auth, dict) else None
     if session is None:
         return False
-    join_room(str(session.user_id))
+    join_room(str(session.id))
     return True

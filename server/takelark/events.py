@@ -1,8 +1,12 @@
-"""Live updates, sent to each account's Socket.IO room."""
+"""Live updates, sent to the Socket.IO room of each of an account's sessions."""
 
 import uuid
 
 from flask import current_app
+from sqlalchemy import select
+
+from takelark.accounts.models import UserSession
+from takelark.database import db
 
 
 def publish_change(user_id: uuid.UUID, *query_key: str | uuid.UUID) -> None:
@@ -20,5 +24,10 @@ def publish_notice(user_id: uuid.UUID, message: str, link_path: str) -> None:
 
 def _emit_event(user_id: uuid.UUID, name: str, payload: dict[str, object]) -> None:
     """Emit from the background thread, so that an unresponsive Redis delays no request or job."""
+    session_ids = db.session.scalars(select(UserSession.id).filter_by(user_id=user_id))
+    rooms = [str(session_id) for session_id in session_ids]
+    # Socket.IO would send an event without a room to every account.
+    if not rooms:
+        return
     emit = current_app.extensions["socketio"].emit
-    current_app.extensions["event_executor"].submit(emit, name, payload, to=str(user_id))
+    current_app.extensions["event_executor"].submit(emit, name, payload, to=rooms)

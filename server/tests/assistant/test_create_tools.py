@@ -190,7 +190,7 @@ def test_key_belongs_to_one_account(linked_assistant, other_client):
 def test_create_updates_the_open_app(linked_assistant, owner, emitted_events):
     linked_assistant.call_create_tool("create_shoots", shoots=[build_shoot(), build_shoot()])
 
-    payloads = [payload for room, _, payload in emitted_events if room == str(owner.id)]
+    payloads = [payload for user_id, _, payload in emitted_events if user_id == str(owner.id)]
     for query_name in ("ideas", "shoots", "calendar"):
         assert {"queryKey": [query_name]} in payloads
     assert payloads[-1] == {"message": "Claude added 2 shoots", "linkPath": "/home"}
