@@ -1,3 +1,5 @@
+const {addDays} = require('date-fns');
+
 const {getButton, pressButton} = require('./support/controls');
 const {API_URL} = require('./support/environment');
 const {BRAND, createApiCaller, expect, test} = require('./support/fixtures');
@@ -6,6 +8,7 @@ const {
   getDemoPath,
   uploadAsset,
 } = require('./support/footage');
+const {schedulePost} = require('./support/publishing');
 const {captureScreen} = require('./support/screens');
 const {
   createShootWithPhoto,
@@ -168,6 +171,30 @@ test('lost responses to changes and deletions show no error', async ({
     'DELETE /assets/{id}',
     'DELETE /shoots/{id}',
   ]);
+});
+
+test('a shoot that the server refuses to delete keeps its unsent footage', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await schedulePost(owner, ['instagram'], addDays(new Date(), 1));
+  const [{id: shootId}] = await listShoots(owner);
+  await openPlan(page, shootId);
+  await context.setOffline(true);
+  await pickFiles(page, 'Import', getDemoPath('logo.png'));
+  await expect(getButton(page, 'logo.png, Queued')).toBeVisible();
+  await pressButton(page, 'Shoot options');
+  await pressButton(page, 'Delete shoot');
+  await pressButton(page, 'Delete');
+
+  await context.setOffline(false);
+
+  await expect(page.getByRole('status')).toContainText('has a scheduled post');
+  await expect(getButton(page, /^Three-day sourdough, Ready,/)).toBeVisible();
+  await pollShoot(owner, shootId).toMatchObject({
+    assets: [{fileName: 'loaf.mp4'}, {fileName: 'logo.png', state: 'ready'}],
+  });
 });
 
 test('a second account on the phone sees nothing of the first', async ({

@@ -108,23 +108,44 @@ test("another account does not send the first account's changes", async () => {
 });
 
 test('a rejected deletion is reported once', async () => {
-  const {api, uploadQueue, onRejection} = await startQueues();
+  const {api, changeQueue, onRejection} = await startQueues();
   const error = new ApiError({status: 409});
   api.DELETE.mockRejectedValue(error);
 
-  uploadQueue.removeShoot(SHOOT_ID);
+  changeQueue.removeShoot(SHOOT_ID);
   await runQueues();
 
   expect(onRejection.mock.calls).toEqual([[error]]);
 });
 
 test('deleting a shoot that is already gone succeeds', async () => {
-  const {api, changeQueue, uploadQueue, onRejection} = await startQueues();
+  const {api, changeQueue, onRejection} = await startQueues();
   api.DELETE.mockRejectedValue(new ApiError({status: 404}));
 
-  uploadQueue.removeShoot(SHOOT_ID);
+  changeQueue.removeShoot(SHOOT_ID);
   await runQueues();
 
   expect(onRejection).not.toHaveBeenCalled();
   expect(changeQueue.store.listRecords()).toEqual([]);
+});
+
+test('a deletion discards the unsent changes', async () => {
+  const {api, changeQueue} = await startQueues();
+  changeQueue.updateShoot(SHOOT_ID, {script: 'Hello.'});
+
+  changeQueue.removeShoot(SHOOT_ID);
+  await runQueues();
+
+  expect(api.PUT).not.toHaveBeenCalled();
+});
+
+test('a rejected deletion keeps the unsent changes', async () => {
+  const {api, changeQueue} = await startQueues();
+  api.DELETE.mockRejectedValue(new ApiError({status: 409}));
+  changeQueue.updateShoot(SHOOT_ID, {script: 'Hello.'});
+
+  changeQueue.removeShoot(SHOOT_ID);
+  await runQueues();
+
+  expect(listBodies(api.PUT)).toEqual([{script: 'Hello.'}]);
 });

@@ -184,6 +184,46 @@ test('removing an asset stops its upload and deletes its file', async () => {
   expect(uploadQueue.listAssets(SHOOT_ID)).toEqual([]);
 });
 
+describe('deleting a shoot with an unsent take', () => {
+  let services;
+
+  const relaunchOnline = async () => {
+    onlineManager.setOnline(true);
+    const queues = await startQueues(services);
+    await runQueues();
+    return queues;
+  };
+
+  beforeEach(async () => {
+    onlineManager.setOnline(false);
+    services = createFakeServices();
+    const {changeQueue, uploadQueue, stopQueues} = await startQueues(services);
+    await uploadQueue.enqueueUpload(TAKE);
+    await changeQueue.removeShoot(SHOOT_ID);
+    stopQueues();
+  });
+
+  test('deletes the file once the server has deleted the shoot', async () => {
+    await relaunchOnline();
+
+    expect(services.uploadFiles.deleteFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not send the take', async () => {
+    await relaunchOnline();
+
+    expect(services.api.POST).not.toHaveBeenCalled();
+  });
+
+  test('uploads the take if the server refuses the deletion', async () => {
+    services.api.DELETE.mockRejectedValue(new ApiError({status: 409}));
+
+    const {uploadQueue} = await relaunchOnline();
+
+    expect(getAsset(uploadQueue).status).toBe('processing');
+  });
+});
+
 test.each([
   [
     'stays while the server processes it',

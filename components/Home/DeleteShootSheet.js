@@ -1,9 +1,9 @@
 import {getShootTitle} from '../../tools/shoots/labels';
-import {useUploads} from '../../tools/uploads/UploadsContext';
+import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
 import ConfirmSheet from '../common/ConfirmSheet';
 
 const DeleteShootSheet = ({shoot, onDeleted, onClose}) => {
-  const {removeShoot} = useUploads();
+  const {removeShoot} = useShootChanges();
   const confirmDeletion = () => {
     removeShoot(shoot.id);
     onClose();

@@ -2,7 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import {getShootKey} from '../../tools/api/shoots';
-import {useUploads} from '../../tools/uploads/UploadsContext';
+import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
 
 const isShootBlank = ({title, script, assets, latestRender}) =>
   !title && !script && assets.length === 0 && !latestRender;
@@ -10,7 +10,7 @@ const isShootBlank = ({title, script, assets, latestRender}) =>
 /** When the plan closes, forgets an untouched draft, and deletes a new shoot that the owner emptied again. */
 export const useBlankShootCleanup = shoot => {
   const queryClient = useQueryClient();
-  const {removeShoot} = useUploads();
+  const {removeShoot} = useShootChanges();
   const [wasDraft] = useState(shoot.isDraft);
   const [hadContent, setHadContent] = useState(false);
   const isBlank = isShootBlank(shoot);

@@ -4,7 +4,12 @@ import {
   refetchShoot,
   updateCachedShoot,
 } from '../api/shoots';
-import {appendOperation, applyOperation, sendOperation} from './operations';
+import {
+  applyOperation,
+  insertOperation,
+  isShootDeletion,
+  sendOperation,
+} from './operations';
 import {getBackoffMs, isPermanentError} from './retry';
 
 const SEND_DEBOUNCE_MS = 500;
@@ -18,30 +23,49 @@ export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
   let isRunning = false;
   let failureCount = 0;
   let timer;
+  let deletionListener;
 
   const getNextOperation = shootId => store.getRecord(shootId)?.operations[0];
 
-  const sendNextOperation = async shootId => {
-    const operation = getNextOperation(shootId);
+  /** Resolves with whether `operation` took effect. Rejects if it should be repeated. */
+  const attemptOperation = async (shootId, operation) => {
     try {
       await sendOperation(api, shootId, operation);
-      await updateCachedShoot(queryClient, shootId, shoot =>
-        applyOperation({...shoot, isDraft: false}, operation),
-      );
     } catch (error) {
       if (!isPermanentError(error)) {
         throw error;
       }
-      // A 404 means already deleted. A rejected asset explains itself on its tile.
-      if (error.status !== 404 && operation.type !== 'createAsset') {
+      if (error.status === 404) {
+        return isShootDeletion(operation);
+      }
+      // A rejected asset explains itself on its tile.
+      if (operation.type !== 'createAsset') {
         onRejection(error);
       }
+      return false;
+    }
+    await updateCachedShoot(queryClient, shootId, shoot =>
+      applyOperation({...shoot, isDraft: false}, operation),
+    );
+    return true;
+  };
+
+  const sendNextOperation = async shootId => {
+    const operation = getNextOperation(shootId);
+    const hasTakenEffect = await attemptOperation(shootId, operation);
+    const isDeleted = isShootDeletion(operation) && hasTakenEffect;
+    if (isDeleted) {
+      await deletionListener?.(shootId);
     }
     if (isRunning) {
       // An operation that was extended meanwhile is a new object, and stays.
       const record = store.getRecord(shootId);
       const operations = record.operations.filter(item => item !== operation);
-      store.saveRecord({...record, operations});
+      store.saveRecord({
+        ...record,
+        operations: isDeleted ? [] : operations,
+        isDeleted: isDeleted || operations.some(isShootDeletion),
+      });
     }
   };
 
@@ -110,11 +134,12 @@ export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
 
   const addOperation = (shootId, operation) => {
     const record = store.getRecord(shootId) ?? createRecord(shootId);
+    const operations = insertOperation(record.operations, operation);
     scheduleFlush(SEND_DEBOUNCE_MS);
     return store.saveRecord({
       ...record,
-      operations: appendOperation(record.operations, operation),
-      isDeleted: operation.type === 'deleteShoot',
+      operations,
+      isDeleted: operations.some(isShootDeletion),
       updatedAt: new Date().toISOString(),
     });
   };
@@ -126,12 +151,17 @@ export const createChangeQueue = ({api, queryClient, store, onRejection}) => {
     store,
     addOperation,
     updateShoot,
+    removeShoot: shootId => addOperation(shootId, {type: 'deleteShoot'}),
     /** Resolves once the server has the shoot and all its changes. Rejects with an ApiError. */
     flushShoot: shootId => {
       if (getCachedShoot(shootId)?.isDraft) {
         updateShoot(shootId, {});
       }
       return flushOperations(shootId);
+    },
+    /** `listener(shootId)` is awaited once the server has deleted a shoot. */
+    setDeletionListener: listener => {
+      deletionListener = listener;
     },
     loadQueue: store.loadRecords,
     resumeQueue: () => {

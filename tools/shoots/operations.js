@@ -53,10 +53,13 @@ export const sendOperation = (api, shootId, operation) =>
 export const applyOperation = (shoot, operation) =>
   OPERATION_TYPES[operation.type].apply(shoot, operation);
 
-/** Consecutive changes to one record become one operation, and a deletion replaces all. */
-export const appendOperation = (operations, operation) => {
-  if (operation.type === 'deleteShoot') {
-    return [operation];
+export const isShootDeletion = operation => operation.type === 'deleteShoot';
+
+/** Consecutive changes to one record become one operation. */
+export const insertOperation = (operations, operation) => {
+  if (isShootDeletion(operation)) {
+    // The others stay queued behind it, in case the server refuses the deletion.
+    return [operation, ...operations];
   }
   const last = operations.at(-1);
   if (last?.type === operation.type && last.assetId === operation.assetId) {

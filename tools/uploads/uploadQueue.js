@@ -39,6 +39,7 @@ export const createUploadQueue = dependencies => {
   const {api, queryClient, store, changeQueue, uploadFiles} = dependencies;
   const worker = createUploadWorker(dependencies);
   let unsubscribeFromCache = null;
+  let loadPromise;
 
   const discardUploads = isDiscarded =>
     Promise.all(
@@ -51,6 +52,12 @@ export const createUploadQueue = dependencies => {
           return uploadFiles.deleteFile(storedName);
         }),
     );
+
+  // The files outlive a request to delete their shoot, because the server may refuse it.
+  changeQueue.setDeletionListener(async shootId => {
+    await loadPromise;
+    await discardUploads(upload => upload.request.shootId === shootId);
+  });
 
   const handleCacheEvent = ({type, action, query}) => {
     const isShootQuery = query.queryKey[0] === 'shoot';
@@ -129,7 +136,7 @@ export const createUploadQueue = dependencies => {
       store.listRecords().filter(upload => upload.request.shootId === shootId),
     ).assets;
 
-  const loadQueue = async () => {
+  const loadUploads = async () => {
     await store.loadRecords();
     for (const record of store.listRecords()) {
       const localUri = await uploadFiles.getFileUri(record.storedName);
@@ -166,13 +173,11 @@ export const createUploadQueue = dependencies => {
       discardUploads(upload => upload.id === assetId);
       changeQueue.addOperation(shootId, {type: 'deleteAsset', assetId});
     },
-    /** Deletes the shoot together with its unsent files. */
-    removeShoot: shootId => {
-      discardUploads(upload => upload.request.shootId === shootId);
-      changeQueue.addOperation(shootId, {type: 'deleteShoot'});
-    },
     clearUploads: () => discardUploads(() => true),
-    loadQueue,
+    loadQueue: () => {
+      loadPromise = loadUploads();
+      return loadPromise;
+    },
     resumeQueue: () => {
       unsubscribeFromCache ??= queryClient
         .getQueryCache()
