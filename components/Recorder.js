@@ -28,11 +28,6 @@ const Recorder = ({navigation, route}) => {
   const [initialAssets] = useState(shoot?.assets ?? []);
   const access = useCameraAccess();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  const settingsAction = {
-    title: 'Open Settings',
-    icon: 'settings-outline',
-    onPress: links.openSettings,
-  };
 
   if (!shoot || !access) {
     return (
@@ -49,19 +44,11 @@ const Recorder = ({navigation, route}) => {
           icon={access.hasCamera ? 'mic-off-outline' : 'videocam-off-outline'}
           title={`Allow the ${deniedDevices.join(' and ')}`}
           message="Takelark needs the camera and the microphone to record you with sound. You can turn them on in Settings."
-          action={settingsAction}
-        />
-      </MessageScreen>
-    );
-  }
-  if (access.limits.isStorageFull) {
-    return (
-      <MessageScreen>
-        <EmptyState
-          icon="server-outline"
-          title="Your phone is full"
-          message="Free up some space, then come back to record."
-          action={settingsAction}
+          action={{
+            title: 'Open Settings',
+            icon: 'settings-outline',
+            onPress: links.openSettings,
+          }}
         />
       </MessageScreen>
     );

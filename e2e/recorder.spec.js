@@ -165,3 +165,56 @@ test('low storage warns before recording', async ({page, owner}) => {
   ).toBeVisible();
   await captureScreen(page, 'recorder-low-storage');
 });
+
+test('full storage disables the shutter and says why', async ({
+  page,
+  owner,
+}) => {
+  await openPlan(page, owner);
+  await page.evaluate(() => {
+    window.devServices.camera.getAvailableBytes = async () => 0;
+  });
+
+  await pressButton(page, 'Record');
+
+  await expect(page.getByText('Your phone is full')).toBeVisible();
+  await expect(page.locator('video')).not.toHaveJSProperty('currentTime', 0);
+  await expect(getButton(page, 'Start recording')).toBeDisabled();
+  await captureScreen(page, 'recorder-full-storage');
+});
+
+test.describe('closing after a take failed to save', () => {
+  let getShoot;
+
+  test.beforeEach(async ({page, owner}) => {
+    getShoot = await openRecorder(page, owner);
+    await page.evaluate(() => {
+      const {uploadFiles} = window.devServices;
+      const {storeFile} = uploadFiles;
+      uploadFiles.storeFile = async () => {
+        uploadFiles.storeFile = storeFile;
+        throw new Error('No space left on device');
+      };
+    });
+    await recordTake(page, 1);
+    await expect(page.getByText("Your take isn't saved yet")).toBeVisible();
+    await pressButton(page, 'Close');
+  });
+
+  test('can be cancelled, and Retry saves the take', async ({page}) => {
+    await pressButton(page, 'Cancel');
+    await captureScreen(page, 'recorder-save-failed');
+
+    await pressButton(page, 'Retry');
+
+    await expect.poll(getShoot).toMatchObject({assets: [{kind: 'take'}]});
+  });
+
+  test('returns to the plan after Discard', async ({page}) => {
+    await captureScreen(page, 'recorder-discard');
+
+    await pressButton(page, 'Discard');
+
+    await expect(page.getByRole('heading', {name: 'Shoot plan'})).toBeVisible();
+  });
+});

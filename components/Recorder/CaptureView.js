@@ -10,6 +10,7 @@ import {useServices} from '../../tools/ServicesContext';
 import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
 import AppText from '../common/AppText';
 import ColorLayers from '../common/ColorLayers';
+import ConfirmSheet from '../common/ConfirmSheet';
 import IconButton from '../common/IconButton';
 import PaceSlider from '../common/PaceSlider';
 import RecorderNotice from './RecorderNotice';
@@ -44,6 +45,7 @@ const CaptureView = ({shoot, role, shotIndex, limits, onCameraError}) => {
     startCountdown,
     stopTake,
     saveTake,
+    discardPrompt,
   } = useTakeRecording({
     takeFields: {shootId: shoot.id, role, shotIndex, look},
     limits,
@@ -136,12 +138,20 @@ const CaptureView = ({shoot, role, shotIndex, limits, onCameraError}) => {
           isLocked={phase !== 'idle'}>
           <Shutter
             phase={phase}
-            isReady={readyFacing === facing}
+            isReady={readyFacing === facing && !limits.isStorageFull}
             onStart={startCountdown}
             onStop={stopTake}
           />
         </RecorderToolbar>
       </SafeAreaView>
+      {discardPrompt && (
+        <ConfirmSheet
+          title="Discard this take?"
+          message="It couldn't be saved. Free up some space and retry to keep it."
+          confirmTitle="Discard"
+          {...discardPrompt}
+        />
+      )}
     </View>
   );
 };

@@ -11,6 +11,14 @@ const RecorderNotice = ({phase, limits, onRetrySave}) => {
       />
     );
   }
+  if (phase === 'idle' && limits.isStorageFull) {
+    return (
+      <Notice
+        title="Your phone is full"
+        message="Free up some space, then come back to record."
+      />
+    );
+  }
   if (phase === 'idle' && limits.isStorageLow) {
     return (
       <Notice

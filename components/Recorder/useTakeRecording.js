@@ -11,7 +11,8 @@ const COUNTDOWN_SECONDS = 3;
 
 /**
  * Records one take, queues its upload with `takeFields`, and opens its review.
- * `phase` is idle, countdown, recording, saving or saveFailed.
+ * `phase` is idle, countdown, recording, saving or saveFailed. `discardPrompt` is
+ * {onConfirm, onClose} while leaving would lose a take that failed to save.
  */
 export const useTakeRecording = ({takeFields, limits}) => {
   const navigation = useNavigation();
@@ -78,10 +79,14 @@ export const useTakeRecording = ({takeFields, limits}) => {
   };
 
   // iOS discards a recording that the system interrupts, so the app ends it first.
-  useAppStateChange(isActive => isActive || stopTake());
+  useAppStateChange(isActive => {
+    if (!isActive) {
+      stopTake();
+    }
+  });
 
   const isTakeUnsaved =
-    ['recording', 'saving'].includes(phase) && !savedAssetId;
+    ['recording', 'saving', 'saveFailed'].includes(phase) && !savedAssetId;
   usePreventRemove(isTakeUnsaved, ({data}) => {
     setDeferredAction(data.action);
     stopTake();
@@ -96,6 +101,14 @@ export const useTakeRecording = ({takeFields, limits}) => {
     }
   }, [savedAssetId, deferredAction, navigation, shootId, showToast]);
 
+  const discardPrompt =
+    phase === 'saveFailed' && deferredAction
+      ? {
+          onConfirm: () => navigation.dispatch(deferredAction),
+          onClose: () => setDeferredAction(null),
+        }
+      : null;
+
   return {
     viewfinderRef,
     phase,
@@ -103,5 +116,6 @@ export const useTakeRecording = ({takeFields, limits}) => {
     startCountdown,
     stopTake,
     saveTake,
+    discardPrompt,
   };
 };
