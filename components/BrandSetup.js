@@ -15,9 +15,17 @@ import ScrollBody from './common/ScrollBody';
 import TopBar from './common/TopBar';
 
 const BrandSetup = () => {
-  const {control, stepNumber, saveBrand, submitStep, goBack, discardPrompt} =
-    useBrandForm();
+  const {
+    control,
+    stepNumber,
+    saveBrand,
+    logoImport,
+    submitStep,
+    goBack,
+    discardPrompt,
+  } = useBrandForm();
   const isLastStep = stepNumber === STEP_COUNT;
+  const submitTitle = isLastStep ? 'Save brand' : 'Continue';
   return (
     <Screen>
       <TopBar title="Your brand" onBack={goBack}>
@@ -32,7 +40,7 @@ const BrandSetup = () => {
       />
       <ScrollBody key={stepNumber}>
         {isLastStep ? (
-          <AppearanceStep control={control} />
+          <AppearanceStep control={control} logoImport={logoImport} />
         ) : (
           <BusinessStep control={control} />
         )}
@@ -40,8 +48,8 @@ const BrandSetup = () => {
       <ActionBar>
         <ErrorNotice error={saveBrand.error} onRetry={submitStep} />
         <Button
-          title={isLastStep ? 'Save brand' : 'Continue'}
-          isLoading={saveBrand.isPending}
+          title={logoImport.isImporting ? 'Adding your logo' : submitTitle}
+          isLoading={saveBrand.isPending || logoImport.isImporting}
           onPress={submitStep}
         />
       </ActionBar>

@@ -1,7 +1,9 @@
-const {pressButton} = require('./support/controls');
+const {getButton, pressButton} = require('./support/controls');
 const {expect, test} = require('./support/fixtures');
 const {getDemoPath} = require('./support/footage');
+const {deferRequests} = require('./support/requestFaults');
 const {captureScreen} = require('./support/screens');
+const {PART_URL, pickFiles} = require('./support/shoots');
 
 test('Brand setup saves the logo, colours and fonts', async ({
   page,
@@ -13,9 +15,7 @@ test('Brand setup saves the logo, colours and fonts', async ({
   await captureScreen(page, 'brand-business');
   await pressButton(page, 'Continue');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add logo');
-  await (await fileChooser).setFiles(getDemoPath('logo.png'));
+  await pickFiles(page, 'Add logo', getDemoPath('logo.png'));
   await page.getByText('logo.png').waitFor();
   await pressButton(page, 'Add a colour');
   await page.getByLabel('Hex code').fill(' 27423a');
@@ -58,6 +58,22 @@ test('an edited brand is saved', async ({page, owner}) => {
 
   await expect(page.getByText('Brand saved.')).toBeVisible();
   expect((await owner.callApi('GET', '/brand')).brand.name).toBe('Crumb & Co');
+});
+
+test('the brand cannot be saved until its logo has uploaded', async ({
+  page,
+  owner: _owner,
+}) => {
+  const releaseUpload = await deferRequests(page, PART_URL);
+  await page.goto('/brand');
+  await pressButton(page, 'Continue');
+
+  await pickFiles(page, 'Add logo', getDemoPath('logo.png'));
+
+  await expect(getButton(page, 'Adding your logo')).toBeDisabled();
+  await captureScreen(page, 'brand-logo-uploading');
+  releaseUpload();
+  await expect(getButton(page, 'Save brand')).toBeEnabled();
 });
 
 test('leaving with unsaved changes asks first', async ({

@@ -10,7 +10,7 @@ import ColorsField from './ColorsField';
 import FontField from './FontField';
 import LogoField from './LogoField';
 
-const AppearanceStep = ({control}) => {
+const AppearanceStep = ({control, logoImport}) => {
   const brand = useWatch({control});
   return (
     <>
@@ -41,7 +41,7 @@ const AppearanceStep = ({control}) => {
           </AppText>
         </View>
       </Card>
-      <LogoField control={control} brand={brand} />
+      <LogoField control={control} brand={brand} logoImport={logoImport} />
       <ColorsField control={control} />
       <View style={styles.fonts}>
         <FontField

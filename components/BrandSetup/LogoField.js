@@ -7,14 +7,11 @@ import BrandAvatar from '../common/BrandAvatar';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
-import {useLogoImport} from '../Import/useLogoImport';
 import FieldGroup from './FieldGroup';
 
-const LogoField = ({control, brand}) => {
+const LogoField = ({control, brand, logoImport}) => {
   const {value: logo, onChange} = useController({control, name: 'logo'}).field;
-  const {startImport, isImporting, importSheet} = useLogoImport({
-    onImported: onChange,
-  });
+  const {startImport, isImporting, importSheet} = logoImport;
   return (
     <FieldGroup label="Logo">
       <Card style={styles.row}>

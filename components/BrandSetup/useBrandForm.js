@@ -1,4 +1,8 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {BackHandler} from 'react-native';
@@ -7,8 +11,26 @@ import {DEFAULT_BRAND} from '../../constants/brandOptions';
 import {useBrand, useSaveBrand} from '../../tools/api/brand';
 import {useToast} from '../../tools/ToastContext';
 import {useSignOut} from '../../tools/useAccountActions';
+import {useLogoImport} from '../Import/useLogoImport';
 
 export const STEP_COUNT = 2;
+
+/** Replaces Android's Back while the screen is in front. */
+const useHardwareBack = onBack => {
+  const isFocused = useIsFocused();
+  const handleBackPress = useEffectEvent(() => {
+    if (isFocused) {
+      onBack();
+    }
+    return isFocused;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handleBackPress(),
+    );
+    return () => subscription.remove();
+  }, []);
+};
 
 export const useBrandForm = () => {
   const navigation = useNavigation();
@@ -17,8 +39,11 @@ export const useBrandForm = () => {
   // The first-run screen is replaced by Home as soon as a brand exists.
   const [initialBrand] = useState(useBrand().data);
   const saveBrand = useSaveBrand();
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit, formState, setValue} = useForm({
     defaultValues: initialBrand ?? DEFAULT_BRAND,
+  });
+  const logoImport = useLogoImport({
+    onImported: logo => setValue('logo', logo, {shouldDirty: true}),
   });
   const [stepNumber, setStepNumber] = useState(1);
   const [discardPrompt, setDiscardPrompt] = useState(null);
@@ -50,17 +75,7 @@ export const useBrandForm = () => {
     }
   };
 
-  const handleHardwareBack = useEffectEvent(goBack);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        handleHardwareBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(goBack);
 
   const submitStep = handleSubmit(({logo, ...fields}) => {
     if (stepNumber < STEP_COUNT) {
@@ -70,5 +85,13 @@ export const useBrandForm = () => {
     }
   });
 
-  return {control, stepNumber, saveBrand, submitStep, goBack, discardPrompt};
+  return {
+    control,
+    stepNumber,
+    saveBrand,
+    logoImport,
+    submitStep,
+    goBack,
+    discardPrompt,
+  };
 };
