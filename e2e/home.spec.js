@@ -108,6 +108,23 @@ test('scrolling loads every page of shoots', async ({page, owner}) => {
   }).toPass({intervals: [200]});
 });
 
+test('pressing the selected tab scrolls its list to the top', async ({
+  page,
+  owner,
+}) => {
+  for (let index = 0; index < 12; index += 1) {
+    await createPlannedShoot(owner, {title: `Shoot ${index}`});
+  }
+  const newestTile = getButton(page, /^Shoot 11,/);
+  await page.goto('/home');
+  await getButton(page, /^Shoot 0,/).scrollIntoViewIfNeeded();
+  await expect(newestTile).not.toBeInViewport();
+
+  await selectTab(page, 'Home');
+
+  await expect(newestTile).toBeInViewport();
+});
+
 test("a shoot's menu renames it", async ({page, owner}) => {
   const shootId = await createPlannedShoot(owner);
   await page.goto('/home');

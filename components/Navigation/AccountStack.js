@@ -20,6 +20,9 @@ import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 the back gesture starts anywhere by default, also on a slider or a timeline.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 const AccountStack = () => {
   const brandQuery = useBrand();
   useLiveUpdates(isPathOpen);
@@ -29,7 +32,7 @@ const AccountStack = () => {
     return <Launch brandQuery={brandQuery} />;
   }
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {brandQuery.data === null ? (
         <Stack.Screen name="FirstBrandSetup" component={BrandSetup} />
       ) : (
@@ -42,16 +45,8 @@ const AccountStack = () => {
             options={{animation: 'fade', gestureEnabled: false}}
           />
           <Stack.Screen name="TakeReview" component={TakeReview} />
-          <Stack.Screen
-            name="Editor"
-            component={Editor}
-            options={{fullScreenGestureEnabled: false}}
-          />
-          <Stack.Screen
-            name="Export"
-            component={Export}
-            options={{fullScreenGestureEnabled: false}}
-          />
+          <Stack.Screen name="Editor" component={Editor} />
+          <Stack.Screen name="Export" component={Export} />
           <Stack.Screen name="SchedulePost" component={SchedulePost} />
           <Stack.Screen name="Connections" component={Connections} />
           <Stack.Screen

@@ -11,13 +11,18 @@ const TabBar = ({state, descriptors, navigation, insets}) => (
       const {title, icon} = descriptors[route.key].options;
       const isSelected = index === state.index;
       const color = isSelected ? 'text' : 'textMuted';
+      const selectTab = () => {
+        // useScrollToTop listens for this event.
+        navigation.emit({type: 'tabPress', target: route.key});
+        navigation.navigate(route.name);
+      };
       return (
         <Touchable
           key={route.key}
           role="tab"
           label={title}
           aria-selected={isSelected}
-          onPress={() => navigation.navigate(route.name)}
+          onPress={selectTab}
           style={styles.tab}>
           <Icon
             name={isSelected ? icon : `${icon}-outline`}

@@ -53,5 +53,6 @@ export const navigationRef = createNavigationContainerRef();
 const removeQuery = path => path.split('?')[0];
 
 export const isPathOpen = path =>
+  navigationRef.isReady() &&
   removeQuery(getPathFromState(navigationRef.getRootState(), config)) ===
-  removeQuery(path);
+    removeQuery(path);
