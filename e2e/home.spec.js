@@ -183,6 +183,19 @@ test('an untouched new shoot leaves nothing behind', async ({page, owner}) => {
   expect(await listShoots(owner)).toEqual([]);
 });
 
+test('a new shoot opens without being requested', async ({page, owner}) => {
+  // A Push connection that opened later would refetch every query.
+  await page.routeWebSocket(/socket.io/, () => {});
+  await openEmptyHome(page);
+  const requestUrls = [];
+  page.on('request', request => requestUrls.push(request.url()));
+
+  await pressButton(page, 'New shoot');
+  await pressButton(page, 'Type or paste a script');
+
+  expect(requestUrls.filter(url => url.includes('/shoots/'))).toEqual([]);
+});
+
 test('a new shoot that is emptied again is deleted', async ({page, owner}) => {
   await page.goto('/home');
   await pressButton(page, 'New shoot');

@@ -3,6 +3,7 @@ import {useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '../../constants/theme';
+import {loadNextPage} from '../../tools/api/lists';
 import {useShootList} from '../../tools/shoots/useShootList';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
@@ -23,11 +24,6 @@ const ShootList = ({filter, layout, header, emptyState}) => {
   const isGrid = layout === 'grid';
   const hasContent = shoots.length > 0 || Boolean(query.data);
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
-      query.fetchNextPage();
-    }
-  };
   const refreshList = () => {
     dropLaterPages();
     return query.refetch();
@@ -79,7 +75,7 @@ const ShootList = ({filter, layout, header, emptyState}) => {
           </View>
         }
         refreshControl={<PullToRefresh onRefresh={refreshList} />}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1}
         onStartReached={dropLaterPages}
         onStartReachedThreshold={0.1}

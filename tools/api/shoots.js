@@ -3,11 +3,14 @@ import {
   createListedShoot,
   isShootBusy,
 } from '../shoots/shootModel';
+import {getListQueryOptions} from './lists';
 
 // Socket.IO events normally arrive first. Polling covers a lost connection.
 const BUSY_REFETCH_INTERVAL_MS = 5000;
+// A new draft opens without a request. An older one may exist on the server by now.
+const DRAFT_STALE_TIME_MS = 10_000;
 
-export const SHOOT_LISTS_KEY = ['shoots'];
+const SHOOT_LISTS_KEY = ['shoots'];
 
 export const getShootKey = shootId => ['shoot', shootId];
 
@@ -48,19 +51,15 @@ const fetchShoot = async (api, queryClient, shootId) => {
 export const getShootQueryOptions = (api, shootId) => ({
   queryKey: getShootKey(shootId),
   queryFn: ({client}) => fetchShoot(api, client, shootId),
+  staleTime: ({state}) => (state.data?.isDraft ? DRAFT_STALE_TIME_MS : 0),
   refetchInterval: ({state}) =>
     state.data && isShootBusy(state.data) ? BUSY_REFETCH_INTERVAL_MS : false,
   meta: {shouldPersist: true},
 });
 
 export const getShootListQueryOptions = (api, filter) => ({
+  ...getListQueryOptions(api, '/shoots', {filter}),
   queryKey: getShootListKey(filter),
-  queryFn: async ({pageParam}) => {
-    const params = {query: {filter, cursor: pageParam}};
-    return (await api.GET('/shoots', {params})).data;
-  },
-  initialPageParam: null,
-  getNextPageParam: page => page.nextCursor,
   refetchInterval: ({state}) =>
     state.data?.pages[0].items.some(isShootBusy)
       ? BUSY_REFETCH_INTERVAL_MS

@@ -12,13 +12,8 @@ import {mergeShootList, SHOOT_FILTERS} from './mergeShootList';
 import {useRecords} from './recordStore';
 import {useShootChanges} from './ShootChangesContext';
 
-const listItems = list => list.pages.flatMap(page => page.items);
-
 const useListQuery = filter =>
-  useInfiniteQuery({
-    ...getShootListQueryOptions(useApi(), filter),
-    select: listItems,
-  });
+  useInfiniteQuery(getShootListQueryOptions(useApi(), filter));
 
 /** Returns the loaded shoots for `filter` with unsent work applied, and their TanStack `query`. */
 export const useShootList = filter => {
