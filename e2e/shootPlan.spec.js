@@ -176,7 +176,7 @@ test('a shoot without a script counts its footage', async ({page, owner}) => {
 
   await openPlan(page, shootId);
 
-  await expect(page.getByText('1Clips0:05Length0B-roll')).toBeVisible();
+  await expect(page.getByText('1Clip0:05Length0B-roll')).toBeVisible();
   await captureScreen(page, 'plan-without-script');
 });
 

@@ -5,6 +5,8 @@ export const formatDuration = durationMs => {
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
 };
 
+export const pluralizeNoun = (count, noun) => (count === 1 ? noun : `${noun}s`);
+
 /** Formats "1 credit" or "2 credits". */
 export const formatCount = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
+  `${count} ${pluralizeNoun(count, noun)}`;

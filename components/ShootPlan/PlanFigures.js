@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../constants/theme';
 import {FRAME_RATE, PHOTO_FRAME_COUNT} from '../../constants/video';
-import {formatDuration} from '../../tools/format';
+import {formatDuration, pluralizeNoun} from '../../tools/format';
 import {countWords, getSpokenDurationMs} from '../../tools/shoots/script';
 import {getMainDurationMs} from '../../tools/shoots/shootModel';
 import FigureTile from '../common/FigureTile';
@@ -17,16 +17,16 @@ const getFigures = ({isRecap, script, paceWpm, shotList, assets}) => {
   if (isRecap) {
     const photoCount = activeAssets.filter(({kind}) => kind === 'photo').length;
     return {
-      Photos: photoCount,
+      [pluralizeNoun(photoCount, 'Photo')]: photoCount,
       Length: formatDuration(photoCount * RECAP_PHOTO_DURATION_MS),
     };
   }
   if (script) {
     const wordCount = countWords(script);
     return {
-      Words: wordCount,
+      [pluralizeNoun(wordCount, 'Word')]: wordCount,
       Length: formatDuration(getSpokenDurationMs(wordCount, paceWpm)),
-      Shots: shotList.length,
+      [pluralizeNoun(shotList.length, 'Shot')]: shotList.length,
     };
   }
   if (activeAssets.length === 0) {
@@ -34,7 +34,7 @@ const getFigures = ({isRecap, script, paceWpm, shotList, assets}) => {
   }
   const mainCount = activeAssets.filter(({role}) => role === 'main').length;
   return {
-    Clips: mainCount,
+    [pluralizeNoun(mainCount, 'Clip')]: mainCount,
     Length: formatDuration(getMainDurationMs(activeAssets)),
     'B-roll': activeAssets.length - mainCount,
   };
