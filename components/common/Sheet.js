@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -6,12 +7,27 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, {FadeInDown} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors, spacing} from '../../constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+
+const FADE_DURATION_MS = 180;
+
+// Inside a Modal, an `entering` animation has been reported to crash Android.
+const useFadeInStyle = () => {
+  const opacity = useSharedValue(0);
+  useEffect(() => {
+    opacity.set(withTiming(1, {duration: FADE_DURATION_MS}));
+  }, [opacity]);
+  return useAnimatedStyle(() => ({opacity: opacity.get()}));
+};
 
 /**
  * A bottom sheet, open while it is mounted. iOS presents one Modal at a time
@@ -19,6 +35,7 @@ import IconButton from './IconButton';
  */
 const Sheet = ({title, onClose, children}) => {
   const insets = useSafeAreaInsets();
+  const fadeInStyle = useFadeInStyle();
   return (
     <Modal
       aria-label={title}
@@ -36,8 +53,7 @@ const Sheet = ({title, onClose, children}) => {
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
-          entering={FadeInDown.duration(180)}
-          style={[styles.sheet, {paddingBottom: insets.bottom}]}>
+          style={[styles.sheet, {paddingBottom: insets.bottom}, fadeInStyle]}>
           <View style={styles.titleRow}>
             <AppText
               role="heading"
