@@ -51,7 +51,10 @@ const SessionScreens = () => {
 };
 
 const App = ({services}) => {
-  const [areFontsLoaded] = useFonts({...FONT_FILES, ...Ionicons.font});
+  const [hasLoadedFonts, fontError] = useFonts({
+    ...FONT_FILES,
+    ...Ionicons.font,
+  });
   useConnectivityMonitor(services.network);
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -59,7 +62,7 @@ const App = ({services}) => {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <SessionProvider>
-            {areFontsLoaded && <SessionScreens />}
+            {(hasLoadedFonts || fontError) && <SessionScreens />}
           </SessionProvider>
         </ServicesContext>
       </SafeAreaProvider>

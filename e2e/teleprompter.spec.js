@@ -22,11 +22,11 @@ const dragPaceSlider = async (page, fromWpm, toWpm) => {
   const {x, y, width, height} = await page
     .getByRole('slider', {name: 'Teleprompter pace'})
     .boundingBox();
-  const getPosition = paceWpm => x + (width * (paceWpm - 80)) / 140;
-  await page.mouse.move(getPosition(fromWpm), y + height / 2);
+  const getSliderX = paceWpm => x + (width * (paceWpm - 80)) / 140;
+  await page.mouse.move(getSliderX(fromWpm), y + height / 2);
   await page.mouse.down();
   for (let paceWpm = fromWpm; paceWpm <= 220; paceWpm += 2) {
-    await page.mouse.move(getPosition(paceWpm), y + height / 2);
+    await page.mouse.move(getSliderX(paceWpm), y + height / 2);
     if (await page.getByText(`${toWpm} wpm`).isVisible()) {
       break;
     }

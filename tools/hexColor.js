@@ -1,3 +1,6 @@
+import {colors} from '../constants/theme';
+import {getContrast} from './timeline/graphics/palette';
+
 /** Returns `text` as #RRGGBB, or null. Accepts three digits, any case, and no "#". */
 export const parseHexColor = text => {
   const digits = text.trim().replace(/^#/, '').toUpperCase();
@@ -6,3 +9,9 @@ export const parseHexColor = text => {
   }
   return /^[0-9A-F]{6}$/.test(digits) ? `#${digits}` : null;
 };
+
+/** Returns the key of the theme colour, light or dark, that is more legible on `hexColor`. */
+export const getContentColor = hexColor =>
+  getContrast(colors.text, hexColor) >= getContrast(colors.background, hexColor)
+    ? 'text'
+    : 'background';

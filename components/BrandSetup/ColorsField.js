@@ -16,7 +16,8 @@ const ColorsField = ({control}) => {
     name: 'colors',
   }).field;
   const [editedIndex, setEditedIndex] = useState(null);
-  const canRemove = brandColors.length > 1 && editedIndex < brandColors.length;
+  const isRemovable =
+    brandColors.length > 1 && editedIndex < brandColors.length;
 
   const replaceEditedColor = (...replacements) => {
     onChange([
@@ -53,7 +54,7 @@ const ColorsField = ({control}) => {
         <ColorSheet
           color={brandColors[editedIndex]}
           onSave={replaceEditedColor}
-          onRemove={canRemove ? () => replaceEditedColor() : undefined}
+          onRemove={isRemovable ? () => replaceEditedColor() : undefined}
           onClose={() => setEditedIndex(null)}
         />
       )}

@@ -3,8 +3,8 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BRAND_FONTS} from '../../constants/brandFonts';
 import {colors, spacing} from '../../constants/theme';
 import {useBrand} from '../../tools/api/brand';
+import {getContentColor} from '../../tools/hexColor';
 import {getScriptLines} from '../../tools/shoots/script';
-import {getContrast} from '../../tools/timeline/graphics/palette';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
@@ -23,12 +23,6 @@ const getCoverIcon = ({isRecap, script}) => {
 const getCoverColor = (brandColors, shootId) =>
   brandColors[parseInt(shootId.slice(-2), 16) % brandColors.length] ??
   colors.accentBorder;
-
-const getContentColor = background =>
-  getContrast(colors.text, background) >=
-  getContrast(colors.background, background)
-    ? 'text'
-    : 'background';
 
 /** Fills the cover of a shoot without footage: its opening line in the brand's colour and font. */
 const BrandCover = ({shoot, isGrid}) => {

@@ -13,15 +13,15 @@ const LABELS = {
 const SHUTTER_SIZE = scaleSize(78);
 
 const Shutter = ({phase, isReady, onStart, onStop}) => {
-  const canStart = phase === 'idle' && isReady;
-  const canStop = phase === 'countdown' || phase === 'recording';
+  const isStartable = phase === 'idle' && isReady;
+  const isStoppable = phase === 'countdown' || phase === 'recording';
   return (
     <Touchable
       label={LABELS[phase]}
-      isDisabled={!canStart && !canStop}
-      onPress={canStop ? onStop : onStart}
+      isDisabled={!isStartable && !isStoppable}
+      onPress={isStoppable ? onStop : onStart}
       style={styles.shutter}>
-      {canStop && <View style={styles.stopSquare} />}
+      {isStoppable && <View style={styles.stopSquare} />}
       {phase === 'saving' && (
         <ActivityIndicator aria-hidden color={colors.background} />
       )}

@@ -1,11 +1,8 @@
 import {useWindowDimensions, View} from 'react-native';
 
+import {getVideoUri} from '../../tools/shoots/shootModel';
 import ClipPlayer from '../common/ClipPlayer';
 import PortraitFrame from '../common/PortraitFrame';
-
-/** Returns null for a photo, and for a video that neither the phone nor the server can play yet. */
-export const getVideoUri = ({kind, localUri, proxyUrl, sourceUrl}) =>
-  kind === 'photo' ? null : (localUri ?? proxyUrl ?? sourceUrl);
 
 const AssetPlayer = ({asset}) => {
   const {height} = useWindowDimensions();

@@ -67,7 +67,7 @@ const FootageTab = ({shoot, onImport, ...listProps}) => {
     : listFootageGroups(shoot).flatMap(group =>
         splitIntoRows(group, columnCount),
       );
-  const emptyState = shoot.isPartial ? PARTIAL_STATE : isEmpty && EMPTY_STATE;
+  const emptyState = shoot.isPartial ? PARTIAL_STATE : EMPTY_STATE;
 
   const getCellWidth = group =>
     group.assets.length > 0 ? `${100 / columnCount}%` : '100%';
@@ -113,7 +113,7 @@ const FootageTab = ({shoot, onImport, ...listProps}) => {
       <PlanList
         rows={rows}
         renderRow={renderRow}
-        footer={emptyState && <EmptyState {...emptyState} />}
+        footer={(isEmpty || shoot.isPartial) && <EmptyState {...emptyState} />}
         {...listProps}
       />
       {assetSheet}

@@ -5,15 +5,14 @@ import {getErrorMessage} from '../../tools/api/errors';
 import {getMovedAssetOrder} from '../../tools/shoots/footageGroups';
 import {getAssetName} from '../../tools/shoots/labels';
 import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
-import {isUnreviewedTake} from '../../tools/shoots/shootModel';
+import {getVideoUri, isUnreviewedTake} from '../../tools/shoots/shootModel';
 import {useToast} from '../../tools/ToastContext';
 import {useUploads} from '../../tools/uploads/UploadsContext';
-import Button from '../common/Button';
 import ConfirmSheet from '../common/ConfirmSheet';
 import MenuSheet from '../common/MenuSheet';
-import Notice from '../common/Notice';
 import Sheet from '../common/Sheet';
-import AssetPlayer, {getVideoUri} from './AssetPlayer';
+import AssetPlayer from './AssetPlayer';
+import FailedAssetSheet from './FailedAssetSheet';
 
 /** Handles a press on a footage tile. Render `assetSheet`. */
 export const useAssetMenu = shoot => {
@@ -132,24 +131,15 @@ export const useAssetMenu = shoot => {
       );
     }
     if (asset.status === 'failed') {
-      const watchItem = asset.kind === 'take' && createWatchItem(asset);
       return (
-        <Sheet title={name} onClose={closeSheet}>
-          <Notice message={asset.error} />
-          {asset.isRetryable && (
-            <Button
-              title="Retry"
-              icon="refresh"
-              onPress={() => retryAsset(asset)}
-            />
-          )}
-          {watchItem && <Button variant="secondary" {...watchItem} />}
-          <Button
-            title="Remove"
-            variant="danger"
-            onPress={() => confirmRemoval(asset)}
-          />
-        </Sheet>
+        <FailedAssetSheet
+          asset={asset}
+          name={name}
+          onRetry={() => retryAsset(asset)}
+          onWatch={() => reviewTake(asset)}
+          onRemove={() => confirmRemoval(asset)}
+          onClose={closeSheet}
+        />
       );
     }
     return (

@@ -11,18 +11,18 @@ const isShootBlank = ({title, script, assets, latestRender}) =>
 export const useBlankShootCleanup = shoot => {
   const queryClient = useQueryClient();
   const {removeShoot} = useShootChanges();
-  const [wasDraft] = useState(shoot.isDraft);
-  const [hadContent, setHadContent] = useState(false);
+  const [isNew] = useState(shoot.isDraft);
+  const [hasHadContent, setHasHadContent] = useState(false);
   const isBlank = isShootBlank(shoot);
-  if (!isBlank && !hadContent) {
-    setHadContent(true);
+  if (!isBlank && !hasHadContent) {
+    setHasHadContent(true);
   }
 
   const discardBlankShoot = useEffectEvent(() => {
-    if (!wasDraft || !isBlank) {
+    if (!isNew || !isBlank) {
       return;
     }
-    if (hadContent) {
+    if (hasHadContent) {
       removeShoot(shoot.id);
     } else {
       queryClient.removeQueries({queryKey: getShootKey(shoot.id)});

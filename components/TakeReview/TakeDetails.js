@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {createLook} from '../../constants/looks';
 import {spacing} from '../../constants/theme';
+import {getVideoUri} from '../../tools/shoots/shootModel';
 import {useUploads} from '../../tools/uploads/UploadsContext';
 import ActionBar from '../common/ActionBar';
 import Button from '../common/Button';
@@ -23,7 +24,7 @@ const TakeDetails = ({shoot, take}) => {
   const [, updatePreferences] = useRecorderPreferences(take.role);
   const soundState = useSoundCheck(take);
   const look = take.look ?? NATURAL_LOOK;
-  const uri = take.localUri ?? take.proxyUrl ?? take.sourceUrl;
+  const uri = getVideoUri(take);
   // B-roll is muted, so its sound does not matter.
   const isMain = take.role === 'main';
 

@@ -20,7 +20,11 @@ export const useSoundCheck = take => {
     audioMeter
       .measurePeak(take.localUri, controller.signal)
       .catch(() => null)
-      .then(peakDb => peakDb === null || setDevicePeak(take.id, peakDb));
+      .then(peakDb => {
+        if (peakDb !== null) {
+          setDevicePeak(take.id, peakDb);
+        }
+      });
     return () => controller.abort();
   }, [audioMeter, isPeakKnown, setDevicePeak, take.id, take.localUri]);
 

@@ -3,18 +3,7 @@ import {StyleSheet, Text, View} from 'react-native';
 
 import {BRAND_FONTS} from '../../constants/brandFonts';
 import {colors, radii} from '../../constants/theme';
-
-const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
-// The relative luminance at which dark and white text have equal contrast.
-const LIGHT_LUMINANCE = 0.19;
-
-const isLightColor = hexColor => {
-  const luminance = LUMA_WEIGHTS.reduce((sum, weight, index) => {
-    const channel = parseInt(hexColor.slice(1 + 2 * index, 3 + 2 * index), 16);
-    return sum + weight * (channel / 255) ** 2.2;
-  }, 0);
-  return luminance > LIGHT_LUMINANCE;
-};
+import {getContentColor} from '../../tools/hexColor';
 
 /** The brand's logo in a circle, or its initial on its first colour. */
 const BrandAvatar = ({brand, size = 42}) => {
@@ -37,7 +26,7 @@ const BrandAvatar = ({brand, size = 42}) => {
         <Text
           allowFontScaling={false}
           style={{
-            color: isLightColor(brandColor) ? colors.background : colors.text,
+            color: colors[getContentColor(brandColor)],
             fontFamily: BRAND_FONTS[brand.headingFont].headingFace,
             fontSize: size * 0.46,
           }}>

@@ -6,18 +6,16 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** `children` sit at the trailing edge. */
-const TopBar = ({title, isModal, hasBackButton = true, onBack, children}) => {
+const TopBar = ({title, isModal, onBack, children}) => {
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
-      {hasBackButton && (
-        <IconButton
-          icon={isModal ? 'close' : 'chevron-back'}
-          label={isModal ? 'Close' : 'Back'}
-          onPress={onBack ?? (() => navigation.goBack())}
-          style={styles.backButton}
-        />
-      )}
+      <IconButton
+        icon={isModal ? 'close' : 'chevron-back'}
+        label={isModal ? 'Close' : 'Back'}
+        onPress={onBack ?? (() => navigation.goBack())}
+        style={styles.backButton}
+      />
       <View style={styles.title}>
         {Boolean(title) && (
           <AppText role="heading" variant="heading" numberOfLines={1}>

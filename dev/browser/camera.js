@@ -29,14 +29,14 @@ const Viewfinder = ({ref, facing, onReady, onError, style}) => {
 
   useEffect(() => {
     const video = videoRef.current;
-    const opening = openStream(facing).then(
+    const streamPromise = openStream(facing).then(
       stream => {
         video.srcObject = stream;
       },
       error => reportError(error),
     );
     return () => {
-      opening.then(() => closeStream(video.srcObject));
+      streamPromise.then(() => closeStream(video.srcObject));
     };
   }, [facing]);
 

@@ -24,10 +24,13 @@ export const getMovedAssetOrder = (shoot, asset, step) => {
   const {assets} = listFootageGroups(shoot).find(group =>
     group.assets.includes(asset),
   );
-  const neighbour = assets[assets.indexOf(asset) + step];
-  if (!neighbour) {
+  const adjacentAsset = assets[assets.indexOf(asset) + step];
+  if (!adjacentAsset) {
     return null;
   }
-  const swappedIds = {[asset.id]: neighbour.id, [neighbour.id]: asset.id};
+  const swappedIds = {
+    [asset.id]: adjacentAsset.id,
+    [adjacentAsset.id]: asset.id,
+  };
   return shoot.assets.map(({id}) => swappedIds[id] ?? id);
 };

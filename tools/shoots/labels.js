@@ -1,11 +1,13 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 
+import {formatPercent} from '../editing/labels';
 import {formatCount, formatDuration} from '../format';
 import {countWords} from './script';
 import {isSilentAsset, isUnreviewedTake} from './shootModel';
 
 const RECENT_AGE_MS = 5 * 60_000;
+const LABELS_BY_AGE_DAYS = ['today', 'yesterday'];
 
 const SHOOT_BADGES = {
   empty: {text: 'Draft', color: 'textSecondary'},
@@ -19,7 +21,7 @@ const SHOOT_BADGES = {
 const QUEUED_BADGE = {text: 'Queued', color: 'textSecondary'};
 
 const createProgressBadge = (verb, progress) => ({
-  text: `${verb} ${Math.round(progress * 100)}%`,
+  text: `${verb} ${formatPercent(progress)}`,
   color: 'warning',
   progress,
 });
@@ -36,12 +38,11 @@ export const getShootTitle = ({title, isRecap}) =>
 
 /** Returns {text, color, progress?}. This phone's uploads take precedence over the server's status. */
 export const getShootBadge = ({status, renderProgress, assets = []}) => {
-  const localAssets = assets.filter(
-    asset => asset.localUri && !asset.isArchived,
-  );
-  const hasStatus = value => localAssets.some(asset => asset.status === value);
+  const activeAssets = assets.filter(asset => !asset.isArchived);
+  const hasStatus = value =>
+    activeAssets.some(asset => asset.localUri && asset.status === value);
   if (hasStatus('uploading')) {
-    return createProgressBadge('Uploading', getUploadProgress(assets));
+    return createProgressBadge('Uploading', getUploadProgress(activeAssets));
   }
   if (hasStatus('failed')) {
     return {text: 'Upload failed', color: 'danger'};
@@ -61,7 +62,7 @@ export const formatAge = (date, now) => {
   const pattern =
     date.getFullYear() === now.getFullYear() ? 'd MMM' : 'd MMM y';
   return (
-    ['today', 'yesterday'][differenceInCalendarDays(now, date)] ??
+    LABELS_BY_AGE_DAYS[differenceInCalendarDays(now, date)] ??
     format(date, pattern)
   );
 };

@@ -48,6 +48,10 @@ export const createPendingAsset = request => ({
   look: request.look ?? null,
 });
 
+/** Returns null for a photo, and for a video that neither the phone nor the server can play yet. */
+export const getVideoUri = ({kind, localUri, proxyUrl, sourceUrl}) =>
+  kind === 'photo' ? null : (localUri ?? proxyUrl ?? sourceUrl);
+
 export const isUnreviewedTake = asset => !asset.isKept && !asset.isArchived;
 
 export const isSilentAsset = ({hasAudio, audioPeakDb}) =>

@@ -38,8 +38,13 @@ export const useStoredQueue = (name, createQueue) => {
     if (!isLoaded) {
       return undefined;
     }
+    const resumeIfAvailable = isAvailable => {
+      if (isAvailable) {
+        queue.resumeQueue();
+      }
+    };
     const subscriptions = [onlineManager, focusManager].map(manager =>
-      manager.subscribe(isAvailable => isAvailable && queue.resumeQueue()),
+      manager.subscribe(resumeIfAvailable),
     );
     queue.resumeQueue();
     return () => {

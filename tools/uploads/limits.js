@@ -1,7 +1,7 @@
 import {getMainDurationMs} from '../shoots/shootModel';
 
 // The server enforces the same limits. Checking here avoids an upload that it would reject.
-export const MAX_ASSET_COUNT = 200;
+const MAX_ASSET_COUNT = 200;
 const MAX_MAIN_FOOTAGE_MS = 60 * 60_000;
 const MAX_VIDEO_DURATION_MS = 20 * 60_000;
 const MAX_VIDEO_SIZE_BYTES = 4 * 1024 ** 3;
