@@ -2,6 +2,7 @@ import {QueryClient} from '@tanstack/react-query';
 import {PersistQueryClientProvider} from '@tanstack/react-query-persist-client';
 import {useState} from 'react';
 
+import {shouldRetryRequest} from './api/shouldRetryRequest';
 import {createPersistOptions} from './queryPersistence';
 
 const createQueryClient = () =>
@@ -11,7 +12,7 @@ const createQueryClient = () =>
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
-        retry: false,
+        retry: shouldRetryRequest,
         gcTime: Infinity,
       },
       mutations: {networkMode: 'always', gcTime: 0},

@@ -11,6 +11,7 @@ export const SessionProvider = ({children}) => {
   const {apiUrl, sessionStore, crashReporter} = useServices();
   // Undefined until the stored session has been read.
   const [session, setSession] = useState(undefined);
+  const [deletedUserId, setDeletedUserId] = useState(null);
 
   useEffect(() => {
     // Android cannot decrypt a value that was restored from another device.
@@ -34,13 +35,19 @@ export const SessionProvider = ({children}) => {
         setSession(null);
       }
     };
+    // useDeletedAccountCleanup ends a deleted account's session, once it has cleared the phone.
+    const handleUnauthorized = errorCode =>
+      errorCode === 'account_deleted'
+        ? setDeletedUserId(session.userId)
+        : endSession();
     const api = createApiClient({
       baseUrl: apiUrl,
       token: session?.token,
-      onUnauthorized: endSession,
+      onUnauthorized: handleUnauthorized,
     });
-    return {session, api, startSession, endSession};
-  }, [apiUrl, session, sessionStore]);
+    const isAccountDeleted = session?.userId === deletedUserId;
+    return {session, api, isAccountDeleted, startSession, endSession};
+  }, [apiUrl, deletedUserId, session, sessionStore]);
 
   return session === undefined ? null : (
     <SessionContext value={value}>{children}</SessionContext>

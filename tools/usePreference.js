@@ -4,7 +4,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {getAccountKey} from './accountStorage';
 import {useSession} from './SessionContext';
 
-/** Like useState, for a JSON value that this phone remembers for the account. */
+/** Returns [value, setValue, isLoading] for a JSON value that this phone remembers for the account. */
 export const usePreference = (name, defaultValue) => {
   const queryClient = useQueryClient();
   const storageKey = getAccountKey(
@@ -12,7 +12,7 @@ export const usePreference = (name, defaultValue) => {
     `preference:${name}`,
   );
   const queryKey = ['preference', name];
-  const {data} = useQuery({
+  const {data, isPending} = useQuery({
     queryKey,
     queryFn: async () => JSON.parse(await AsyncStorage.getItem(storageKey)),
     staleTime: 'static',
@@ -21,5 +21,5 @@ export const usePreference = (name, defaultValue) => {
     queryClient.setQueryData(queryKey, value);
     AsyncStorage.setItem(storageKey, JSON.stringify(value));
   };
-  return [data ?? defaultValue, setValue];
+  return [data ?? defaultValue, setValue, isPending];
 };

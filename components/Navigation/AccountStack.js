@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {useBrand} from '../../tools/api/brand';
 import {usePurchaseSync} from '../../tools/billing/useCheckout';
+import {useDeletedAccountCleanup} from '../../tools/useAccountActions';
 import {useLiveUpdates} from '../../tools/useLiveUpdates';
 import Account from '../Account';
 import BrandSetup from '../BrandSetup';
@@ -27,6 +28,7 @@ const AccountStack = () => {
   const brandQuery = useBrand();
   useLiveUpdates(isPathOpen);
   usePurchaseSync();
+  useDeletedAccountCleanup();
 
   if (brandQuery.data === undefined) {
     return <Launch brandQuery={brandQuery} />;

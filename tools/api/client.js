@@ -40,7 +40,7 @@ export const createApiClient = ({baseUrl, token, onUnauthorized}) => {
       options,
     );
     if (response.status === 401) {
-      onUnauthorized();
+      onUnauthorized(error?.code);
     }
     if (!response.ok) {
       throw new ApiError({
