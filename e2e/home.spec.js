@@ -132,6 +132,7 @@ test("a shoot's menu renames it", async ({page, owner}) => {
   await captureScreen(page, 'home-menu');
 
   await pressButton(page, 'Rename');
+  await expect(page.getByRole('textbox', {name: 'Title'})).toBeFocused();
   await page.getByRole('textbox', {name: 'Title'}).fill('  The crust test ');
   await pressButton(page, 'Save');
 

@@ -6,9 +6,11 @@ import {useShootChanges} from '../../tools/shoots/ShootChangesContext';
 import Button from '../common/Button';
 import FormTextField from '../common/FormTextField';
 import Sheet from '../common/Sheet';
+import {useSheetAutoFocus} from '../common/useSheetAutoFocus';
 
 const RenameSheet = ({shoot, onClose}) => {
   const {updateShoot} = useShootChanges();
+  const inputRef = useSheetAutoFocus();
   const {control, handleSubmit} = useForm({
     defaultValues: {title: shoot.title},
   });
@@ -19,11 +21,11 @@ const RenameSheet = ({shoot, onClose}) => {
   return (
     <Sheet title="Rename shoot" onClose={onClose}>
       <FormTextField
+        ref={inputRef}
         control={control}
         name="title"
         label="Title"
         maxLength={SHOOT_LIMITS.title.maxLength}
-        autoFocus
         enterKeyHint="done"
         onSubmitEditing={saveTitle}
       />
