@@ -19,6 +19,7 @@ from takelark.files import tasks as files_tasks
 from takelark.health import routes as health_routes
 from takelark.ideas import routes as ideas_routes
 from takelark.ideas import tasks as ideas_tasks
+from takelark.outbox import tasks as outbox_tasks
 from takelark.posts import routes as posts_routes
 from takelark.posts import tasks as posts_tasks
 from takelark.renders import routes as renders_routes
@@ -51,6 +52,7 @@ SCHEDULE = {
     **connections_tasks.SCHEDULE,
     **files_tasks.SCHEDULE,
     **ideas_tasks.SCHEDULE,
+    **outbox_tasks.SCHEDULE,
     **posts_tasks.SCHEDULE,
     **renders_tasks.SCHEDULE,
 }

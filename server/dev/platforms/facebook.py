@@ -65,7 +65,9 @@ def list_pages() -> ResponseReturnValue:
 @blueprint.get(f"{API_PATH}/me")
 def read_profile() -> ResponseReturnValue:
     token = meta.require_graph_token(PLATFORM)
-    return {"name": PAGES[int(token.page_id)]["name"] if token.page_id else token.username}
+    if token.page_id is None:
+        return {"id": f"fb-{token.username}", "name": token.username}
+    return {"id": token.page_id, "name": PAGES[int(token.page_id)]["name"]}
 
 
 @blueprint.post(f"{API_PATH}/<page_id>/video_reels")

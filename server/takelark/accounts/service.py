@@ -4,8 +4,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from takelark.accounts.models import SignInCode, User
-from takelark.accounts.signals import account_deleting
 from takelark.billing.ledger import grant_signup_credits
+from takelark.connections.models import SocialAccount
+from takelark.connections.revocations import schedule_revocations
 from takelark.database import db
 from takelark.files.deletion import schedule_file_deletion
 from takelark.files.keys import get_account_prefix
@@ -23,11 +24,11 @@ def get_or_create_user(email: str) -> User:
 
 
 def delete_user(user_id: uuid.UUID) -> None:
-    """Delete the account's rows by cascade, and its files later. The caller commits."""
+    """Delete the account's rows by cascade, and its files and tokens later. The caller commits."""
     user = db.session.get_one(User, user_id)
-    account_deleting.send(user)
     # Other writers lock a shoot before its account, so the reverse order could deadlock.
     db.session.execute(select(Shoot.id).where(Shoot.user_id == user_id).with_for_update())
+    schedule_revocations(SocialAccount.user_id == user_id)
     schedule_file_deletion(get_account_prefix(user_id))
     db.session.execute(delete(SignInCode).where(SignInCode.email == user.email))
     db.session.execute(delete(User).where(User.id == user_id))

@@ -1,7 +1,6 @@
 import uuid
 
 from celery import shared_task
-from celery.exceptions import SoftTimeLimitExceeded
 from sqlalchemy import delete, select
 
 from takelark.accounts.codes import (
@@ -17,17 +16,6 @@ from takelark.queues import enqueue_task
 from takelark.services import get_current_time, get_services
 
 MAIL_TIME_LIMIT_SECONDS = 30
-
-
-@shared_task(
-    soft_time_limit=MAIL_TIME_LIMIT_SECONDS,
-    # SMTPException is an OSError.
-    autoretry_for=(OSError, SoftTimeLimitExceeded),
-    retry_backoff=10,
-    max_retries=8,
-)
-def send_mail(recipient: str, subject: str, body: str) -> None:
-    get_services().mailer.send_message(recipient, subject, body)
 
 
 @shared_task(soft_time_limit=MAIL_TIME_LIMIT_SECONDS)

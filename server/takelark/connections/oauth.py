@@ -126,6 +126,7 @@ def _save_account(attempt: ConnectionAttempt, account: SocialAccount | None, gra
         user_id=attempt.user_id, platform=attempt.platform, remote_id=grant.remote_id
     )
     store_tokens(account, grant.tokens, previous_tokens)
+    account.grantor_id = grant.grantor_id or grant.remote_id
     account.handle = grant.handle
     account.is_rejected = False
     account.is_expiry_mailed = False

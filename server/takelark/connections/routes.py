@@ -16,12 +16,17 @@ from takelark.connections.schemas import (
     StartConnectionRequest,
     StartConnectionResponse,
 )
-from takelark.database import get_owned_record
+from takelark.connections.tasks import sweep_revocations
+from takelark.database import db, get_owned_record
 from takelark.errors import ApiError, format_error
+from takelark.events import publish_change
 from takelark.integrations.publishers.errors import ErrorKind, PlatformError
 from takelark.integrations.publishers.interface import Platform
 from takelark.integrations.publishers.options import TikTokCreator
-from takelark.posts.cancellation import cancel_account_deliveries
+from takelark.posts.cancellation import cancel_deliveries
+from takelark.posts.events import publish_post_change
+from takelark.posts.models import Delivery
+from takelark.queues import enqueue_task
 
 MESSAGE_BY_ERROR_KIND = {
     ErrorKind.RECONNECT: "Access has expired. Connect the account again.",
@@ -87,7 +92,13 @@ def get_tiktok_creator(account_id: uuid.UUID) -> TikTokCreator:
 @blueprint.auth_required(session_auth)
 @blueprint.output({}, status_code=204)
 def disconnect_account(account_id: uuid.UUID) -> str:
-    account = get_owned_record(SocialAccount, account_id, get_current_user_id())
-    cancel_account_deliveries(account)
+    """Remove the account, cancel its unsent deliveries, and have its tokens revoked."""
+    user_id = get_current_user_id()
+    account = get_owned_record(SocialAccount, account_id, user_id)
+    cancel_deliveries(Delivery.account_id == account_id)
     service.disconnect_account(account)
+    db.session.commit()
+    enqueue_task(sweep_revocations)
+    publish_change(user_id, "connections")
+    publish_post_change(user_id)
     return ""

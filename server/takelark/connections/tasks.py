@@ -1,5 +1,3 @@
-"""A daily check of each account, which refreshes its tokens and warns before they expire."""
-
 import logging
 import uuid
 from datetime import timedelta
@@ -7,10 +5,9 @@ from datetime import timedelta
 from celery import shared_task
 from sqlalchemy import delete, update
 
-from takelark.accounts.models import User
-from takelark.accounts.tasks import send_mail
 from takelark.connections.models import AccountStatus, ConnectionAttempt, SocialAccount
 from takelark.connections.oauth import ATTEMPT_LIFETIME
+from takelark.connections.revocations import revoke_due_tokens
 from takelark.connections.tokens import (
     call_with_tokens,
     get_publisher,
@@ -20,6 +17,7 @@ from takelark.connections.tokens import (
 from takelark.database import db
 from takelark.integrations.publishers.errors import PlatformError
 from takelark.integrations.publishers.limits import PLATFORM_NAMES
+from takelark.outbox.models import OutboxMessage
 from takelark.queues import PUBLISHING_QUEUE, enqueue_task
 from takelark.services import get_current_time
 
@@ -48,6 +46,7 @@ def dispatch_account_checks() -> None:
 
 @shared_task(queue=PUBLISHING_QUEUE)
 def check_account(account_id: uuid.UUID) -> None:
+    """Refresh the account's tokens, and warn its owner before they expire."""
     account = db.session.get(SocialAccount, account_id)
     if account is None:
         return
@@ -55,11 +54,16 @@ def check_account(account_id: uuid.UUID) -> None:
         _refresh_account(account)
     except PlatformError as error:
         logger.warning("Check failed for account_id=%s: %s", account_id, error)
-    needs_reconnect = account.is_expiring or account.status is AccountStatus.EXPIRED
-    if needs_reconnect and not account.is_expiry_mailed:
-        _send_expiry_mail(account)
-    account.is_expiry_mailed = needs_reconnect
+    should_reconnect = account.is_expiring or account.status is AccountStatus.EXPIRED
+    if should_reconnect and not account.is_expiry_mailed:
+        db.session.add(_compose_expiry_mail(account))
+    account.is_expiry_mailed = should_reconnect
     db.session.commit()
+
+
+@shared_task(queue=PUBLISHING_QUEUE)
+def sweep_revocations() -> None:
+    revoke_due_tokens()
 
 
 def _refresh_account(account: SocialAccount) -> None:
@@ -70,17 +74,19 @@ def _refresh_account(account: SocialAccount) -> None:
     account.handle = call_with_tokens(account, lambda tokens: fetch_handle(tokens.access_token))
 
 
-def _send_expiry_mail(account: SocialAccount) -> None:
+def _compose_expiry_mail(account: SocialAccount) -> OutboxMessage:
     name = PLATFORM_NAMES[account.platform]
     expiry = "ends within a week" if account.is_expiring else "has ended"
-    enqueue_task(
-        send_mail,
-        db.session.get_one(User, account.user_id).email,
-        f"Reconnect {name} to keep posting",
-        f"Takelark's access to {account.handle} on {name} {expiry}.\n\n"
+    return OutboxMessage(
+        user_id=account.user_id,
+        subject=f"Reconnect {name} to keep posting",
+        body=f"Takelark's access to {account.handle} on {name} {expiry}.\n\n"
         "Open Takelark, go to Settings, then Connections, and tap Reconnect, "
         "so that your scheduled posts go out.",
     )
 
 
-SCHEDULE = {f"{__name__}.dispatch_account_checks": timedelta(minutes=5)}
+SCHEDULE = {
+    dispatch_account_checks.name: timedelta(minutes=5),
+    sweep_revocations.name: timedelta(minutes=1),
+}

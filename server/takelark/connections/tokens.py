@@ -1,15 +1,12 @@
-"""Stores, refreshes and revokes a social account's tokens."""
+"""Stores and refreshes a social account's tokens."""
 
-import logging
 import uuid
 from collections.abc import Callable
 from datetime import datetime, timedelta
 from typing import TypeVar
 
-from sqlalchemy import exists, select
-
 from takelark.connections.encryption import decrypt_text, encrypt_text
-from takelark.connections.models import AccountStatus, SocialAccount
+from takelark.connections.models import AccountStatus, SocialAccount, StoredTokens
 from takelark.database import db
 from takelark.events import publish_change
 from takelark.integrations.publishers.errors import ErrorKind, PlatformError
@@ -19,7 +16,6 @@ from takelark.services import get_current_time, get_services
 
 REFRESH_MARGIN = timedelta(minutes=10)
 
-logger = logging.getLogger(__name__)
 
 ResultT = TypeVar("ResultT")
 
@@ -32,7 +28,7 @@ def get_publisher(platform: Platform) -> Publisher:
     return publisher
 
 
-def store_tokens(account: SocialAccount, tokens: Tokens, previous: Tokens | None) -> Tokens:
+def store_tokens(account: StoredTokens, tokens: Tokens, previous: Tokens | None) -> Tokens:
     """Return what was stored: without a new refresh token, that of `previous` is kept."""
     account.access_expires_at = _compute_expiry(tokens.access_lifetime_seconds)
     if tokens.refresh_token:
@@ -45,7 +41,7 @@ def store_tokens(account: SocialAccount, tokens: Tokens, previous: Tokens | None
     return tokens
 
 
-def load_tokens(account: SocialAccount) -> Tokens | None:
+def load_tokens(account: StoredTokens) -> Tokens | None:
     """Return None if the account has expired or its tokens cannot be decrypted."""
     text = decrypt_text(account.encrypted_tokens)
     is_active = account.status is AccountStatus.ACTIVE
@@ -53,7 +49,7 @@ def load_tokens(account: SocialAccount) -> Tokens | None:
 
 
 def get_valid_tokens(account_id: uuid.UUID, stale_tokens: Tokens | None = None) -> Tokens:
-    """Refresh the tokens first if they are about to expire or equal `stale_tokens`. Commits.
+    """Run refresh_stale_tokens on the locked account, and commit.
 
     The row lock makes concurrent callers share one refresh: TikTok's refresh tokens work once.
     """
@@ -63,7 +59,7 @@ def get_valid_tokens(account_id: uuid.UUID, stale_tokens: Tokens | None = None) 
     if account is None:
         raise PlatformError(ErrorKind.RECONNECT, f"{account_id=} was disconnected")
     try:
-        return _refresh_if_stale(account, stale_tokens)
+        return refresh_stale_tokens(account, stale_tokens)
     except PlatformError as error:
         if error.kind is ErrorKind.RECONNECT:
             _mark_rejected(account)
@@ -89,23 +85,8 @@ def call_with_tokens(account: SocialAccount, call: Callable[[Tokens], ResultT]) 
         raise
 
 
-def revoke_tokens(account: SocialAccount) -> None:
-    """Ask the platform to end the grant. A failure is logged, and the caller deletes the row."""
-    is_shared = exists().where(
-        SocialAccount.platform == account.platform,
-        SocialAccount.remote_id == account.remote_id,
-        SocialAccount.id != account.id,
-    )
-    # A revocation ends the whole grant, also for another owner who connected the same account.
-    if db.session.scalar(select(is_shared)):
-        return
-    try:
-        get_publisher(account.platform).revoke_tokens(get_valid_tokens(account.id))
-    except PlatformError as error:
-        logger.warning("Revocation failed for account_id=%s: %s", account.id, error)
-
-
-def _refresh_if_stale(account: SocialAccount, stale_tokens: Tokens | None) -> Tokens:
+def refresh_stale_tokens(account: StoredTokens, stale_tokens: Tokens | None = None) -> Tokens:
+    """Return the tokens, after a refresh if they are about to expire or equal `stale_tokens`."""
     tokens = load_tokens(account)
     if tokens is None or (tokens == stale_tokens and not tokens.refresh_token):
         raise PlatformError(ErrorKind.RECONNECT, f"account_id={account.id} has no usable token")

@@ -5,8 +5,6 @@ from itertools import groupby
 from celery import shared_task
 from sqlalchemy import or_, select
 
-from takelark.accounts.models import User
-from takelark.accounts.tasks import send_mail
 from takelark.database import db
 from takelark.posts.delivery import run_delivery
 from takelark.posts.models import Delivery
@@ -47,7 +45,7 @@ def dispatch_due_deliveries() -> None:
 
 @shared_task
 def mail_failed_posts() -> None:
-    """Send one mail for each post with new failures."""
+    """Add one mail to the outbox for each post with new failures."""
     failed_deliveries = db.session.scalars(
         select(Delivery)
         .where(Delivery.is_mail_due)
@@ -56,14 +54,13 @@ def mail_failed_posts() -> None:
     ).all()
     for post, group in groupby(failed_deliveries, lambda delivery: delivery.post):
         deliveries = list(group)
-        recipient = db.session.get_one(User, post.user_id).email
-        send_mail.apply_async((recipient, *compose_failure_mail(post, deliveries)))
+        db.session.add(compose_failure_mail(post, deliveries))
         for delivery in deliveries:
             delivery.is_mail_due = False
     db.session.commit()
 
 
 SCHEDULE = {
-    f"{__name__}.dispatch_due_deliveries": DISPATCH_INTERVAL,
-    f"{__name__}.mail_failed_posts": MAIL_INTERVAL,
+    dispatch_due_deliveries.name: DISPATCH_INTERVAL,
+    mail_failed_posts.name: MAIL_INTERVAL,
 }

@@ -11,11 +11,11 @@ from takelark.files.deletion import schedule_file_deletion
 from takelark.files.keys import get_shoot_chunks_prefix
 from takelark.ideas.models import Idea
 from takelark.locks import lock_key
+from takelark.posts.cancellation import check_shoot_has_no_pending_post
 from takelark.renders.service import delete_shoot_renders
 from takelark.services import get_current_time
 from takelark.shoots.models import DEFAULT_PACE_WPM, Shoot, ShootSource
 from takelark.shoots.schemas import ShootRequest
-from takelark.shoots.signals import shoot_deleting
 
 
 def create_shoot(
@@ -65,7 +65,7 @@ def save_shoot(user_id: uuid.UUID, shoot_id: uuid.UUID, changes: ShootRequest) -
 
 def delete_shoot(shoot: Shoot) -> None:
     """Delete a locked shoot with its assets, edit, renders and files."""
-    shoot_deleting.send(shoot)
+    check_shoot_has_no_pending_post(shoot)
     delete_shoot_renders(shoot.id)
     for asset in list_shoot_assets(shoot.id):
         schedule_file_deletion(asset.storage_prefix)

@@ -2,26 +2,20 @@ import pytest
 from sqlalchemy import select
 
 from takelark.connections.models import SocialAccount
-from takelark.connections.tokens import load_tokens
 from takelark.database import db
-from takelark.integrations.publishers.errors import PlatformError
 from takelark.integrations.publishers.interface import Platform
 from tests.fixtures.publishing import (
     advance_clock,
     complete_connection,
     connect_account,
     get_social_account,
+    get_stored_access_token,
     obtain_return_token,
     parse_query,
-    revoke_access,
     submit_consent,
 )
 
 pytestmark = pytest.mark.usefixtures("platform_transport")
-
-
-def get_access_token():
-    return load_tokens(db.session.scalars(select(SocialAccount)).one()).access_token
 
 
 @pytest.mark.parametrize(
@@ -136,46 +130,9 @@ def test_reconnecting_as_a_different_account_is_refused(client):
 def test_tokens_are_stored_encrypted(client):
     connect_account(client, "tiktok")
 
-    assert get_access_token() not in db.session.scalar(select(SocialAccount.encrypted_tokens))
-
-
-@pytest.mark.parametrize("platform", ["tiktok", "youtube", "linkedin", "facebook"])
-def test_disconnecting_revokes_the_token(client, services, platform):
-    account_id = connect_account(client, platform)
-    access_token = get_access_token()
-
-    client.delete(f"/connections/{account_id}")
-
-    with pytest.raises(PlatformError, match="kind=reconnect"):
-        services.publishers[platform].fetch_handle(access_token)
-
-
-def test_deleting_the_owner_revokes_the_token(client, services):
-    connect_account(client, "youtube")
-    access_token = get_access_token()
-
-    client.delete("/account")
-
-    with pytest.raises(PlatformError, match="kind=reconnect"):
-        services.publishers["youtube"].fetch_handle(access_token)
-
-
-def test_disconnecting_keeps_the_access_of_another_owner_of_the_account(client, other_client):
-    account_id = connect_account(client, "tiktok")
-    other_account_id = connect_account(other_client, "tiktok")
-
-    client.delete(f"/connections/{account_id}")
-
-    assert other_client.get(f"/connections/{other_account_id}/creator").status_code == 200
-
-
-def test_disconnecting_works_when_the_revocation_fails(client):
-    account_id = connect_account(client, "linkedin")
-    revoke_access(client, "linkedin")
-
-    client.delete(f"/connections/{account_id}")
-
-    assert get_social_account(client, "linkedin") is None
+    assert get_stored_access_token() not in db.session.scalar(
+        select(SocialAccount.encrypted_tokens)
+    )
 
 
 def test_another_owner_cannot_disconnect_the_account(client, other_client):

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from takelark.accounts.tasks import send_sign_in_code
+from takelark.outbox.tasks import sweep_outbox
 from takelark.posts.tasks import deliver_post, dispatch_due_deliveries, mail_failed_posts
 from takelark.services import get_current_time
 from tests.fixtures.publishing import (
@@ -190,10 +191,10 @@ def test_second_retry_is_refused(client, failed_post_id, run_scheduler):
     assert client.post(f"/posts/{failed_post_id}/retry").json["code"] == "post_not_retryable"
 
 
-def test_failure_is_mailed_once(failed_post_id, owner, services, run_queued_tasks):
+def test_failure_is_mailed_once(failed_post_id, owner, services):
     mail_failed_posts()
     mail_failed_posts()
-    run_queued_tasks()
+    sweep_outbox()
 
     (message,) = services.mailer.list_messages(owner.email)
     assert "LinkedIn: Reconnect account" in message["body"]

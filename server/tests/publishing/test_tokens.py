@@ -7,6 +7,7 @@ from pydantic import SecretStr
 from takelark.connections.tasks import dispatch_account_checks
 from takelark.connections.tokens import get_valid_tokens
 from takelark.integrations.publishers.errors import PlatformError
+from takelark.outbox.tasks import sweep_outbox
 from tests.fixtures.publishing import (
     advance_clock,
     connect_account,
@@ -95,6 +96,7 @@ def test_expiry_warning_is_mailed_once(client, owner, services, check_accounts_a
 
     check_accounts_after(day_count=54)
     check_accounts_after(day_count=2)
+    sweep_outbox()
 
     subjects = [message["subject"] for message in services.mailer.list_messages(owner.email)]
     assert subjects == ["Reconnect LinkedIn to keep posting"]

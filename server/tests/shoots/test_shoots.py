@@ -1,13 +1,12 @@
 import pytest
 
 from takelark.database import db
-from takelark.errors import ApiError, NotFoundError
+from takelark.errors import NotFoundError
 from takelark.files.tasks import sweep_files
 from takelark.ideas.models import Idea
 from takelark.shoots import service
 from takelark.shoots.models import ShootSource
 from takelark.shoots.schemas import ShootRequest
-from takelark.shoots.signals import shoot_deleting
 from tests.fixtures.renders import post_render
 from tests.fixtures.shoots import (
     build_asset_request,
@@ -160,14 +159,13 @@ def test_deleted_shoot_leaves_no_files(
     assert (list_titles(client), list_stored_paths(settings)) == ([], [])
 
 
-def test_refused_deletion_keeps_the_files(client, shoot_id, exportable_asset_id, settings):
-    def refuse_deletion(_shoot):
-        raise ApiError(409, "refused", "Not now.")
-
+def test_refused_deletion_keeps_the_files(client, create_finished_render, schedule_post, settings):
+    render = create_finished_render()
+    schedule_post("instagram", render=render)
+    upload_asset(client, str(render.shoot_id), b"footage")
     expected_paths = list_stored_paths(settings)
 
-    with shoot_deleting.connected_to(refuse_deletion):
-        assert client.delete(f"/shoots/{shoot_id}").status_code == 409
+    assert client.delete(f"/shoots/{render.shoot_id}").status_code == 409
     sweep_files()
 
     assert list_stored_paths(settings) == expected_paths

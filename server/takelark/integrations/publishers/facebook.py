@@ -48,11 +48,13 @@ class FacebookPublisher:
         )
         scopes = self._api.send_request("GET", "/me/permissions", access_token=user_token)["data"]
         check_scopes([item["permission"] for item in scopes if item["status"] == "granted"], SCOPES)
+        user = self._api.send_request("GET", "/me", fields="id", access_token=user_token)
         grants = [
             Grant(
                 remote_id=page["id"],
                 handle=page["name"],
                 tokens=Tokens(access_token=page["access_token"], revocation_token=user_token),
+                grantor_id=user["id"],
             )
             for page in self._list_pages(user_token)
             if "CREATE_CONTENT" in page.get("tasks", [])

@@ -42,6 +42,8 @@ class Grant(BaseModel):
     remote_id: str
     handle: str
     tokens: Tokens
+    # The Facebook user who manages the Page. Elsewhere, the account itself gives the consent.
+    grantor_id: str | None = None
 
 
 @dataclass(frozen=True)

@@ -33,6 +33,38 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
     op.create_index(op.f("ix_sign_in_codes_mailbox"), "sign_in_codes", ["mailbox"], unique=False)
     op.create_table(
+        "token_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum(
+                "instagram",
+                "tiktok",
+                "youtube",
+                "linkedin",
+                "facebook",
+                name="platform",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("grantor_id", sa.Text(), nullable=False),
+        sa.Column("encrypted_tokens", sa.Text(), nullable=False),
+        sa.Column("access_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_rejected", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_token_revocations")),
+    )
+    op.create_index(
+        op.f("ix_token_revocations_due_at"), "token_revocations", ["due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_token_revocations_grantor_id"), "token_revocations", ["grantor_id"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -140,6 +172,23 @@ def upgrade() -> None:
         op.f("ix_ideas_user_id_planned_date"), "ideas", ["user_id", "planned_date"], unique=False
     )
     op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outbox_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(op.f("ix_outbox_messages_due_at"), "outbox_messages", ["due_at"], unique=False)
+    op.create_index(
+        op.f("ix_outbox_messages_user_id"), "outbox_messages", ["user_id"], unique=False
+    )
+    op.create_table(
         "plan_periods",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -204,6 +253,10 @@ def upgrade() -> None:
         "social_accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("remote_id", sa.Text(), nullable=False),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("is_expiry_mailed", sa.Boolean(), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "platform",
             sa.Enum(
@@ -218,14 +271,11 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("remote_id", sa.Text(), nullable=False),
-        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("grantor_id", sa.Text(), nullable=False),
         sa.Column("encrypted_tokens", sa.Text(), nullable=False),
         sa.Column("access_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_rejected", sa.Boolean(), nullable=False),
-        sa.Column("is_expiry_mailed", sa.Boolean(), nullable=False),
-        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_social_accounts_user_id"), ondelete="CASCADE"
@@ -239,7 +289,7 @@ def upgrade() -> None:
         op.f("ix_social_accounts_checked_at"), "social_accounts", ["checked_at"], unique=False
     )
     op.create_index(
-        op.f("ix_social_accounts_remote_id"), "social_accounts", ["remote_id"], unique=False
+        op.f("ix_social_accounts_grantor_id"), "social_accounts", ["grantor_id"], unique=False
     )
     op.create_index(
         op.f("ix_social_accounts_user_id"), "social_accounts", ["user_id"], unique=False
@@ -923,7 +973,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tool_calls_user_id"), table_name="tool_calls")
     op.drop_table("tool_calls")
     op.drop_index(op.f("ix_social_accounts_user_id"), table_name="social_accounts")
-    op.drop_index(op.f("ix_social_accounts_remote_id"), table_name="social_accounts")
+    op.drop_index(op.f("ix_social_accounts_grantor_id"), table_name="social_accounts")
     op.drop_index(op.f("ix_social_accounts_checked_at"), table_name="social_accounts")
     op.drop_table("social_accounts")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
@@ -931,6 +981,9 @@ def downgrade() -> None:
     op.drop_table("purchases")
     op.drop_index(op.f("ix_plan_periods_user_id"), table_name="plan_periods")
     op.drop_table("plan_periods")
+    op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_due_at"), table_name="outbox_messages")
+    op.drop_table("outbox_messages")
     op.drop_index(op.f("ix_ideas_user_id_planned_date"), table_name="ideas")
     op.drop_index(op.f("ix_ideas_user_id_created_at_id"), table_name="ideas")
     op.drop_index(op.f("ix_ideas_user_id"), table_name="ideas")
@@ -942,6 +995,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_assistant_links_user_id"), table_name="assistant_links")
     op.drop_table("assistant_links")
     op.drop_table("users")
+    op.drop_index(op.f("ix_token_revocations_grantor_id"), table_name="token_revocations")
+    op.drop_index(op.f("ix_token_revocations_due_at"), table_name="token_revocations")
+    op.drop_table("token_revocations")
     op.drop_index(op.f("ix_sign_in_codes_mailbox"), table_name="sign_in_codes")
     op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
