@@ -17,12 +17,12 @@ EMAIL = "baker@example.com"
 
 @pytest.fixture
 def request_code(anonymous_client, run_queued_tasks):
-    def request(email=EMAIL):
+    def send_request(email=EMAIL):
         response = anonymous_client.post("/auth/code", json={"email": email})
         run_queued_tasks()
         return response
 
-    return request
+    return send_request
 
 
 @pytest.fixture

@@ -54,11 +54,11 @@ def call_and_validate(app, client, example_request, serve_wsgi_app):
     _, arguments = app.url_map.bind("").match(example_request["path"], example_request["method"])
     db.session.commit()
 
-    def call(case):
+    def send_case(case):
         case.path_parameters = {name: str(value) for name, value in arguments.items()}
         return case.call_and_validate(base_url, headers=headers, checks=CHECKS, timeout=60)
 
-    return call
+    return send_case
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=str)

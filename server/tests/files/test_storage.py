@@ -75,11 +75,11 @@ def upload_id(storage):
 
 @pytest.fixture
 def send_part(storage, http_client, upload_id):
-    def send(part_number, content):
+    def put_part(part_number, content):
         url = storage.sign_part_url(KEY, upload_id, part_number, len(content))
         assert http_client.put(url, data=content).status_code == 200
 
-    return send
+    return put_part
 
 
 def test_parts_sent_in_any_order_are_joined_by_number(storage, upload_id, send_part, tmp_path):

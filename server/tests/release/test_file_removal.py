@@ -9,11 +9,11 @@ pytestmark = pytest.mark.release
 
 @pytest.fixture
 def sweep_until_empty(account, deployment):
-    def sweep():
+    def sweep_storage():
         deployment.send_periodic_task(sweep_files)
         return deployment.list_stored_keys(account.user_id) == []
 
-    return lambda: wait_until(sweep)
+    return lambda: wait_until(sweep_storage)
 
 
 def test_files_of_a_deleted_shoot_are_removed(account, clip_id, deployment, sweep_until_empty):
