@@ -13,11 +13,11 @@ import DayPlaceholder from './Calendar/DayPlaceholder';
 import {DragContext} from './Calendar/DragContext';
 import DragPreview from './Calendar/DragPreview';
 import EntryCard from './Calendar/EntryCard';
-import IdeaSheet from './Calendar/IdeaSheet';
+import IdeaDetailsSheet from './Calendar/IdeaDetailsSheet';
 import MonthGrid from './Calendar/MonthGrid';
 import MoveEntrySheet from './Calendar/MoveEntrySheet';
 import PostSheet from './Calendar/PostSheet';
-import useEntryDrag from './Calendar/useEntryDrag';
+import {useEntryDrag} from './Calendar/useEntryDrag';
 import WeekStrip from './Calendar/WeekStrip';
 import AppText from './common/AppText';
 import BrandBar from './common/BrandBar';
@@ -137,7 +137,7 @@ const Calendar = ({navigation, route: {params}}) => {
         />
       )}
       {openIdea && (
-        <IdeaSheet idea={openIdea} onClose={() => setOpenIdea(null)} />
+        <IdeaDetailsSheet idea={openIdea} onClose={() => setOpenIdea(null)} />
       )}
       {movingEntry && (
         <MoveEntrySheet

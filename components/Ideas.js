@@ -18,7 +18,7 @@ import QueryPlaceholder from './common/QueryPlaceholder';
 import Screen from './common/Screen';
 import IdeaCard from './Ideas/IdeaCard';
 import IdeaListHeader from './Ideas/IdeaListHeader';
-import IdeaSheet from './Ideas/IdeaSheet';
+import IdeaFormSheet from './Ideas/IdeaFormSheet';
 import {useDismissIdea} from './Ideas/useDismissIdea';
 
 const SKELETON_HEIGHTS = [168, 168, 168];
@@ -122,7 +122,7 @@ const Ideas = () => {
         />
       )}
       {editedIdea && (
-        <IdeaSheet idea={editedIdea} onClose={() => setEditedIdea(null)} />
+        <IdeaFormSheet idea={editedIdea} onClose={() => setEditedIdea(null)} />
       )}
     </Screen>
   );

@@ -37,7 +37,7 @@ const Plans = ({navigation, route}) => {
   );
   const selectedOffer =
     offers?.find(offer => offer.id === selectedId) ?? offers?.[0];
-  const canPurchase = Boolean(credits && selectedOffer);
+  const isPurchaseAvailable = Boolean(credits && selectedOffer);
   const shouldResume =
     isFocused && credits?.totalCredits >= credits?.costs[action];
 
@@ -89,7 +89,7 @@ const Plans = ({navigation, route}) => {
   return (
     <Screen hasGlow>
       <TopBar isModal>
-        {canPurchase && (
+        {isPurchaseAvailable && (
           <Button
             title="Restore"
             label="Restore purchases"
@@ -114,7 +114,7 @@ const Plans = ({navigation, route}) => {
           />
         )}
       </ScrollBody>
-      {canPurchase && (
+      {isPurchaseAvailable && (
         <PurchaseBar
           offer={selectedOffer}
           outcome={outcome}

@@ -5,10 +5,13 @@ import DayPickerSheet from './DayPickerSheet';
 /** Moves a post or an idea to another day, or adds an idea that has no day yet. */
 const MoveEntrySheet = ({entry, suggestedDay, onClose}) => {
   const moveEntry = useMoveEntry();
-  const saveDay = day =>
-    day === entry.day
-      ? onClose()
-      : moveEntry.mutate({entry, day}, {onSuccess: onClose});
+  const saveDay = day => {
+    if (day === entry.day) {
+      onClose();
+    } else {
+      moveEntry.mutate({entry, day}, {onSuccess: onClose});
+    }
+  };
   return (
     <DayPickerSheet
       title={entry.title}

@@ -8,6 +8,8 @@ import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 
 export const MONDAY = 1;
+// The side padding of react-native-calendars' month grid.
+export const GRID_PADDING = 5;
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
 /** Names the month of `day`, and steps by one `periodName` with date-fns' `addPeriods`. */
@@ -66,7 +68,7 @@ const styles = StyleSheet.create({
   title: {flex: 1},
   weekdays: {
     flexDirection: 'row',
-    paddingHorizontal: 5,
+    paddingHorizontal: GRID_PADDING,
     paddingBottom: spacing.xs,
   },
 });

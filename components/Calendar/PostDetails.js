@@ -12,8 +12,8 @@ import ErrorNotice from '../common/ErrorNotice';
 import DeliveryRow from './DeliveryRow';
 import VideoThumbnail from './VideoThumbnail';
 
-/** `onStep` takes 'move', 'cancel' or 'remove'. */
-const PostDetails = ({post, onStep, onClose}) => {
+/** `onStepChange` takes 'move', 'cancel' or 'remove'. */
+const PostDetails = ({post, onStepChange, onClose}) => {
   const navigation = useNavigation();
   const retryPost = useRetryPost();
   const startConnection = useStartConnection();
@@ -74,7 +74,7 @@ const PostDetails = ({post, onStep, onClose}) => {
             title="Move"
             icon="calendar-outline"
             variant="secondary"
-            onPress={() => onStep('move')}
+            onPress={() => onStepChange('move')}
             style={styles.column}
           />
         </View>
@@ -83,7 +83,7 @@ const PostDetails = ({post, onStep, onClose}) => {
         <Button
           title="Cancel post"
           variant="danger"
-          onPress={() => onStep('cancel')}
+          onPress={() => onStepChange('cancel')}
         />
       )}
       {isCopyable && post.render && (
@@ -93,7 +93,7 @@ const PostDetails = ({post, onStep, onClose}) => {
         <Button
           title="Remove from calendar"
           variant="plain"
-          onPress={() => onStep('remove')}
+          onPress={() => onStepChange('remove')}
         />
       )}
     </>

@@ -10,7 +10,7 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
-import IdeaSheet from './IdeaSheet';
+import IdeaDetailsSheet from './IdeaDetailsSheet';
 
 const formatUpcomingDay = day => {
   const date = parseISO(day);
@@ -27,13 +27,16 @@ const PostNextCard = ({style}) => {
   const {render, idea, freeDate} = useSuggestion().data ?? {};
   const [openIdea, setOpenIdea] = useState(null);
 
-  const openSuggestion = () =>
-    render
-      ? navigation.navigate('SchedulePost', {
-          renderId: render.id,
-          date: freeDate,
-        })
-      : setOpenIdea(idea);
+  const openSuggestion = () => {
+    if (render) {
+      navigation.navigate('SchedulePost', {
+        renderId: render.id,
+        date: freeDate,
+      });
+    } else {
+      setOpenIdea(idea);
+    }
+  };
 
   return (
     <>
@@ -54,7 +57,7 @@ const PostNextCard = ({style}) => {
         </Touchable>
       )}
       {openIdea && (
-        <IdeaSheet
+        <IdeaDetailsSheet
           idea={openIdea}
           suggestedDay={freeDate}
           onClose={() => setOpenIdea(null)}

@@ -49,7 +49,9 @@ const PostSheet = ({postId, initialPost, onClose}) => {
   }
   return (
     <Sheet title={post?.title ?? 'Post'} onClose={onClose}>
-      {post && <PostDetails post={post} onStep={setStep} onClose={onClose} />}
+      {post && (
+        <PostDetails post={post} onStepChange={setStep} onClose={onClose} />
+      )}
       {!post && <ErrorNotice error={error} onRetry={() => refetch()} />}
       {!post && !error && <Skeleton style={styles.skeleton} />}
     </Sheet>

@@ -4,7 +4,7 @@ import {CalendarProvider, WeekCalendar} from 'react-native-calendars';
 
 import {colors} from '../../constants/theme';
 import DayCell, {createMarkings, DAY_CELL_HEIGHT} from './DayCell';
-import PeriodBar, {MONDAY} from './PeriodBar';
+import PeriodBar, {GRID_PADDING, MONDAY} from './PeriodBar';
 
 const THEME = {calendarBackground: colors.transparent};
 // WeekCalendar adds margins of its own.
@@ -43,7 +43,12 @@ const WeekStrip = ({selectedDay, entriesByDay, onSelect}) => {
 
 const styles = StyleSheet.create({
   strip: {height: STRIP_HEIGHT},
-  week: {marginTop: 0, marginBottom: 0, paddingLeft: 5, paddingRight: 5},
+  week: {
+    marginTop: 0,
+    marginBottom: 0,
+    paddingLeft: GRID_PADDING,
+    paddingRight: GRID_PADDING,
+  },
 });
 
 export default WeekStrip;

@@ -16,7 +16,7 @@ const findDayAt = (targets, x, y) => {
 const playHoverHaptic = () => Haptics.selectionAsync();
 
 /** Drags an entry onto a day. Each day that takes drops adds its view to `dayByView`. */
-const useEntryDrag = onDrop => {
+export const useEntryDrag = onDrop => {
   const [draggedEntry, setDraggedEntry] = useState(null);
   const [dayByView] = useState(() => new Map());
   const targets = useSharedValue([]);
@@ -68,5 +68,3 @@ const useEntryDrag = onDrop => {
 
   return {draggedEntry, dayByView, pointer, hoveredDay, createGesture};
 };
-
-export default useEntryDrag;

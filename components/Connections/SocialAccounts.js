@@ -12,7 +12,7 @@ import QueryPlaceholder from '../common/QueryPlaceholder';
 import ConnectionRow from './ConnectionRow';
 import PagePickerSheet from './PagePickerSheet';
 import SocialAccountSheet from './SocialAccountSheet';
-import useConnectionFlow from './useConnectionFlow';
+import {useConnectionFlow} from './useConnectionFlow';
 
 const SKELETON_HEIGHTS = Object.keys(PLATFORMS).map(() => 53);
 

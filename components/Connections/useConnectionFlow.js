@@ -15,7 +15,7 @@ const MESSAGE_BY_RETURN_ERROR = {
 };
 
 /** Starts an OAuth flow, and completes the one whose deep link set the route's params. */
-const useConnectionFlow = () => {
+export const useConnectionFlow = () => {
   const navigation = useNavigation();
   const {platform, token, error: returnError} = useRoute().params ?? {};
   const start = useStartConnection();
@@ -64,5 +64,3 @@ const useConnectionFlow = () => {
     cancelPageChoice: completion.reset,
   };
 };
-
-export default useConnectionFlow;

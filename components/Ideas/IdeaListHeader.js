@@ -8,7 +8,7 @@ import ErrorNotice from '../common/ErrorNotice';
 import FailedJobNotice from '../Writing/FailedJobNotice';
 import WritingProgress from '../Writing/WritingProgress';
 import WritingUnavailableNotice from '../Writing/WritingUnavailableNotice';
-import IdeaSheet from './IdeaSheet';
+import IdeaFormSheet from './IdeaFormSheet';
 import TopicSheet from './TopicSheet';
 
 /** The other ways to get ideas, and the state of `generation`, a result of useWritingJob. */
@@ -55,7 +55,7 @@ const IdeaListHeader = ({generation}) => {
         <FailedJobNotice job={job} onRetry={retryRequest} />
       )}
       {isWriting && <WritingProgress title="Writing five ideas" />}
-      {openSheet === 'idea' && <IdeaSheet onClose={closeSheet} />}
+      {openSheet === 'idea' && <IdeaFormSheet onClose={closeSheet} />}
       {openSheet === 'topic' && (
         <TopicSheet
           topic={topic}

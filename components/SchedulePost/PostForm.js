@@ -15,7 +15,7 @@ import CaptionEditor from './CaptionEditor';
 import ConsentNotes from './ConsentNotes';
 import ScheduleFields from './ScheduleFields';
 import TikTokOptions from './TikTokOptions';
-import usePostForm from './usePostForm';
+import {usePostForm} from './usePostForm';
 import VideoCard from './VideoCard';
 import VideoList from './VideoList';
 import YouTubeOptions from './YouTubeOptions';

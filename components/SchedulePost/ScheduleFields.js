@@ -44,6 +44,14 @@ const ScheduleFields = ({value, problem, onChange}) => {
     value,
     onValueChange: (_event, time) => onChange(combineDayAndTime(day, time)),
   };
+  const openTimePicker = () => {
+    if (openDialog) {
+      openDialog(timePickerProps);
+    } else {
+      setOpenSheet('time');
+    }
+  };
+
   return (
     <View style={styles.fields}>
       <View style={styles.row}>
@@ -56,9 +64,7 @@ const ScheduleFields = ({value, problem, onChange}) => {
           label="Time"
           text={formatTime(value)}
           isInvalid={Boolean(problem)}
-          onPress={() =>
-            openDialog ? openDialog(timePickerProps) : setOpenSheet('time')
-          }
+          onPress={openTimePicker}
         />
       </View>
       <FieldNote color="danger" text={problem} />

@@ -15,7 +15,7 @@ import {
 import {useToast} from '../../tools/ToastContext';
 
 /** `onInvalid` receives the name of the first field that stops a submission. */
-const usePostForm = ({connections, render, post, day, onInvalid}) => {
+export const usePostForm = ({connections, render, post, day, onInvalid}) => {
   const navigation = useNavigation();
   const {showToast} = useToast();
   const savePost = useSavePost();
@@ -81,5 +81,3 @@ const usePostForm = ({connections, render, post, day, onInvalid}) => {
     },
   };
 };
-
-export default usePostForm;

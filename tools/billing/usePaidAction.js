@@ -19,7 +19,7 @@ export const usePaidAction = action => {
   const {data: credits, refetch: refetchCredits} = useCredits();
   const cost = credits?.costs[action];
 
-  const canAffordAction = () => {
+  const hasEnoughCredits = () => {
     const latest = queryClient.getQueryData(CREDITS_KEY);
     return Boolean(latest) && latest.totalCredits >= latest.costs[action];
   };
@@ -42,7 +42,7 @@ export const usePaidAction = action => {
     await refetchCredits();
     navigation.navigate('Plans', {action});
     await waitForFocus(navigation);
-    return canAffordAction() ? runPaidAction(sendRequest) : undefined;
+    return hasEnoughCredits() ? runPaidAction(sendRequest) : undefined;
   };
 
   /** Formats a button title, as in "Export · 2 credits". */

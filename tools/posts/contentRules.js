@@ -24,15 +24,18 @@ const measureCaption = (caption, {limits}) =>
 
 /** Formats "104 / 2,200" for the connection that has the least room left. */
 export const formatCaptionCounter = (caption, connections) => {
-  const [tightest] = connections
-    .map(connection => [
-      measureCaption(caption, connection),
-      connection.limits.maxCaptionLength,
-    ])
-    .sort(
-      ([lengthA, maxA], [lengthB, maxB]) => maxA - lengthA - (maxB - lengthB),
-    );
-  return tightest?.map(count => count.toLocaleString()).join(' / ');
+  const counters = connections.map(connection => {
+    const length = measureCaption(caption, connection);
+    const {maxCaptionLength} = connection.limits;
+    return {
+      remainingLength: maxCaptionLength - length,
+      text: `${length.toLocaleString()} / ${maxCaptionLength.toLocaleString()}`,
+    };
+  });
+  counters.sort(
+    (first, second) => first.remainingLength - second.remainingLength,
+  );
+  return counters[0]?.text;
 };
 
 export const findCharacterProblem = (text, {platform, limits}) => {

@@ -10,7 +10,7 @@ import Sheet from '../common/Sheet';
 import IdeaFields from '../Writing/IdeaFields';
 
 /** Edits `idea`, or adds a new one without it. */
-const IdeaSheet = ({idea, onClose}) => {
+const IdeaFormSheet = ({idea, onClose}) => {
   const saveIdea = useSaveIdea();
   const [id] = useState(() => idea?.id ?? randomUUID());
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -46,4 +46,4 @@ const IdeaSheet = ({idea, onClose}) => {
   );
 };
 
-export default IdeaSheet;
+export default IdeaFormSheet;

@@ -9,7 +9,7 @@ import Sheet from '../common/Sheet';
 import MakeShootButton from '../Ideas/MakeShootButton';
 import MoveEntrySheet from './MoveEntrySheet';
 
-const IdeaSheet = ({idea, suggestedDay, onClose}) => {
+const IdeaDetailsSheet = ({idea, suggestedDay, onClose}) => {
   const [isMoving, setIsMoving] = useState(false);
   const isFocused = useIsFocused();
 
@@ -48,4 +48,4 @@ const IdeaSheet = ({idea, suggestedDay, onClose}) => {
   );
 };
 
-export default IdeaSheet;
+export default IdeaDetailsSheet;
