@@ -1,5 +1,3 @@
-const {randomUUID} = require('node:crypto');
-
 const {
   addDays,
   addMinutes,
@@ -9,67 +7,73 @@ const {
   startOfMonth,
 } = require('date-fns');
 
+const {getButton, pressButton, selectTab} = require('./support/controls');
 const {DEMO} = require('./support/footage');
 const {
   PUBLISH_TIMEOUT_MS,
   allowAccess,
+  createIdea,
   expect,
   listLivePosts,
   revokeAccess,
   schedulePost,
   test,
+  toDay,
 } = require('./support/publishing');
 const {captureScreen} = require('./support/screens');
 
 const FIRST_DATE = addDays(startOfMonth(addMonths(new Date(), 1)), 11);
 const SECOND_DATE = addDays(FIRST_DATE, 2);
-
-const toDay = date => format(date, 'yyyy-MM-dd');
+const IDEA_TITLE = 'Stop keeping bread in the fridge';
+const IDEA_SUMMARY = 'One mistake that stales a loaf overnight.';
 
 const getDayCell = (scope, date) =>
   scope.getByRole('radio', {name: format(date, 'EEEE d MMMM')});
 
-const createIdea = (owner, title) =>
-  owner.callApi('POST', '/ideas', {
-    id: randomUUID(),
-    title,
-    summary: 'One mistake that stales a loaf overnight.',
+const getScheduledBadge = page => page.getByText('Scheduled', {exact: true});
+
+const fetchOnlyIdea = async owner =>
+  (await owner.callApi('GET', '/ideas')).items[0];
+
+const createPlannedIdea = async owner => {
+  const {id} = await createIdea(owner, IDEA_TITLE, IDEA_SUMMARY);
+  await owner.callApi('PATCH', `/ideas/${id}`, {
+    plannedDate: toDay(FIRST_DATE),
   });
+};
+
+/** Shows a post that is scheduled for FIRST_DATE, and resolves with a function that fetches it. */
+const openScheduledDay = async (page, owner) => {
+  const {id} = await schedulePost(
+    owner,
+    ['instagram', 'linkedin'],
+    setHours(FIRST_DATE, 9),
+  );
+  await page.goto(`/calendar?date=${toDay(FIRST_DATE)}`);
+  await expect(getScheduledBadge(page)).toBeVisible();
+  return () => owner.callApi('GET', `/posts/${id}`);
+};
 
 test('an empty calendar leads to scheduling', async ({page, owner: _owner}) => {
   await page.goto('/calendar');
   await expect(page.getByText('Nothing planned')).toBeVisible();
   await captureScreen(page, 'calendar-empty');
 
-  await page.getByRole('button', {name: 'Schedule a post'}).click();
+  await pressButton(page, 'Schedule a post');
 
   await expect(page.getByText('No finished videos yet')).toBeVisible();
   await captureScreen(page, 'schedule-post-empty');
 });
 
-test('a post is dragged to another day, edited and cancelled', async ({
+test('a post that is dragged to another day keeps its time', async ({
   page,
   owner,
 }) => {
-  const post = await schedulePost(
-    owner,
-    ['instagram', 'linkedin'],
-    setHours(FIRST_DATE, 9),
-  );
-  const idea = await createIdea(owner, 'Stop keeping bread in the fridge');
-  await owner.callApi('PATCH', `/ideas/${idea.id}`, {
-    plannedDate: toDay(FIRST_DATE),
-  });
-  const getPost = () => owner.callApi('GET', `/posts/${post.id}`);
-  await page.goto(`/calendar?date=${toDay(FIRST_DATE)}`);
-  const scheduledBadge = page.getByText('Scheduled', {exact: true});
-  await expect(scheduledBadge).toBeVisible();
+  await createPlannedIdea(owner);
+  const fetchPost = await openScheduledDay(page, owner);
   await captureScreen(page, 'calendar-month');
-  await page.getByRole('tab', {name: 'Day', exact: true}).click();
-  await captureScreen(page, 'calendar-day');
-  await page.getByRole('tab', {name: 'Month'}).click();
 
-  await page.getByRole('button', {name: `Move ${DEMO.title}`}).hover();
+  await getButton(page, `Move ${DEMO.title}`).hover();
   await page.mouse.down();
   const {x, y, width, height} = await getDayCell(
     page,
@@ -78,56 +82,72 @@ test('a post is dragged to another day, edited and cancelled', async ({
   await page.mouse.move(x + width / 2, y + height / 2, {steps: 10});
   await captureScreen(page, 'calendar-drag');
   await page.mouse.up();
+
   await expect(getDayCell(page, SECOND_DATE)).toBeChecked();
-  expect(new Date((await getPost()).scheduledAt)).toEqual(
+  expect(new Date((await fetchPost()).scheduledAt)).toEqual(
     setHours(SECOND_DATE, 9),
   );
-
-  await scheduledBadge.click();
-  await captureScreen(page, 'calendar-post-scheduled');
-  await page.getByRole('button', {name: 'Edit', exact: true}).click();
-  await page.getByLabel('Caption', {exact: true}).fill('Corrected');
-  await page.getByRole('button', {name: 'Save changes'}).click();
-  await scheduledBadge.click();
-  await page.getByRole('button', {name: 'Cancel post'}).click();
-  await page
-    .getByRole('dialog', {name: 'Cancel this post?'})
-    .getByRole('button', {name: 'Cancel post'})
-    .click();
-
-  await expect(page.getByRole('button', {name: /Cancelled/})).toBeVisible();
-  expect(await getPost()).toMatchObject({
-    caption: 'Corrected',
-    state: 'cancelled',
-  });
 });
 
-test('an idea is added to the calendar, and moved without dragging', async ({
-  page,
-  owner,
-}) => {
-  await createIdea(owner, 'Meet our starter');
-  await page.goto('/ideas');
-  await page.getByRole('button', {name: 'Add to calendar'}).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', {name: /^Add to/})
-    .click();
-  await expect(page.getByText(/^Added to/)).toBeVisible();
-  const getIdea = async () => (await owner.callApi('GET', '/ideas')).items[0];
+test('a post is edited from the day view', async ({page, owner}) => {
+  await createPlannedIdea(owner);
+  const fetchPost = await openScheduledDay(page, owner);
+  await selectTab(page, 'Day');
+  await captureScreen(page, 'calendar-day');
+  await getScheduledBadge(page).click();
+  await captureScreen(page, 'calendar-post-scheduled');
 
-  await page.goto(`/calendar?date=${(await getIdea()).plannedDate}`);
-  await page.getByRole('button', {name: /not filmed yet/}).click();
+  await pressButton(page, 'Edit');
+  await page.getByLabel('Caption', {exact: true}).fill('Corrected');
+  await pressButton(page, 'Save changes');
+
+  await expect(getButton(page, /Corrected/)).toBeVisible();
+  expect(await fetchPost()).toMatchObject({caption: 'Corrected'});
+});
+
+test('a post is cancelled after a confirmation', async ({page, owner}) => {
+  const fetchPost = await openScheduledDay(page, owner);
+  await getScheduledBadge(page).click();
+
+  await pressButton(page, 'Cancel post');
+  await pressButton(
+    page.getByRole('dialog', {name: 'Cancel this post?'}),
+    'Cancel post',
+  );
+
+  await expect(getButton(page, /Cancelled/)).toBeVisible();
+  expect(await fetchPost()).toMatchObject({state: 'cancelled'});
+});
+
+test('an idea is added to the calendar', async ({page, owner}) => {
+  await createIdea(owner, IDEA_TITLE);
+  await page.goto('/ideas');
+
+  await pressButton(page, 'Add to calendar');
+  await pressButton(page.getByRole('dialog'), /^Add to/);
+
+  await expect(page.getByText(/^Added to/)).toBeVisible();
+  const {plannedDate} = await fetchOnlyIdea(owner);
+  await page.goto(`/calendar?date=${plannedDate}`);
+  await expect(getButton(page, /not filmed yet/)).toBeVisible();
+});
+
+test('an idea is moved without dragging', async ({page, owner}) => {
+  await createPlannedIdea(owner);
+  const targetDate = addMonths(SECOND_DATE, 1);
+  await page.goto(`/calendar?date=${toDay(FIRST_DATE)}`);
+  await pressButton(page, /not filmed yet/);
   await captureScreen(page, 'calendar-idea');
-  await page.getByRole('button', {name: 'Move or remove'}).click();
+
+  await pressButton(page, 'Move or remove');
   const sheet = page.getByRole('dialog');
-  await sheet.getByRole('button', {name: 'Next month'}).click();
-  await sheet.getByRole('radio', {name: / 15 /}).click();
+  await pressButton(sheet, 'Next month');
+  await getDayCell(sheet, targetDate).click();
   await captureScreen(page, 'calendar-move');
-  await sheet.getByRole('button', {name: /^Move to/}).click();
+  await pressButton(sheet, /^Move to/);
 
   await expect(page.getByText(/^Moved to/)).toBeVisible();
-  expect((await getIdea()).plannedDate).toMatch(/-15$/);
+  expect((await fetchOnlyIdea(owner)).plannedDate).toBe(toDay(targetDate));
 });
 
 test('a failed post shows on Home and is retried after reconnecting', async ({
@@ -150,10 +170,10 @@ test('a failed post shows on Home and is retried after reconnecting', async ({
   await notice.click();
   await expect(page.getByText('Reconnect account')).toBeVisible();
   await captureScreen(page, 'calendar-post-failed');
-  await page.getByRole('button', {name: 'Reconnect LinkedIn'}).click();
+  await pressButton(page, 'Reconnect LinkedIn');
   await allowAccess(page, owner);
-  await page.getByRole('button', {name: 'Ready to retry on LinkedIn'}).click();
-  await page.getByRole('button', {name: 'Retry now'}).click();
+  await pressButton(page, /^Ready to retry on LinkedIn/);
+  await pressButton(page, 'Retry now');
 
   await expect(page.getByText('Published', {exact: true})).toHaveCount(2, {
     timeout: PUBLISH_TIMEOUT_MS,

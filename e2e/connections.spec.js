@@ -1,3 +1,4 @@
+const {getButton, pressButton} = require('./support/controls');
 const {
   allowAccess,
   connectAccount,
@@ -7,7 +8,7 @@ const {
 } = require('./support/publishing');
 const {captureScreen} = require('./support/screens');
 
-test('an account is connected through its consent page, and disconnected', async ({
+test('an account is connected through its consent page', async ({
   page,
   owner,
 }) => {
@@ -15,15 +16,26 @@ test('an account is connected through its consent page, and disconnected', async
   await expect(page.getByText('Not connected')).toHaveCount(5);
   await captureScreen(page, 'connections-empty');
 
-  await page.getByRole('button', {name: 'Connect Instagram'}).click();
+  await pressButton(page, 'Connect Instagram');
   await allowAccess(page, owner);
+
+  await expect(page.getByText(`@${getUsername(owner)}`)).toBeVisible();
+});
+
+test('an account is disconnected after a confirmation', async ({
+  page,
+  owner,
+}) => {
+  await connectAccount(owner, 'instagram');
+  await page.goto('/connections');
   await page.getByText(`@${getUsername(owner)}`).click();
   await captureScreen(page, 'connections-account');
-  await page.getByRole('button', {name: 'Disconnect'}).click();
-  await page
-    .getByRole('dialog', {name: 'Disconnect Instagram?'})
-    .getByRole('button', {name: 'Disconnect'})
-    .click();
+
+  await pressButton(page, 'Disconnect');
+  await pressButton(
+    page.getByRole('dialog', {name: 'Disconnect Instagram?'}),
+    'Disconnect',
+  );
 
   await expect(page.getByText('Not connected')).toHaveCount(5);
 });
@@ -33,23 +45,23 @@ test('connecting Facebook asks which Page to post to', async ({
   owner,
 }) => {
   await page.goto('/connections');
-  await page.getByRole('button', {name: 'Connect Facebook'}).click();
+  await pressButton(page, 'Connect Facebook');
   await allowAccess(page, owner);
   await expect(page.getByText('Choose a Facebook Page')).toBeVisible();
   await captureScreen(page, 'connections-page-picker');
 
-  await page.getByRole('button', {name: 'Rye & Rise Catering'}).click();
+  await pressButton(page, 'Rye & Rise Catering');
 
   await expect(
-    page.getByRole('button', {name: 'Facebook Rye & Rise Catering Connected'}),
+    getButton(page, 'Facebook Rye & Rise Catering Connected'),
   ).toBeVisible();
 });
 
 test('declined consent is explained', async ({page, owner: _owner}) => {
   await page.goto('/connections');
-  await page.getByRole('button', {name: 'Connect TikTok'}).click();
+  await pressButton(page, 'Connect TikTok');
 
-  await page.getByRole('button', {name: 'Deny'}).click();
+  await pressButton(page, 'Deny');
 
   await expect(page.getByText('Nothing was connected')).toBeVisible();
 });
@@ -67,8 +79,6 @@ test('access that ends within a week offers Reconnect', async ({
   await page.goto('/connections');
 
   await expect(page.getByText('Expires in 5 days')).toBeVisible();
-  await expect(
-    page.getByRole('button', {name: 'Reconnect LinkedIn'}),
-  ).toBeVisible();
+  await expect(getButton(page, 'Reconnect LinkedIn')).toBeVisible();
   await captureScreen(page, 'connections');
 });

@@ -1,17 +1,16 @@
 const {randomUUID} = require('node:crypto');
 
-const {getButton, getTotalCredits, setCredits} = require('./support/credits');
+const {getButton, pressButton, selectTab} = require('./support/controls');
+const {getTotalCredits, setCredits} = require('./support/credits');
 const {API_URL} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {DEMO, createPlannedShoot} = require('./support/footage');
-const {dropNextResponse} = require('./support/lostResponses');
+const {createIdea} = require('./support/publishing');
+const {deferRequests, dropNextResponse} = require('./support/requestFaults');
 const {captureScreen} = require('./support/screens');
 
 const OWN_TITLE = 'Why we close on Mondays';
 const OWN_HOOK = 'Ever wondered why we close on Mondays?';
-
-const addIdea = (owner, title = OWN_TITLE) =>
-  owner.callApi('POST', '/ideas', {id: randomUUID(), title});
 
 const getCards = page => page.getByTestId('idea-card');
 
@@ -27,9 +26,9 @@ test('acceptance check 2: script generation', async ({page, owner}) => {
   await page.goto('/ideas');
   await expect(page.getByText('No ideas yet')).toBeVisible();
   await captureScreen(page, 'ideas-empty');
-  await getButton(page, 'Get ideas · 1 credit').click();
+  await pressButton(page, 'Get ideas · 1 credit');
   await expect(getButton(page, '4 credits')).toBeVisible();
-  await expect(getButton(page, 'Generate more')).toBeEnabled();
+  await expect(getButton(page, /^Generate more/)).toBeEnabled();
   await captureScreen(page, 'ideas');
 
   await getButton(
@@ -40,7 +39,7 @@ test('acceptance check 2: script generation', async ({page, owner}) => {
   await expect(
     getScriptLine(page, 2, 'This is the first hour at Rye & Rise.'),
   ).toBeVisible();
-  await page.getByRole('tab', {name: 'Shot list'}).click();
+  await selectTab(page, 'Shot list');
   await expect(
     page.getByText('Ingredients laid out on the counter'),
   ).toBeVisible();
@@ -49,37 +48,37 @@ test('acceptance check 2: script generation', async ({page, owner}) => {
 
 test('a topic steers the new ideas', async ({page}) => {
   await page.goto('/ideas');
-  await getButton(page, 'Pick a topic').click();
+  await pressButton(page, 'Pick a topic');
   await page.getByRole('textbox', {name: 'Topic'}).fill("Mother's Day");
   await captureScreen(page, 'ideas-topic');
 
-  await getButton(page, 'Get 5 ideas').click();
+  await pressButton(page, /^Get 5 ideas/);
 
   await expect(page.getByText("Mother's Day: a first look")).toBeVisible();
 });
 
 test('adding an own idea is free', async ({page, owner}) => {
   await page.goto('/ideas');
-  await getButton(page, 'Add your own').click();
-  await getButton(page, 'Save idea').click();
+  await pressButton(page, 'Add your own');
+  await pressButton(page, 'Save idea');
   await expect(page.getByText('Say what the video is about.')).toBeVisible();
   await captureScreen(page, 'ideas-add');
 
   await page.getByLabel("What's the video about?").fill(OWN_TITLE);
-  await getButton(page, 'Save idea').click();
+  await pressButton(page, 'Save idea');
 
   await expect(getCards(page)).toContainText(OWN_TITLE);
   expect(await getTotalCredits(owner)).toBe(5);
 });
 
 test('Undo brings back a dismissed idea', async ({page, owner}) => {
-  await addIdea(owner);
+  await createIdea(owner, OWN_TITLE);
   await page.goto('/ideas');
-  await getButton(page, `Options for ${OWN_TITLE}`).click();
-  await getButton(page, 'Dismiss').click();
+  await pressButton(page, `Options for ${OWN_TITLE}`);
+  await pressButton(page, 'Dismiss');
   await expect(page.getByText('No ideas yet')).toBeVisible();
 
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
 
   await expect(getCards(page)).toContainText(OWN_TITLE);
 });
@@ -89,12 +88,12 @@ test('generating offline says so and keeps the list', async ({
   context,
   owner,
 }) => {
-  await addIdea(owner);
+  await createIdea(owner, OWN_TITLE);
   await page.goto('/ideas');
   await expect(getCards(page)).toBeVisible();
   await context.setOffline(true);
 
-  await getButton(page, 'Generate more').click();
+  await pressButton(page, /^Generate more/);
 
   await expect(page.getByRole('alert')).toContainText("You're offline");
   await expect(getCards(page)).toBeVisible();
@@ -105,7 +104,7 @@ test('a slow job shows its progress, then its failure', async ({
   page,
   owner,
 }) => {
-  await addIdea(owner);
+  await createIdea(owner, OWN_TITLE);
   await page.goto('/ideas');
   await expect(getCards(page)).toBeVisible();
   let job = null;
@@ -116,7 +115,7 @@ test('a slow job shows its progress, then its failure', async ({
     job = {id: randomUUID(), state: 'running'};
     return route.fulfill({status: 202, json: job});
   });
-  await getButton(page, 'Generate more').click();
+  await pressButton(page, /^Generate more/);
   await expect(page.getByText('Writing five ideas')).toBeVisible();
   await captureScreen(page, 'ideas-writing');
 
@@ -139,45 +138,76 @@ test('a batch whose response is lost is shown and charged once', async ({
   await dropNextResponse(page, '/idea-batches');
   await page.goto('/ideas');
 
-  await getButton(page, 'Get ideas').click();
+  await pressButton(page, /^Get ideas/);
 
-  await expect(getButton(page, 'Generate more')).toBeEnabled();
+  await expect(getButton(page, /^Generate more/)).toBeEnabled();
   await expect(page.getByRole('alert')).toBeHidden();
   expect(await getTotalCredits(owner)).toBe(4);
 });
 
+test('a shoot whose response is lost opens and is charged once', async ({
+  page,
+  owner,
+}) => {
+  await createIdea(owner, OWN_TITLE);
+  await dropNextResponse(page, '/ideas/*/shoot');
+  await page.goto('/ideas');
+
+  await pressButton(page, /^Make shoot/);
+
+  await expect(getScriptLine(page, 1, OWN_HOOK)).toBeVisible();
+  expect(await getTotalCredits(owner)).toBe(4);
+});
+
+test('a slow Make shoot does not interrupt another tab', async ({
+  page,
+  owner,
+}) => {
+  await createIdea(owner, OWN_TITLE);
+  const releaseRequests = await deferRequests(page, `${API_URL}/ideas/*/shoot`);
+  await page.goto('/ideas');
+  await pressButton(page, /^Make shoot/);
+  await selectTab(page, 'Settings');
+
+  releaseRequests();
+
+  await expect(page.getByText('4 credits left')).toBeVisible();
+  await expect(page.getByText('Open shoot')).toBeAttached();
+  await expect(page).toHaveURL('/settings');
+});
+
 test('Make shoot resumes after a purchase', async ({page, owner}) => {
-  await addIdea(owner);
+  await createIdea(owner, OWN_TITLE);
   await setCredits(owner, 0);
   await page.goto('/ideas');
-  await getButton(page, 'Make shoot').click();
+  await pressButton(page, /^Make shoot/);
   await expect(page.getByText('A script needs 1 credit')).toBeVisible();
 
-  await getButton(page, 'Subscribe').click();
+  await pressButton(page, /^Subscribe/);
 
   await expect(getScriptLine(page, 1, OWN_HOOK)).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(59);
 });
 
 test('closing Plans drops the interrupted action', async ({page, owner}) => {
-  await addIdea(owner);
+  await createIdea(owner, OWN_TITLE);
   await setCredits(owner, 0);
   await page.goto('/ideas');
-  await getButton(page, 'Make shoot').click();
+  await pressButton(page, /^Make shoot/);
 
-  await getButton(page, /^Close$/).click();
+  await pressButton(page, 'Close');
 
-  await expect(getButton(page, 'Make shoot')).toBeEnabled();
+  await expect(getButton(page, /^Make shoot/)).toBeEnabled();
   expect((await owner.callApi('GET', '/shoots')).items).toEqual([]);
 });
 
 test('an empty shoot offers Write script', async ({page, owner}) => {
   await page.goto(`/shoots/${randomUUID()}`);
-  await getButton(page, 'Write script · 1 credit').click();
+  await pressButton(page, 'Write script · 1 credit');
   await page.getByLabel("What's the video about?").fill(OWN_TITLE);
   await captureScreen(page, 'write-script');
 
-  await getButton(page, 'Write it').click();
+  await pressButton(page, /^Write it/);
 
   await expect(getScriptLine(page, 1, OWN_HOOK)).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(4);
@@ -191,17 +221,17 @@ test('a paid rewrite waits for approval, also across a restart', async ({
   const getLines = async () =>
     (await owner.callApi('GET', `/shoots/${shootId}`)).script.split('\n');
   await page.goto(`/shoots/${shootId}`);
-  await getButton(page, 'Rewrite').click();
+  await pressButton(page, 'Rewrite');
   await page.getByRole('radio', {name: 'New hook'}).click();
   await captureScreen(page, 'rewrite');
-  await getButton(page.getByRole('dialog'), 'Rewrite · 1 credit').click();
+  await pressButton(page.getByRole('dialog'), 'Rewrite · 1 credit');
   await expect(getButton(page, 'Use this version')).toBeVisible();
   await captureScreen(page, 'rewrite-preview');
   await page.reload();
   expect(await getLines()).toEqual(DEMO.scriptLines);
 
-  await getButton(page, 'Rewrite').click();
-  await getButton(page, 'Use this version').click();
+  await pressButton(page, 'Rewrite');
+  await pressButton(page, 'Use this version');
 
   await expect.poll(getLines).not.toContain(DEMO.scriptLines[0]);
   expect((await getLines()).slice(1)).toEqual(DEMO.scriptLines.slice(1));

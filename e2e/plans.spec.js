@@ -1,5 +1,5 @@
+const {getButton, pressButton} = require('./support/controls');
 const {
-  getButton,
   getTotalCredits,
   setCredits,
   setPurchaseOutcome,
@@ -7,12 +7,12 @@ const {
 const {API_URL} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {createShootWithFootage, getDemoPath} = require('./support/footage');
-const {dropNextResponse} = require('./support/lostResponses');
+const {dropNextResponse} = require('./support/requestFaults');
 const {captureScreen} = require('./support/screens');
 
 const buyPack = async page => {
   await page.getByRole('radio', {name: /^20 credits/}).click();
-  await getButton(page, 'Buy 20 credits for $9.99').click();
+  await pressButton(page, 'Buy 20 credits for $9.99');
 };
 
 test.beforeEach(({owner}) => setCredits(owner, 5));
@@ -24,7 +24,7 @@ test('acceptance check 11: zero credits', async ({page, owner}) => {
   await setCredits(owner, 0);
   await page.goto(`/shoots/${shoot.id}/editor`);
 
-  await getButton(page, 'Export · 2 credits').click();
+  await pressButton(page, 'Export · 2 credits');
 
   await expect(
     page.getByRole('heading', {name: 'Keep the videos coming'}),
@@ -48,16 +48,30 @@ test('subscribing shows the plan, both balances and the history', async ({
 }) => {
   await page.goto('/plans');
 
-  await getButton(page, 'Subscribe for $19.99 a month').click();
+  await pressButton(page, 'Subscribe for $19.99 a month');
 
   await expect(page.getByText('Renews on')).toBeVisible();
   await expect(
     page.getByText('60 plan credits · 5 pack credits'),
   ).toBeVisible();
   await captureScreen(page, 'plans-subscribed');
-  await getButton(page, 'History').click();
+  await pressButton(page, /History$/);
   await expect(page.getByTestId('credit-entry')).toContainText(['+60', '+5']);
   await captureScreen(page, 'credit-history');
+});
+
+test('an empty credit history leads to Plans', async ({page, owner}) => {
+  await setCredits(owner, 0);
+  await page.route(`${API_URL}/credits/history*`, route =>
+    route.fulfill({json: {items: [], nextCursor: null}}),
+  );
+  await page.goto('/credits');
+  await expect(page.getByText('No credits yet')).toBeVisible();
+  await captureScreen(page, 'credit-history-empty');
+
+  await pressButton(page, 'See plans');
+
+  await expect(getButton(page, /^Subscribe/)).toBeVisible();
 });
 
 for (const [outcome, expectedText] of [
@@ -104,7 +118,7 @@ test('a purchase whose response is lost is credited once after a retry', async (
   await page.goto('/plans');
   await buyPack(page);
 
-  await getButton(page, 'Add my credits').click();
+  await pressButton(page, 'Add my credits');
 
   await expect(page.getByText('Your credits are ready.')).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(25);
@@ -137,12 +151,12 @@ test('a purchase during which the app is killed is credited at the next launch',
 
 test('Restore finds the plan and adds nothing twice', async ({page, owner}) => {
   await page.goto('/plans');
-  await getButton(page, 'Restore').click();
+  await pressButton(page, 'Restore purchases');
   await expect(page.getByText('Nothing to restore')).toBeVisible();
-  await getButton(page, 'Subscribe').click();
+  await pressButton(page, /^Subscribe/);
   await expect(page.getByText('Renews on')).toBeVisible();
 
-  await getButton(page, 'Restore').click();
+  await pressButton(page, 'Restore purchases');
 
   await expect(page.getByText('Your purchases are restored.')).toBeVisible();
   expect(await getTotalCredits(owner)).toBe(65);
@@ -154,20 +168,20 @@ test('a store with nothing on sale shows as unavailable', async ({page}) => {
     globalThis.devServices.billing.getProducts = async () => [];
   });
 
-  await getButton(page, 'Plan and credits').click();
+  await pressButton(page, /^Plan and credits/);
 
   await expect(page.getByText("Purchases aren't available")).toBeVisible();
-  await expect(getButton(page, 'Subscribe')).toBeHidden();
+  await expect(getButton(page, /^Subscribe/)).toBeHidden();
   await captureScreen(page, 'plans-unavailable');
 });
 
 test('buying is disabled offline, with the reason', async ({page, context}) => {
   await page.goto('/plans');
-  await expect(getButton(page, 'Subscribe')).toBeEnabled();
+  await expect(getButton(page, /^Subscribe/)).toBeEnabled();
 
   await context.setOffline(true);
 
-  await expect(getButton(page, 'Subscribe')).toBeDisabled();
+  await expect(getButton(page, /^Subscribe/)).toBeDisabled();
   await expect(page.getByRole('alert')).toContainText("You're offline");
   await captureScreen(page, 'plans-offline');
 });

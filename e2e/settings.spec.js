@@ -1,6 +1,8 @@
-const {getButton} = require('./support/credits');
+const {getButton, pressButton, selectTab} = require('./support/controls');
+const {API_URL} = require('./support/environment');
 const {BRAND, expect, test} = require('./support/fixtures');
 const {addDemoLogo, createPlannedShoot} = require('./support/footage');
+const {dropResponses} = require('./support/requestFaults');
 const {captureScreen} = require('./support/screens');
 
 const readStoredText = page =>
@@ -16,7 +18,7 @@ test('the Brand tile opens the saved brand', async ({page, owner}) => {
   await expect(page.getByText(owner.email)).toBeVisible();
   await captureScreen(page, 'settings');
 
-  await getButton(page, 'Brand').click();
+  await pressButton(page, /^Brand/);
 
   await expect(page.getByLabel('Business name')).toHaveValue(BRAND.name);
 });
@@ -24,10 +26,10 @@ test('the Brand tile opens the saved brand', async ({page, owner}) => {
 test('signing out revokes the token', async ({page, owner}) => {
   await addDemoLogo(owner);
   await page.goto('/settings');
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'Sign out');
   await captureScreen(page, 'settings-sign-out');
 
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await pressButton(page.getByRole('dialog'), 'Sign out');
 
   await expect(getButton(page, 'Email me a code')).toBeVisible();
   await expectRevokedToken(owner);
@@ -38,10 +40,10 @@ test('signing out warns about unsent work', async ({page, context, owner}) => {
   await expect(page.getByRole('slider')).toBeVisible();
   await context.setOffline(true);
   await page.getByRole('slider').click({position: {x: 300, y: 20}});
-  await getButton(page, 'Back').click();
-  await page.getByRole('tab', {name: 'Settings'}).click();
+  await pressButton(page, 'Back');
+  await selectTab(page, 'Settings');
 
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'Sign out');
 
   await expect(page.getByRole('dialog')).toContainText('1 changed shoot');
   await captureScreen(page, 'settings-unsent-work');
@@ -52,12 +54,12 @@ test('deleting a subscribed account warns about the store and clears the phone',
   owner,
 }) => {
   await page.goto('/plans');
-  await getButton(page, 'Subscribe').click();
+  await pressButton(page, /^Subscribe/);
   await expect(page.getByText('Renews on')).toBeVisible();
   await page.goto('/account');
   await expect.poll(() => readStoredText(page)).toContain(owner.email);
   await captureScreen(page, 'account');
-  await getButton(page, 'Delete account').click();
+  await pressButton(page, 'Delete account');
   await expect(
     page.getByText('Cancel it in the App Store first.'),
   ).toBeVisible();
@@ -65,9 +67,30 @@ test('deleting a subscribed account warns about the store and clears the phone',
   await page.getByLabel('Type DELETE to confirm').fill('delete');
   await captureScreen(page, 'account-delete');
 
-  await getButton(page, 'Delete everything').click();
+  await pressButton(page, 'Delete everything');
 
   await expect(getButton(page, 'Email me a code')).toBeVisible();
   await expect.poll(() => readStoredText(page)).not.toContain(owner.email);
   await expectRevokedToken(owner);
+});
+
+test('a deletion whose response is lost clears the phone at the next request', async ({
+  page,
+  context,
+  owner,
+}) => {
+  await page.goto('/account');
+  await expect.poll(() => readStoredText(page)).toContain(owner.email);
+  await dropResponses(page, 'DELETE', `${API_URL}/account`);
+  await pressButton(page, 'Delete account');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await pressButton(page, 'Delete everything');
+  await expectRevokedToken(owner);
+
+  // Reconnecting refetches the open queries.
+  await context.setOffline(true);
+  await context.setOffline(false);
+
+  await expect(getButton(page, 'Email me a code')).toBeVisible();
+  await expect.poll(() => readStoredText(page)).not.toContain(owner.email);
 });

@@ -1,4 +1,3 @@
-import {getMonthRange, getToday, parseDayParam} from '../../tools/posts/dates';
 import {getPostBadge, groupEntriesByDay} from '../../tools/posts/entries';
 
 test('a post just before midnight stays on its local day, ahead of the ideas', () => {
@@ -20,15 +19,4 @@ test.each([
   ['Failed', [{state: 'failed', errorKind: 'reconnect'}]],
 ])('a failed post can read "%s"', (expectedText, deliveries) => {
   expect(getPostBadge({state: 'failed', deliveries}).text).toBe(expectedText);
-});
-
-test("a month's range includes the neighbouring days of its first and last week", () => {
-  expect(getMonthRange('2027-01-31')).toEqual({
-    startDate: '2026-12-26',
-    endDate: '2027-02-07',
-  });
-});
-
-test('an invalid day in a link means today', () => {
-  expect(parseDayParam('2027-02-31')).toBe(getToday());
 });

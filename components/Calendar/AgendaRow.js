@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing} from '../../constants/theme';
-import {formatTime} from '../../tools/posts/dates';
+import {formatClockTime} from '../../tools/posts/dates';
 import AppText from '../common/AppText';
 
 const MARKER_SIZE = 9;
@@ -12,7 +12,7 @@ const AgendaRow = ({entry, children}) => (
     <View style={styles.timeRow}>
       <View style={[styles.marker, {backgroundColor: colors[entry.color]}]} />
       <AppText variant="detailStrong" color="textSecondary" isTabular>
-        {entry.post ? formatTime(entry.post.scheduledAt) : 'Any time'}
+        {entry.post ? formatClockTime(entry.post.scheduledAt) : 'Any time'}
       </AppText>
     </View>
     <View style={styles.content}>{children}</View>

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {PLATFORMS} from '../../constants/platforms';
 import {colors, radii, spacing} from '../../constants/theme';
-import {formatTime} from '../../tools/posts/dates';
+import {formatClockTime} from '../../tools/posts/dates';
 import {collapseWhitespace, getPostBadge} from '../../tools/posts/entries';
 import SourceMark from '../Assistant/SourceMark';
 import AppText from '../common/AppText';
@@ -12,7 +12,7 @@ import VideoThumbnail from './VideoThumbnail';
 
 const PostStatus = ({post, hasTime}) => {
   const platforms = post.deliveries.map(({platform}) => PLATFORMS[platform]);
-  const time = formatTime(post.scheduledAt);
+  const time = formatClockTime(post.scheduledAt);
   return (
     <>
       <View

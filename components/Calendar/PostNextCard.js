@@ -31,7 +31,6 @@ const PostNextCard = ({style}) => {
     if (render) {
       navigation.navigate('SchedulePost', {
         renderId: render.id,
-        date: freeDate,
       });
     } else {
       setOpenIdea(idea);

@@ -2,6 +2,7 @@ import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii} from '../../constants/theme';
+import {getImageSource} from '../../tools/api/assets';
 import Icon from '../common/Icon';
 
 /** `render` is null once its shoot has been deleted. */
@@ -9,7 +10,8 @@ const VideoThumbnail = ({render, style, children}) => (
   <View style={[styles.frame, style]}>
     {render?.thumbnailUrl ? (
       <Image
-        source={render.thumbnailUrl}
+        source={getImageSource(render.thumbnailUrl)}
+        recyclingKey={render.id}
         accessibilityLabel=""
         style={StyleSheet.absoluteFill}
       />

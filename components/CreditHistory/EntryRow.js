@@ -2,7 +2,7 @@ import {format} from 'date-fns';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing} from '../../constants/theme';
-import {formatTime} from '../../tools/posts/dates';
+import {formatClockTime} from '../../tools/posts/dates';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
@@ -34,7 +34,7 @@ const EntryRow = ({entry}) => {
       <View style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="detail" color="textMuted">
-          {`${format(entry.createdAt, 'd MMM yyyy')}, ${formatTime(entry.createdAt)} · ${balanceName}`}
+          {`${format(entry.createdAt, 'd MMM yyyy')}, ${formatClockTime(entry.createdAt)} · ${balanceName}`}
         </AppText>
       </View>
       <AppText variant="heading" color={isGrant ? 'success' : 'text'} isTabular>

@@ -15,8 +15,9 @@ const AccountPicker = ({
   connections,
   render,
   selectedPlatforms,
+  excludedPlatforms,
   problem,
-  onChange,
+  onExcludedChange,
 }) => {
   const navigation = useNavigation();
   const openConnections = () => navigation.navigate('Connections');
@@ -30,10 +31,10 @@ const AccountPicker = ({
     .map(({platform}) => PLATFORMS[platform].name);
 
   const togglePlatform = platform =>
-    onChange(
+    onExcludedChange(
       isSelected(platform)
-        ? selectedPlatforms.filter(other => other !== platform)
-        : [...selectedPlatforms, platform],
+        ? [...excludedPlatforms, platform]
+        : excludedPlatforms.filter(other => other !== platform),
     );
 
   return (

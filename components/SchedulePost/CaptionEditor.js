@@ -1,8 +1,9 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {PLATFORMS} from '../../constants/platforms';
 import {spacing} from '../../constants/theme';
+import {useIsWritingAvailable} from '../../tools/api/credits';
 import {useIsOnline} from '../../tools/connectivity';
 import {
   findCaptionAdvice,
@@ -10,7 +11,7 @@ import {
 } from '../../tools/posts/contentRules';
 import {getCaption} from '../../tools/posts/postForm';
 import {useToast} from '../../tools/ToastContext';
-import {useDraftCaptions} from '../../tools/writing/useDraftCaptions';
+import {useRedraftCaption} from '../../tools/writing/useCaptionDraft';
 import Button from '../common/Button';
 import ErrorNotice from '../common/ErrorNotice';
 import TextField from '../common/TextField';
@@ -18,21 +19,21 @@ import UnderlineTabs from '../common/UnderlineTabs';
 import FieldNote from './FieldNote';
 
 const SHARED_TAB = {key: 'shared', title: 'All'};
-// Its captions are short enough for every other platform.
-const SHARED_DRAFT_PLATFORM = 'instagram';
 
 /** One shared caption. Typing on a platform's tab overrides it for that platform. */
 const CaptionEditor = ({
   values,
   targets,
   shootId,
-  shouldDraft,
+  isDrafting,
   problem,
   getValues,
   changeValue,
 }) => {
   const [selectedKey, setSelectedKey] = useState(SHARED_TAB.key);
-  const draftCaptions = useDraftCaptions();
+  const redraftCaption = useRedraftCaption(shootId);
+  const isWritingAvailable = useIsWritingAvailable();
+  const isWriting = isDrafting || redraftCaption.isPending;
   const isOnline = useIsOnline();
   const {showToast} = useToast();
   const hasOverride = ({platform}) => values.captions[platform] !== undefined;
@@ -46,43 +47,24 @@ const CaptionEditor = ({
     ? [target]
     : targets.filter(item => !hasOverride(item));
 
-  const changeCaption = text =>
-    target
-      ? changeValue('captions', {...getValues('captions'), [platform]: text})
-      : changeValue('caption', text);
-
-  const requestDraft = onDraft => {
-    const draftPlatform = platform ?? SHARED_DRAFT_PLATFORM;
-    draftCaptions.mutate(
-      {shootId, platforms: [draftPlatform]},
-      {onSuccess: drafts => onDraft(drafts[draftPlatform])},
-    );
+  const changeCaption = text => {
+    if (target) {
+      changeValue('captions', {...getValues('captions'), [platform]: text});
+    } else {
+      changeValue('caption', text);
+    }
   };
 
   const replaceWithDraft = draft => {
-    const previousCaption = getCaption(getValues(), platform);
+    const previousCaption = getValues(
+      target ? `captions.${platform}` : 'caption',
+    );
     changeCaption(draft);
     showToast('Caption written', {
       title: 'Undo',
       onPress: () => changeCaption(previousCaption),
     });
   };
-
-  const fillEmptyCaption = useEffectEvent(() => {
-    if (!values.caption && shouldDraft) {
-      requestDraft(draft =>
-        changeValue('caption', getValues('caption') || draft, {
-          shouldDirty: false,
-        }),
-      );
-    }
-  });
-
-  useEffect(() => {
-    if (draftCaptions.isAvailable) {
-      fillEmptyCaption();
-    }
-  }, [draftCaptions.isAvailable]);
 
   return (
     <View style={styles.editor}>
@@ -105,9 +87,7 @@ const CaptionEditor = ({
         label={target ? `${PLATFORMS[platform].name} caption` : 'Caption'}
         hint={formatCaptionCounter(caption, affectedTargets)}
         placeholder={
-          draftCaptions.isPending
-            ? 'Writing a caption…'
-            : 'Say what the video is about'
+          isWriting ? 'Writing a caption…' : 'Say what the video is about'
         }
         value={caption}
         error={problem}
@@ -131,17 +111,19 @@ const CaptionEditor = ({
               text={`${PLATFORMS[item.platform].name} has its own caption.`}
             />
           ))}
-      <ErrorNotice error={isOnline && draftCaptions.error} />
+      <ErrorNotice error={isOnline && redraftCaption.error} />
       <View style={styles.actions}>
-        {draftCaptions.isAvailable && (
+        {isWritingAvailable && (
           <Button
             title="Write it for me"
             icon="sparkles"
             variant="plain"
             isCompact
-            isLoading={draftCaptions.isPending}
+            isLoading={isWriting}
             isDisabled={!isOnline}
-            onPress={() => requestDraft(replaceWithDraft)}
+            onPress={() =>
+              redraftCaption.mutate(platform, {onSuccess: replaceWithDraft})
+            }
             style={styles.action}
           />
         )}

@@ -40,7 +40,7 @@ const DiscardSheet = ({prompt}) =>
     />
   );
 
-const PostForm = ({connections, initialRender, post, day}) => {
+const PostForm = ({connections, initialRender, post, defaults}) => {
   const [render, setRender] = useState(initialRender);
   const [isChangingVideo, setIsChangingVideo] = useState(false);
   const isOnline = useIsOnline();
@@ -62,10 +62,10 @@ const PostForm = ({connections, initialRender, post, day}) => {
     connections,
     render,
     post,
-    day,
+    defaults,
     onInvalid: scrollToField,
   });
-  const {values, targets, problems, changeValue} = form;
+  const {values, targets, problems, isDrafting, changeValue} = form;
   // A choice that is still to be made is not an error until the owner submits.
   const submitProblems = form.isSubmitted ? problems : {};
   const accounts = Object.fromEntries(
@@ -102,8 +102,9 @@ const PostForm = ({connections, initialRender, post, day}) => {
             connections={connections}
             render={render}
             selectedPlatforms={platforms}
+            excludedPlatforms={values.excludedPlatforms}
             problem={submitProblems.platforms}
-            onChange={value => changeValue('platforms', value)}
+            onExcludedChange={value => changeValue('excludedPlatforms', value)}
           />
         </View>
         <View {...registerField('caption')}>
@@ -111,7 +112,7 @@ const PostForm = ({connections, initialRender, post, day}) => {
             values={values}
             targets={targets}
             shootId={render.shootId}
-            shouldDraft={!post}
+            isDrafting={isDrafting}
             problem={problems.caption}
             getValues={form.getValues}
             changeValue={changeValue}
@@ -156,9 +157,13 @@ const PostForm = ({connections, initialRender, post, day}) => {
           error={isOnline ? form.savePost.error : createOfflineError()}
         />
         <Button
-          title={getSubmitTitle(post, targets.length)}
+          title={
+            isDrafting
+              ? 'Waiting for the caption…'
+              : getSubmitTitle(post, targets.length)
+          }
           isLoading={form.savePost.isPending}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || isDrafting}
           onPress={form.submitForm}
         />
       </ActionBar>

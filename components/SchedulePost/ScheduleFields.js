@@ -5,7 +5,7 @@ import {colors, radii, sizes, spacing} from '../../constants/theme';
 import {
   combineDayAndTime,
   formatShortDay,
-  formatTime,
+  formatClockTime,
   formatTimeZone,
   getTimeZone,
   toDay,
@@ -62,7 +62,7 @@ const ScheduleFields = ({value, problem, onChange}) => {
         />
         <PickerField
           label="Time"
-          text={formatTime(value)}
+          text={formatClockTime(value)}
           isInvalid={Boolean(problem)}
           onPress={openTimePicker}
         />

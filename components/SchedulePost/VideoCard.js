@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {colors, radii, spacing} from '../../constants/theme';
+import {getImageSource} from '../../tools/api/assets';
 import VideoThumbnail from '../Calendar/VideoThumbnail';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -41,7 +42,7 @@ const VideoCard = ({render, onChange}) => {
             <PortraitFrame>
               <ClipPlayer
                 uri={render.videoUrl}
-                posterSource={render.coverUrl}
+                posterSource={getImageSource(render.coverUrl)}
               />
             </PortraitFrame>
           </View>

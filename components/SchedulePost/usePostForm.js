@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {randomUUID} from 'expo-crypto';
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
 import {useTikTokCreator} from '../../tools/api/connections';
@@ -8,28 +8,44 @@ import {useSavePost} from '../../tools/api/posts';
 import {formatDateTime, toDay} from '../../tools/posts/dates';
 import {
   createFormValues,
+  createLastPost,
   createPostRequest,
   findFormProblems,
   listTargets,
 } from '../../tools/posts/postForm';
+import {useLastPost} from '../../tools/posts/usePostDefaults';
 import {useToast} from '../../tools/ToastContext';
+import {useCaptionDraft} from '../../tools/writing/useCaptionDraft';
 
 /** `onInvalid` receives the name of the first field that stops a submission. */
-export const usePostForm = ({connections, render, post, day, onInvalid}) => {
+export const usePostForm = ({
+  connections,
+  render,
+  post,
+  defaults,
+  onInvalid,
+}) => {
   const navigation = useNavigation();
   const {showToast} = useToast();
   const savePost = useSavePost();
+  const {setLastPost} = useLastPost();
   // One id for every submission, so that a repeat after a timeout makes no second post.
   const [postId] = useState(() => (post?.isEditable ? post.id : randomUUID()));
   const [defaultValues] = useState(() =>
-    createFormValues({connections, post, day, now: new Date()}),
+    createFormValues({connections, post, ...defaults, now: new Date()}),
   );
   const [leaveAction, setLeaveAction] = useState(null);
   const {control, formState, getValues, setValue, handleSubmit} = useForm({
     defaultValues,
   });
-  const values = useWatch({control});
-  const targets = listTargets(values.platforms, connections, render);
+  const formValues = useWatch({control});
+  const hasOwnCaption = formValues.caption !== null;
+  const draftQuery = useCaptionDraft(render.shootId, !hasOwnCaption);
+  const values = {
+    ...formValues,
+    caption: formValues.caption ?? draftQuery.data ?? '',
+  };
+  const targets = listTargets(values.excludedPlatforms, connections, render);
   const creatorQuery = useTikTokCreator(
     targets.find(({platform}) => platform === 'tiktok')?.account.id,
   );
@@ -41,16 +57,23 @@ export const usePostForm = ({connections, render, post, day, onInvalid}) => {
     setLeaveAction(data.action),
   );
 
-  const savedTime = savePost.data?.scheduledAt;
-  useEffect(() => {
-    if (savedTime) {
-      showToast(`Scheduled for ${formatDateTime(savedTime)}`);
-      navigation.popTo('Tabs', {
-        screen: 'Calendar',
-        params: {date: toDay(savedTime)},
-      });
+  const finishScheduling = useEffectEvent(({scheduledAt}) => {
+    if (!post) {
+      setLastPost(createLastPost(values, connections, new Date()));
     }
-  }, [savedTime, navigation, showToast]);
+    showToast(`Scheduled for ${formatDateTime(scheduledAt)}`);
+    navigation.popTo('Tabs', {
+      screen: 'Calendar',
+      params: {date: toDay(scheduledAt)},
+    });
+  });
+
+  // An effect runs after usePreventRemove has released the screen, and a mutation callback does not.
+  useEffect(() => {
+    if (savePost.data) {
+      finishScheduling(savePost.data);
+    }
+  }, [savePost.data]);
 
   const submitForm = handleSubmit(() => {
     const [invalidField] = Object.keys(findProblems());
@@ -69,6 +92,7 @@ export const usePostForm = ({connections, render, post, day, onInvalid}) => {
     targets,
     creatorQuery,
     problems: findProblems(),
+    isDrafting: !hasOwnCaption && draftQuery.isLoading,
     isSubmitted: formState.submitCount > 0,
     getValues,
     changeValue: (name, value, options) =>

@@ -1,5 +1,8 @@
 const {randomUUID} = require('node:crypto');
 
+const {format} = require('date-fns');
+
+const {pressButton} = require('./controls');
 const {expect, test: base} = require('./fixtures');
 const {DEMO, getDemoPath, uploadAsset} = require('./footage');
 
@@ -11,10 +14,18 @@ const FAKE_API_PATH = '/dev/platforms/api';
 /** The fake platforms outlive a test, so each owner has their own account there. */
 const getUsername = owner => `ryeandrise${owner.userId.slice(0, 4)}`;
 
+const toDay = date => format(date, 'yyyy-MM-dd');
+
+const createIdea = (owner, title, summary) =>
+  owner.callApi('POST', '/ideas', {id: randomUUID(), title, summary});
+
 /** Exports a 3 s video through the real pipeline, and resolves with the render's id. */
-const createFinishedVideo = async owner => {
-  const [shootId, renderId] = [randomUUID(), randomUUID()];
-  await owner.callApi('PUT', `/shoots/${shootId}`, {title: DEMO.title});
+const createFinishedVideo = async (
+  owner,
+  {shootId = randomUUID(), title = DEMO.title} = {},
+) => {
+  const renderId = randomUUID();
+  await owner.callApi('PUT', `/shoots/${shootId}`, {title});
   const asset = await uploadAsset(owner, getDemoPath('loaf.mp4'), {
     shootId,
     role: 'broll',
@@ -68,7 +79,7 @@ const connectAccount = async (owner, platform) => {
 /** Answers the consent page that the app has opened. */
 const allowAccess = async (page, owner) => {
   await page.getByLabel('Username').fill(getUsername(owner));
-  await page.getByRole('button', {name: 'Allow'}).click();
+  await pressButton(page, 'Allow');
 };
 
 const revokeAccess = (owner, platform) =>
@@ -110,10 +121,12 @@ module.exports = {
   allowAccess,
   connectAccount,
   createFinishedVideo,
+  createIdea,
   expect,
   getUsername,
   listLivePosts,
   revokeAccess,
   schedulePost,
   test,
+  toDay,
 };

@@ -5,9 +5,10 @@ import {
 } from '@tanstack/react-query';
 
 import {useApi} from '../SessionContext';
+import {setCalendarIdea} from './calendarCache';
 import {getListQueryOptions} from './lists';
 
-export const IDEAS_KEY = ['ideas'];
+const IDEAS_KEY = ['ideas'];
 
 export const refetchIdeas = queryClient =>
   Promise.all(
@@ -60,6 +61,7 @@ export const useUpdateIdea = () => {
     },
     onSuccess: idea => {
       replaceCachedIdea(queryClient, idea);
+      setCalendarIdea(queryClient, idea);
       refetchIdeas(queryClient);
     },
   });

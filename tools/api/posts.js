@@ -8,8 +8,10 @@ import {
 
 import {getTimeZone} from '../posts/dates';
 import {useApi} from '../SessionContext';
+import {removeCalendarPost, setCalendarPost} from './calendarCache';
 import {getListQueryOptions} from './lists';
 import {fetchRender, getRenderKey} from './renders';
+import {shouldRetryRequest} from './shouldRetryRequest';
 
 const POST_QUERY_NAMES = ['posts', 'calendar', 'suggestions'];
 const PUBLISHING_POLL_INTERVAL_MS = 5000;
@@ -87,13 +89,21 @@ export const useFinishedVideo = renderId => {
 };
 
 /** The mutation takes {id, body?}. */
-const usePostMutation = (method, path) => {
+const usePostMutation = (method, path, {retry} = {}) => {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async ({id, body}) =>
       (await api[method](path, {params: createPathParams(id), body})).data,
-    onSuccess: (post, {id}) => queryClient.setQueryData(['posts', id], post),
+    retry,
+    onSuccess: (post, {id}) => {
+      if (post) {
+        queryClient.setQueryData(['posts', id], post);
+        setCalendarPost(queryClient, post);
+      } else {
+        removeCalendarPost(queryClient, id);
+      }
+    },
     onSettled: () => {
       for (const name of POST_QUERY_NAMES) {
         queryClient.invalidateQueries({queryKey: [name]});
@@ -102,11 +112,12 @@ const usePostMutation = (method, path) => {
   });
 };
 
-export const useSavePost = () => usePostMutation('PUT', '/posts/{post_id}');
+export const useSavePost = () =>
+  usePostMutation('PUT', '/posts/{post_id}', {retry: shouldRetryRequest});
 export const useDeletePost = () =>
   usePostMutation('DELETE', '/posts/{post_id}');
 export const useMovePost = () =>
-  usePostMutation('POST', '/posts/{post_id}/move');
+  usePostMutation('POST', '/posts/{post_id}/move', {retry: shouldRetryRequest});
 export const useCancelPost = () =>
   usePostMutation('POST', '/posts/{post_id}/cancel');
 export const useRetryPost = () =>

@@ -7,7 +7,7 @@ import {
   findCharacterProblem,
   findVideoProblem,
 } from './contentRules';
-import {getDefaultPostTime} from './dates';
+import {getDefaultPostTime} from './defaultTime';
 
 const MIN_LEAD_MINUTES = 10;
 
@@ -21,41 +21,68 @@ const TIKTOK_DEFAULTS = {
   isBrandedContent: false,
 };
 
-const listDefaultPlatforms = (connections, post) => {
+// A null title follows the video's.
+const YOUTUBE_DEFAULTS = {title: null, privacy: 'public', isMadeForKids: null};
+
+const isPreselected = ({platform, account}, post, lastPost) => {
   if (!post) {
-    return connections
-      .filter(({account}) => account?.status === 'active')
-      .map(({platform}) => platform);
+    return (
+      account.status === 'active' &&
+      !lastPost?.excludedPlatforms.includes(platform)
+    );
   }
   // A copy of a finished post goes only where it is known not to be live.
-  return post.deliveries
-    .filter(({isSent, state}) => !isSent && state !== 'published')
-    .map(({platform}) => platform);
+  return post.deliveries.some(
+    delivery =>
+      delivery.platform === platform &&
+      !delivery.isSent &&
+      delivery.state !== 'published',
+  );
 };
 
 /** `post` is the post to edit or copy, if any. */
-export const createFormValues = ({connections, post, day, now}) => {
+export const createFormValues = ({connections, post, lastPost, day, now}) => {
   const tiktok = {...TIKTOK_DEFAULTS, ...post?.options.tiktok};
   return {
-    platforms: listDefaultPlatforms(connections, post),
-    caption: post?.caption ?? '',
+    // Exclusions, so that an account connected while the form is open is selected.
+    excludedPlatforms: connections
+      .filter(
+        connection =>
+          connection.account && !isPreselected(connection, post, lastPost),
+      )
+      .map(({platform}) => platform),
+    // A null caption follows the video's draft.
+    caption: post?.caption ?? null,
     captions: post?.captions ?? {},
     tiktok: {
       ...tiktok,
       isCommercial: tiktok.isOwnBrand || tiktok.isBrandedContent,
     },
-    // A null title follows the video's.
     youtube: post?.options.youtube ?? {
-      title: null,
-      privacy: 'public',
-      isMadeForKids: null,
+      ...YOUTUBE_DEFAULTS,
+      ...lastPost?.youtube,
     },
     scheduledAt:
       post?.state === 'scheduled'
         ? new Date(post.scheduledAt)
-        : getDefaultPostTime(day, now),
+        : getDefaultPostTime({day, lastPost, now}),
   };
 };
+
+/** Returns the choices in `values` that the next post starts from. */
+export const createLastPost = (values, connections, now) => ({
+  savedAt: now.toISOString(),
+  scheduledAt: values.scheduledAt.toISOString(),
+  // The form excludes an expired account by itself, so that is no choice of the owner's.
+  excludedPlatforms: connections
+    .filter(({account}) => account?.status === 'active')
+    .map(({platform}) => platform)
+    .filter(platform => values.excludedPlatforms.includes(platform)),
+  youtube: {
+    privacy: values.youtube.privacy,
+    isMadeForKids: values.youtube.isMadeForKids,
+  },
+});
 
 export const getCaption = (values, platform) =>
   values.captions[platform] ?? values.caption;
@@ -64,12 +91,12 @@ export const getYouTubeTitle = (youtube, render) =>
   youtube.title ?? render.title;
 
 /** Returns the connections that are selected and can take `render`. */
-export const listTargets = (platforms, connections, render) =>
+export const listTargets = (excludedPlatforms, connections, render) =>
   connections.filter(
     connection =>
       connection.account &&
       connection.isAvailable &&
-      platforms.includes(connection.platform) &&
+      !excludedPlatforms.includes(connection.platform) &&
       !findVideoProblem(render, connection),
   );
 

@@ -4,6 +4,7 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {getErrorMessage} from '../api/errors';
 import {createIdeaShoot, refetchIdeas} from '../api/ideas';
 import {refetchShoot} from '../api/shoots';
+import {shouldRetryRequest} from '../api/shouldRetryRequest';
 import {usePaidAction} from '../billing/usePaidAction';
 import {useApi} from '../SessionContext';
 import {useToast} from '../ToastContext';
@@ -17,10 +18,15 @@ export const useMakeShoot = () => {
   const {appendCost, runPaidAction} = usePaidAction('script');
   const mutation = useMutation({
     mutationFn: idea => runPaidAction(() => createIdeaShoot(api, idea.id)),
+    retry: shouldRetryRequest,
     onSuccess: shootId => {
-      if (shootId) {
-        refetchIdeas(queryClient);
-        refetchShoot(queryClient, shootId);
+      if (!shootId) {
+        return;
+      }
+      refetchIdeas(queryClient);
+      refetchShoot(queryClient, shootId);
+      // A slow response must not interrupt what the owner has opened since.
+      if (navigation.isFocused()) {
         navigation.navigate('ShootPlan', {shootId});
       }
     },
