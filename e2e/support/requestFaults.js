@@ -1,3 +1,5 @@
+const {API_URL} = require('./environment');
+
 /** Delays the requests that match `url`. Resolves with the function that sends them. */
 const deferRequests = async (page, url) => {
   let releaseRequests;
@@ -16,4 +18,15 @@ const dropResponses = (page, method, url) =>
     return route.abort();
   });
 
-module.exports = {deferRequests, dropResponses};
+/** Lets the next request to `pathGlob` reach the server, then fails it in the app. */
+const dropNextResponse = (page, pathGlob) =>
+  page.route(
+    API_URL + pathGlob,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+
+module.exports = {deferRequests, dropNextResponse, dropResponses};
