@@ -150,6 +150,24 @@ test('an idea is moved without dragging', async ({page, owner}) => {
   expect((await fetchOnlyIdea(owner)).plannedDate).toBe(toDay(targetDate));
 });
 
+test("an idea's sheet closes to show why Make shoot failed", async ({
+  page,
+  context,
+  owner,
+}) => {
+  await createPlannedIdea(owner);
+  await page.goto(`/calendar?date=${toDay(FIRST_DATE)}`);
+  await pressButton(page, /not filmed yet/);
+  await context.setOffline(true);
+
+  await pressButton(page, /^Make shoot/);
+
+  await expect(
+    page.getByRole('status').filter({hasText: 'Check your connection'}),
+  ).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a failed post shows on Home and is retried after reconnecting', async ({
   page,
   owner,

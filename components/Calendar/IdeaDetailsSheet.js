@@ -37,7 +37,13 @@ const IdeaDetailsSheet = ({idea, suggestedDay, onClose}) => {
       {Boolean(idea.summary) && (
         <AppText color="textSecondary">{idea.summary}</AppText>
       )}
-      <MakeShootButton idea={idea} variant="primary" isCompact={false} />
+      {/* The sheet would cover the toast that reports a failure. */}
+      <MakeShootButton
+        idea={idea}
+        variant="primary"
+        isCompact={false}
+        onError={onClose}
+      />
       <Button
         title={idea.plannedDate ? 'Move or remove' : 'Add to calendar'}
         icon="calendar-outline"

@@ -5,7 +5,7 @@ import {useMakeShoot} from '../../tools/writing/useMakeShoot';
 import Button from '../common/Button';
 
 /** Makes the idea's shoot, or opens the one that it already has. */
-const MakeShootButton = ({idea, ...buttonProps}) => {
+const MakeShootButton = ({idea, onError, ...buttonProps}) => {
   const navigation = useNavigation();
   const isWritingAvailable = useIsWritingAvailable();
   const {mutate, isPending, appendCost} = useMakeShoot();
@@ -31,7 +31,7 @@ const MakeShootButton = ({idea, ...buttonProps}) => {
       variant="tonal"
       isCompact
       isLoading={isPending}
-      onPress={() => mutate(idea)}
+      onPress={() => mutate(idea, {onError})}
       {...buttonProps}
     />
   );

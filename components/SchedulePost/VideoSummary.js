@@ -1,14 +1,8 @@
-import {differenceInMinutes, formatDistanceToNowStrict} from 'date-fns';
 import {StyleSheet, View} from 'react-native';
 
 import {formatDuration} from '../../tools/format';
-import {getShootTitle} from '../../tools/shoots/labels';
+import {formatAge, getShootTitle} from '../../tools/shoots/labels';
 import AppText from '../common/AppText';
-
-const formatAge = date =>
-  differenceInMinutes(new Date(), date) < 1
-    ? 'just now'
-    : formatDistanceToNowStrict(date, {addSuffix: true});
 
 const VideoSummary = ({render, children}) => (
   <View style={styles.summary}>
@@ -17,7 +11,7 @@ const VideoSummary = ({render, children}) => (
     </AppText>
     <AppText variant="detail" color="textMuted" isTabular>
       {formatDuration(render.durationMs)} · exported{' '}
-      {formatAge(render.createdAt)}
+      {formatAge(new Date(render.createdAt), new Date())}
     </AppText>
     {children}
   </View>
