@@ -1,6 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 
 import {sizes, spacing} from '../constants/theme';
 import {getErrorMessage} from '../tools/api/errors';
@@ -107,12 +106,11 @@ const Calendar = ({navigation, route: {params}}) => {
         <BrandBar />
         <UnderlineTabs tabs={VIEWS} selectedKey={view} onSelect={setView} />
         <DragContext value={drag}>
-          <FlashList
+          <FlatList
             data={entriesByDay[day] ?? []}
             keyExtractor={entry => entry.id}
             renderItem={renderEntry}
             scrollEnabled={!drag.draggedEntry}
-            maintainVisibleContentPosition={{disabled: true}}
             refreshControl={<PullToRefresh onRefresh={query.refetch} />}
             ListHeaderComponent={header}
             ListEmptyComponent={

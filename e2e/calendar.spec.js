@@ -8,10 +8,13 @@ const {
 } = require('date-fns');
 
 const {getButton, pressButton, selectTab} = require('./support/controls');
+const {API_URL} = require('./support/environment');
 const {DEMO} = require('./support/footage');
 const {
   PUBLISH_TIMEOUT_MS,
   allowAccess,
+  connectAccount,
+  createFinishedVideo,
   createIdea,
   expect,
   listLivePosts,
@@ -63,6 +66,23 @@ test('an empty calendar leads to scheduling', async ({page, owner: _owner}) => {
 
   await expect(page.getByText('No finished videos yet')).toBeVisible();
   await captureScreen(page, 'schedule-post-empty');
+});
+
+test('a new post shows on its day although the calendar cannot be refetched', async ({
+  page,
+  owner,
+}) => {
+  await createFinishedVideo(owner);
+  await connectAccount(owner, 'instagram');
+  await page.goto(`/calendar?date=${toDay(FIRST_DATE)}`);
+  await pressButton(page, 'Schedule a post');
+  await pressButton(page, /exported/);
+  await page.route(`${API_URL}/calendar*`, route => route.abort());
+
+  await pressButton(page, 'Schedule on 1 account');
+
+  await expect(getScheduledBadge(page)).toBeVisible();
+  await expect(getDayCell(page, FIRST_DATE)).toBeChecked();
 });
 
 test('a post that is dragged to another day keeps its time', async ({

@@ -46,6 +46,21 @@ test('acceptance check 2: script generation', async ({page, owner}) => {
   expect(await getTotalCredits(owner)).toBe(3);
 });
 
+test('first ideas that arrive while another screen is open show on return', async ({
+  page,
+}) => {
+  const releaseRequests = await deferRequests(page, `${API_URL}/idea-batches`);
+  await page.goto('/ideas');
+  await pressButton(page, /^Get ideas/);
+  await pressButton(page, /5 credits/);
+  releaseRequests();
+  await expect(page.getByText('Generate more')).toBeAttached();
+
+  await pressButton(page, 'Close');
+
+  await expect(getCards(page).first()).toBeVisible();
+});
+
 test('a topic steers the new ideas', async ({page}) => {
   await page.goto('/ideas');
   await pressButton(page, 'Pick a topic');
