@@ -10,6 +10,4 @@ const setPurchaseOutcome = (page, outcome) =>
     outcome,
   );
 
-const getButton = (scope, name) => scope.getByRole('button', {name});
-
-module.exports = {getButton, getTotalCredits, setCredits, setPurchaseOutcome};
+module.exports = {getTotalCredits, setCredits, setPurchaseOutcome};
