@@ -9,7 +9,7 @@ const {
   linkClaude,
   startAuthorization,
 } = require('./support/assistant');
-const {selectTab} = require('./support/controls');
+const {getButton, selectTab} = require('./support/controls');
 const {API_URL} = require('./support/environment');
 const {expect, test} = require('./support/fixtures');
 const {captureScreen} = require('./support/screens');
@@ -81,7 +81,9 @@ test('a series appears in the open app, marked with its source', async ({
     shoots: buildShoots(noon),
   });
 
-  await expect(page.getByText('From assistant')).toHaveCount(SERIES.length);
+  await expect(
+    getButton(page, /From Claude$/).getByText('From Claude'),
+  ).toHaveCount(SERIES.length);
   await captureScreen(page, 'assistant-home');
   await selectTab(page, 'Ideas');
   await expect(page.getByTestId('idea-card').first()).toContainText(

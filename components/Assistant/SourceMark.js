@@ -4,9 +4,13 @@ import {spacing} from '../../constants/theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
-/** Marks an idea or a shoot that an assistant made. An idea's category names the assistant. */
-const SourceMark = ({item: {source, category = 'From assistant'}, style}) =>
-  source === 'assistant' && (
+/** Returns a text such as "From Claude", which an idea holds as its `category`. */
+export const describeSource = ({category, assistantName}) =>
+  category ?? `From ${assistantName}`;
+
+/** Marks an idea or a shoot that an assistant made. */
+const SourceMark = ({item, style}) =>
+  item.source === 'assistant' && (
     <View style={[styles.mark, style]}>
       <Icon name="chatbubbles-outline" size={13} color="accentText" />
       <AppText
@@ -14,7 +18,7 @@ const SourceMark = ({item: {source, category = 'From assistant'}, style}) =>
         color="accentText"
         numberOfLines={1}
         style={styles.text}>
-        {category}
+        {describeSource(item)}
       </AppText>
     </View>
   );

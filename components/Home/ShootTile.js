@@ -8,7 +8,7 @@ import {
   getShootBadge,
   getShootTitle,
 } from '../../tools/shoots/labels';
-import SourceMark from '../Assistant/SourceMark';
+import SourceMark, {describeSource} from '../Assistant/SourceMark';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import ProgressBadge from '../common/ProgressBadge';
@@ -21,7 +21,8 @@ const ShootTile = ({shoot, isGrid, onOpenMenu}) => {
   const title = getShootTitle(shoot);
   const badge = getShootBadge(shoot);
   const description = describeShoot(shoot);
-  const sourceLabel = shoot.source === 'assistant' ? ', from assistant' : '';
+  const sourceLabel =
+    shoot.source === 'assistant' ? `, ${describeSource(shoot)}` : '';
   const progressBadge = <ProgressBadge {...badge} style={styles.badge} />;
   return (
     <View style={styles.cell}>
