@@ -29,6 +29,7 @@ test('the plan shows the progress of an export', async ({page, owner}) => {
   });
 
   await expect(page.getByText('Exporting your video · 42%')).toBeVisible();
+  await expect(getButton(page, 'Almost ready')).toBeVisible();
   await captureScreen(page, 'plan-exporting');
 });
 

@@ -1,3 +1,6 @@
+import {StyleSheet} from 'react-native';
+
+import {colors} from '../../constants/theme';
 import {formatDuration} from '../../tools/format';
 import Notice from '../common/Notice';
 
@@ -8,6 +11,7 @@ const RecorderNotice = ({phase, limits, onRetrySave}) => {
         title="Your take isn't saved yet"
         message="Free up some space on your phone, then retry."
         action={{title: 'Retry', onPress: onRetrySave}}
+        style={styles.notice}
       />
     );
   }
@@ -16,6 +20,7 @@ const RecorderNotice = ({phase, limits, onRetrySave}) => {
       <Notice
         title="Your phone is full"
         message="Free up some space, then come back to record."
+        style={styles.notice}
       />
     );
   }
@@ -26,10 +31,16 @@ const RecorderNotice = ({phase, limits, onRetrySave}) => {
         color="warning"
         title="Storage is low"
         message={`There's room for about ${formatDuration(limits.maxDurationSeconds * 1000)} of video.`}
+        style={styles.notice}
       />
     );
   }
   return null;
 };
+
+const styles = StyleSheet.create({
+  // Opaque, so that the text keeps its contrast over the camera's picture.
+  notice: {backgroundColor: colors.surface},
+});
 
 export default RecorderNotice;

@@ -16,6 +16,13 @@ const describeCut = ({status, isRecap, assets}) => {
       screenName: 'Export',
     };
   }
+  if (status === 'rendering') {
+    return {
+      title: 'Almost ready',
+      message: 'The export continues if you leave.',
+      screenName: 'Export',
+    };
+  }
   const hasSpeech = assets.some(
     asset => asset.isUsable && asset.speechState === 'found',
   );
