@@ -9,10 +9,12 @@ from urllib.parse import urlsplit
 import pytest
 import requests
 
+from takelark.outbox.tasks import sweep_outbox
 from tests.fixtures.media import approximate_color, build_rect, read_frames, read_header
 from tests.fixtures.publishing import parse_query
 from tests.release.account import create_account
 from tests.release.deployment import SERVER_DIRECTORY
+from tests.release.processes import wait_until
 
 pytestmark = pytest.mark.release
 
@@ -111,6 +113,20 @@ def test_operator_grants_credits_from_the_command_line(account, deployment):
     deployment.run_command(command)
 
     assert account.list_credit_changes() == [("operator_grant", 7)]
+
+
+def test_outbox_message_reaches_the_mail_server(account, deployment):
+    statement = (
+        "INSERT INTO outbox_messages (id, user_id, created_at, due_at, subject, body)"
+        " VALUES (gen_random_uuid(), %s, now(), now(), 'Reconnect', 'Open Takelark.')"
+    )
+    deployment.execute_sql(statement, account.user_id)
+
+    deployment.send_periodic_task(sweep_outbox)
+
+    messages = deployment.smtp.handler.messages
+    (message,) = wait_until(lambda: [item for item in messages if item["Subject"] == "Reconnect"])
+    assert message["To"] == account.email
 
 
 def test_ideas_come_from_the_configured_model(account, deployment):
