@@ -6,11 +6,11 @@ import {FRAME_HEIGHT} from '../../constants/video';
 import {formatPercent} from '../../tools/editing/labels';
 import {listCaptionStyleOptions} from '../../tools/editing/sampleOptions';
 import {updateCaptions} from '../../tools/timeline/edit';
+import SwitchRow from '../common/SwitchRow';
 import {useEditor} from './EditorContext';
 import EditSlider from './EditSlider';
 import Hint from './Hint';
 import SamplePicker from './SamplePicker';
-import SwitchRow from './SwitchRow';
 import TabBody from './TabBody';
 
 // The slider measures from the bottom of the frame, so that more is higher.

@@ -1,10 +1,9 @@
-import {StyleSheet, Switch, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {colors, sizes, spacing} from '../../constants/theme';
-import AppText from '../common/AppText';
 import Chip from '../common/Chip';
 import ErrorNotice from '../common/ErrorNotice';
 import Skeleton from '../common/Skeleton';
+import SwitchRow from '../common/SwitchRow';
 import ChipGroup from './ChipGroup';
 import FieldNote from './FieldNote';
 import OptionsCard from './OptionsCard';
@@ -56,20 +55,13 @@ const TikTokChoices = ({options, creator, onChange}) => {
       {(isCommentDisabled || isDuetDisabled || isStitchDisabled) && (
         <FieldNote text="Greyed choices are off in your TikTok settings." />
       )}
-      <View style={styles.switchRow}>
-        <AppText style={styles.switchLabel}>
-          This promotes a brand, product or service
-        </AppText>
-        <Switch
-          aria-label="This promotes a brand, product or service"
-          value={options.isCommercial}
-          trackColor={{false: colors.borderStrong, true: colors.accent}}
-          thumbColor={colors.text}
-          onValueChange={isCommercial =>
-            onChange({isCommercial, isOwnBrand: false, isBrandedContent: false})
-          }
-        />
-      </View>
+      <SwitchRow
+        title="This promotes a brand, product or service"
+        isOn={options.isCommercial}
+        onChange={isCommercial =>
+          onChange({isCommercial, isOwnBrand: false, isBrandedContent: false})
+        }
+      />
       {options.isCommercial && (
         <ChipGroup label="What it promotes">
           {renderCheckbox('isOwnBrand', 'Your brand')}
@@ -102,13 +94,6 @@ const TikTokOptions = ({options, account, creatorQuery, problem, onChange}) => {
 };
 
 const styles = StyleSheet.create({
-  switchRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  switchLabel: {flex: 1},
   skeleton: {height: 200},
 });
 

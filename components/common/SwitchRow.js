@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {colors, radii, sizes, spacing} from '../../constants/theme';
-import AppText from '../common/AppText';
-import Touchable from '../common/Touchable';
+import AppText from './AppText';
+import Touchable from './Touchable';
 
 const THUMB_SIZE = 22;
 const TRACK_PADDING = 3;
@@ -21,7 +21,9 @@ const SwitchRow = ({title, isOn, onChange}) => {
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       style={styles.row}>
-      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant="bodyStrong" style={styles.title}>
+        {title}
+      </AppText>
       <View style={[styles.track, isOn && styles.activeTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
@@ -33,10 +35,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.md,
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.xs,
   },
+  title: {flex: 1},
   track: {
     width: 2 * (THUMB_SIZE + TRACK_PADDING),
     padding: TRACK_PADDING,
