@@ -123,7 +123,7 @@ def _offer_phrases(recognized: Sequence[str], phrases: Sequence[list[str]]) -> l
     offers = [
         (phrase, _get_script_advantage(recognized, phrase))
         for phrase in phrases
-        # The aligner cannot tell "fifty" from "fifteen", so it is never given that choice.
+        # The script's advantage would outweigh what tells "fifty" from "fifteen".
         if compare_numbers(recognized, phrase) != "different"
     ]
     has_script_tokens = any(phrase for phrase, _ in offers)

@@ -1,31 +1,22 @@
 """Moonshine, which writes the text of an utterance and gives no word times."""
 
-import os
-
 import numpy as np
-from moonshine_voice import MoonshineError, Transcriber, string_to_model_arch
+from moonshine_voice import MoonshineError, Transcriber
 
 from takelark.speech.audio import SAMPLE_RATE, Samples, normalize_peak
 from takelark.speech.settings import SpeechSettings
+from takelark.speech.transcriber import open_transcriber
 
 
 class SpeechModelError(Exception):
     pass
 
 
-def open_transcriber(settings: SpeechSettings, **options: str) -> Transcriber:
-    # The default thread pool ignores CPU affinity, triples CPU time and crashes after a fork.
-    os.environ["MOONSHINE_ORT_SINGLE_THREAD"] = "1"
-    return Transcriber(
-        settings.speech_model_directory,
-        string_to_model_arch(settings.speech_model_architecture),
-        options={"vad_max_segment_duration": "0", "return_audio_data": "false", **options},
-    )
-
-
 def open_recognizer(settings: SpeechSettings) -> Transcriber:
     """Opens a Transcriber that treats its whole input as one utterance."""
-    return open_transcriber(settings, vad_threshold="0")
+    return open_transcriber(
+        settings.speech_model_directory, settings.speech_model_architecture, vad_threshold="0"
+    )
 
 
 def recognize_text(recognizer: Transcriber, samples: Samples) -> str:

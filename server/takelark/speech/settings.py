@@ -1,11 +1,8 @@
 from pathlib import Path
 from typing import Literal
 
-from moonshine_voice import get_model_path
-
 from takelark.settings import EnvironmentSettings
-
-BUNDLED_MODEL_DIRECTORY: Path = get_model_path("tiny-en")
+from takelark.speech.transcriber import BUNDLED_MODEL_DIRECTORY
 
 ModelArchitecture = Literal[
     "tiny", "base", "tiny-streaming", "base-streaming", "small-streaming", "medium-streaming"

@@ -14,6 +14,7 @@ from takelark.speech.audio import (
     slice_samples,
 )
 from takelark.speech.cut_bounds import find_cut_ranges
+from takelark.speech.figures import verify_figures
 from takelark.speech.guidance import build_slots
 from takelark.speech.language import discard_invented_text
 from takelark.speech.punctuation import punctuate_tokens
@@ -59,7 +60,7 @@ def transcribe_samples(
 
 
 def recognize_speech(samples: Samples, settings: SpeechSettings) -> Recognition:
-    utterances = group_utterances(detect_voice(samples, settings), get_duration_ms(samples))
+    utterances = group_utterances(detect_voice(samples), get_duration_ms(samples))
     with open_recognizer(settings) as recognizer:
         texts = [
             recognize_text(recognizer, slice_samples(samples, utterance.time_range))
@@ -78,7 +79,8 @@ def align_words(
     for utterance, slots in zip(utterances, slots_by_utterance, strict=True):
         for name in vocabulary:
             slots = offer_name(slots, name, aligner.decoder)
-        tokens_by_utterance.append(aligner.align_slots(samples, utterance, slots))
+        aligned_tokens = aligner.align_slots(samples, utterance, slots)
+        tokens_by_utterance.append(verify_figures(aligner, samples, utterance, aligned_tokens))
     tokens_by_utterance = discard_invented_text(samples, utterances, tokens_by_utterance, settings)
     if not any(tokens_by_utterance):
         return []

@@ -4,6 +4,7 @@ import math
 from collections.abc import Sequence
 
 import numpy as np
+from numpy.typing import NDArray
 from pocketsphinx import NGramModel, get_model_path
 
 from takelark.speech.alignment import TimedToken
@@ -15,8 +16,8 @@ LANGUAGE_MODEL_PATH = get_model_path("en-us/en-us.lm.bin")
 # PocketSphinx's logarithms have base 1.0001.
 LOG10_PER_UNIT = math.log10(1.0001)
 UNKNOWN_WORD_LOG10_PROBABILITY = -8.0
-LANGUAGE_MODEL_WEIGHT = 0.3
-# A wrong word displaces its neighbours, and a short word's own score is unreliable.
+LANGUAGE_MODEL_WEIGHT = 0.4
+# Wrong words come in runs, and a short word's own score is unreliable.
 NEIGHBOR_WEIGHTS = (0.5, 1.0, 0.5)
 # Noise lowers every score, so a file with a lower median is shifted up towards this one.
 MIN_MEDIAN_SCORE = -2.0
@@ -28,12 +29,14 @@ MIN_CONFIDENCE = -3.7
 def find_uncertain_tokens(tokens: Sequence[TimedToken]) -> set[TimedToken]:
     """Returns doubtful figures, unknown words, and words that fit the audio or context badly."""
     model = NGramModel.readfile(LANGUAGE_MODEL_PATH)
-    log_probabilities = np.array(_list_log_probabilities(model, tokens))
-    confidences = _list_smoothed_scores(tokens) + LANGUAGE_MODEL_WEIGHT * log_probabilities
+    log_probabilities = _smooth_values(_list_log_probabilities(model, tokens), [1] * len(tokens))
+    confidences = _list_acoustic_scores(tokens) + LANGUAGE_MODEL_WEIGHT * log_probabilities
 
     def is_uncertain(index: int, token: TimedToken) -> bool:
+        if token.is_unconfirmed_figure:
+            return True
         if token.is_written or is_filler(token.text):
-            return token.is_unconfirmed_figure
+            return False
         if confidences[index] < MIN_CONFIDENCE:
             return True
         if is_number(token.text):
@@ -43,13 +46,18 @@ def find_uncertain_tokens(tokens: Sequence[TimedToken]) -> set[TimedToken]:
     return {token for index, token in enumerate(tokens) if is_uncertain(index, token)}
 
 
-def _list_smoothed_scores(tokens: Sequence[TimedToken]) -> list[float]:
-    scores = np.array([token.score for token in tokens])
-    durations_ms = np.array([token.end_ms - token.start_ms for token in tokens])
-    totals = np.convolve(scores * durations_ms, NEIGHBOR_WEIGHTS)[1:-1]
-    weights = np.convolve(durations_ms, NEIGHBOR_WEIGHTS)[1:-1]
-    shift = np.clip(MIN_MEDIAN_SCORE - np.median(scores), 0, MAX_SCORE_SHIFT)
-    return list(totals / weights + shift)
+def _list_acoustic_scores(tokens: Sequence[TimedToken]) -> NDArray[np.float64]:
+    scores = [token.score for token in tokens]
+    durations_ms = [token.end_ms - token.start_ms for token in tokens]
+    shift = float(np.clip(MIN_MEDIAN_SCORE - np.median(scores), 0, MAX_SCORE_SHIFT))
+    return _smooth_values(scores, durations_ms) + shift
+
+
+def _smooth_values(values: Sequence[float], weights: Sequence[float]) -> NDArray[np.float64]:
+    """Returns the weighted mean of each value and its two neighbours."""
+    totals = np.convolve(np.multiply(values, weights), NEIGHBOR_WEIGHTS)[1:-1]
+    total_weights = np.convolve(weights, NEIGHBOR_WEIGHTS)[1:-1]
+    return np.asarray(totals / total_weights, dtype=np.float64)
 
 
 def _list_log_probabilities(model: NGramModel, tokens: Sequence[TimedToken]) -> list[float]:

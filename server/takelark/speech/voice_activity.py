@@ -1,11 +1,10 @@
-"""Finds speech with Moonshine's built-in Silero detector, and groups it into utterances."""
+"""Finds the ranges of voice, and groups them into utterances."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import pairwise
 
 import numpy as np
-from moonshine_voice import Transcriber
 
 from takelark.speech.audio import (
     SAMPLE_RATE,
@@ -16,14 +15,13 @@ from takelark.speech.audio import (
     normalize_peak,
     slice_samples,
 )
-from takelark.speech.recognition import open_transcriber
 from takelark.speech.sequences import split_between
-from takelark.speech.settings import SpeechSettings
+from takelark.speech.voice_detector import run_detector
 
 # The detector's run time is quadratic in the length of its input.
 BLOCK_MS = 32_000
-# The detector's state is global to the process, and adapted to the previous input. Silence and a
-# copy of the block's opening therefore precede each block.
+# The detector is adapted to the previous block, which has another gain. Silence and a copy of the
+# block's opening therefore precede each block.
 RESET_MS = 1024
 WARM_UP_MS = 3072
 PEAK_FRAME_MS = 100
@@ -44,18 +42,22 @@ class Utterance:
     voice_ranges: Sequence[TimeRange]
 
 
-def detect_voice(samples: Samples, settings: SpeechSettings) -> list[TimeRange]:
+def detect_voice(samples: Samples) -> list[TimeRange]:
     duration_ms = get_duration_ms(samples)
-    voice_ranges: list[TimeRange] = []
-    with open_transcriber(
-        settings,
-        skip_transcription="true",
-        vad_window_duration="0.032",
-        vad_look_behind_sample_count="512",
-    ) as detector:
-        for block_start_ms in range(0, duration_ms, BLOCK_MS):
-            block = TimeRange(block_start_ms, min(block_start_ms + BLOCK_MS, duration_ms))
-            voice_ranges += _detect_block_voice(detector, samples, block)
+    blocks = [
+        TimeRange(start_ms, min(start_ms + BLOCK_MS, duration_ms))
+        for start_ms in range(0, duration_ms, BLOCK_MS)
+    ]
+    inputs = [_build_detector_input(slice_samples(samples, block)) for block in blocks]
+    voice_ranges = []
+    for block, detected_ranges in zip(blocks, run_detector(inputs, SAMPLE_RATE), strict=True):
+        offset_ms = block.start_ms - RESET_MS - min(WARM_UP_MS, block.duration_ms)
+        for start_ms, end_ms in detected_ranges:
+            voice = TimeRange(
+                max(offset_ms + start_ms, block.start_ms), min(offset_ms + end_ms, block.end_ms)
+            )
+            if voice.duration_ms > 0:
+                voice_ranges.append(voice)
     return voice_ranges
 
 
@@ -87,18 +89,11 @@ def get_extent(ranges: Sequence[TimeRange]) -> TimeRange:
     return TimeRange(ranges[0].start_ms, ranges[-1].end_ms)
 
 
-def _detect_block_voice(
-    detector: Transcriber, samples: Samples, block: TimeRange
-) -> Iterator[TimeRange]:
-    audio = normalize_peak(_clip_transients(slice_samples(samples, block))).tolist()
-    prefix = [0.0] * (RESET_MS * SAMPLES_PER_MS) + audio[: WARM_UP_MS * SAMPLES_PER_MS]
-    offset_ms = block.start_ms - len(prefix) // SAMPLES_PER_MS
-    for line in detector.transcribe_without_streaming(prefix + audio, SAMPLE_RATE).lines:
-        start_ms = offset_ms + round(line.start_time * 1000)
-        end_ms = start_ms + round(line.duration * 1000)
-        voice = TimeRange(max(start_ms, block.start_ms), min(end_ms, block.end_ms))
-        if voice.duration_ms > 0:
-            yield voice
+def _build_detector_input(block_samples: Samples) -> bytes:
+    audio = normalize_peak(_clip_transients(block_samples))
+    silence = np.zeros(RESET_MS * SAMPLES_PER_MS)
+    warm_up = slice_samples(audio, TimeRange(0, WARM_UP_MS))
+    return np.concatenate([silence, warm_up, audio], dtype=np.float32).tobytes()
 
 
 def _clip_transients(samples: Samples) -> Samples:

@@ -4,7 +4,8 @@ import shutil
 import pytest
 
 from takelark.speech.recognition import SpeechModelError, check_speech_model
-from takelark.speech.settings import BUNDLED_MODEL_DIRECTORY, SpeechSettings
+from takelark.speech.settings import SpeechSettings
+from takelark.speech.transcriber import BUNDLED_MODEL_DIRECTORY
 from takelark.speech.transcription import transcribe_file
 from tests.fixtures.speech import CLIP_DIRECTORY
 

@@ -123,11 +123,22 @@ class TestLanguage:
 
         assert "every morning" in join_text(transcribe_audio(samples))
 
+
+class TestVoiceDetection:
+    def test_result_does_not_depend_on_the_previous_file(self):
+        samples = add_noise(load_clip("scottish"), "pink noise", snr_db=0)
+        detect_voice(load_clip("german"))
+        expected = detect_voice(samples)
+
+        detect_voice(generate_noise("machine", duration_ms=5000, level_db=-30))
+
+        assert detect_voice(samples) == expected
+
     def test_loud_knock_does_not_hide_quiet_speech(self):
         speech = add_noise(load_clip("scottish"), "brown noise", snr_db=0) / 20
         knock = np.sin(np.arange(800, dtype=np.float32) / 30)
 
-        voice_ranges = detect_voice(np.concatenate([speech, knock]), SpeechSettings())
+        voice_ranges = detect_voice(np.concatenate([speech, knock]))
 
         assert sum(voice.duration_ms for voice in voice_ranges) > 2500
 

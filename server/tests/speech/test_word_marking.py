@@ -60,8 +60,9 @@ class TestUncertainty:
 
         assert find_uncertain_tokens(tokens) == set()
 
-    def test_figure_that_only_the_script_has_is_uncertain(self):
-        tokens = build_tokens("We bake 15 loaves", is_written=True)
+    @pytest.mark.parametrize("is_written", [True, False])
+    def test_unconfirmed_figure_is_uncertain(self, is_written):
+        tokens = build_tokens("We bake 15 loaves", is_written)
         tokens[2] = replace(tokens[2], is_unconfirmed_figure=True)
 
         assert find_uncertain_tokens(tokens) == {tokens[2]}

@@ -13,6 +13,7 @@ synthesize_english() {
 
 synthesize_english price rms 'Loaves are four dollars fifty until eleven.'
 synthesize_english fifty rms 'We sell fifty cakes a day.'
+synthesize_english fifteen slt 'Coffee is three fifteen all morning.'
 synthesize_english brand rms 'Book a visit with bright well today.'
 synthesize_english filler rms 'We open at, um, seven in the morning.'
 synthesize_english scottish awb 'Our little shop sells fresh bread and coffee every morning.'
