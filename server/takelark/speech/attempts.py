@@ -120,9 +120,8 @@ def _cut_misrecognized_false_starts(passages: Sequence[Passage], script: Script)
         if passage.sentence or not sentence or not following.has_sentence_opening:
             continue
         letters = "".join(list_word_keys(passage.words))
-        opening = join_keys(script.tokens[sentence.start_index : sentence.end_index])[
-            : len(letters)
-        ]
+        sentence_letters = join_keys(script.tokens[sentence.start_index : sentence.end_index])
+        opening = sentence_letters[: len(letters)]
         if letters and Indel.normalized_similarity(letters, opening) >= MIN_OPENING_SIMILARITY:
             cut_words(passage.words, "false_start")
 

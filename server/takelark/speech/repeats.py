@@ -17,7 +17,6 @@ from takelark.speech.passages import (
     is_restart_remark,
     list_word_keys,
 )
-from takelark.speech.punctuation import SENTENCE_PAUSE_MS
 from takelark.speech.tokens import is_sentence_end, strip_punctuation
 from takelark.speech.words import CutReason
 
@@ -25,7 +24,10 @@ MIN_SIMILARITY = 0.75
 MAX_PHRASE_WORD_COUNT = 60
 # By word count, the pause after a short phrase that tells a restart from "very, very".
 MIN_RESTART_PAUSES_MS = {1: 500, 2: PAUSE_MS}
-MIN_TRAILING_WORD_COUNT = 3
+# Sentences often share their first two words, so a shorter pause after them is a hesitation.
+SHORT_TRAILING_PAUSE_MS = 1000
+# Moonshine also writes full stops at pauses, so a false start this long is compared across them.
+LONG_TRAILING_WORD_COUNT = 7
 # An exact repetition of this many words is a restart wherever it occurs.
 STUMBLE_WORD_COUNTS = range(3, 9)
 
@@ -128,16 +130,14 @@ class RepeatFinder:
 
     def _find_trailing_false_start(self, phrase: range) -> Iterator[Repeat]:
         """Finds that `phrase` only begins the sentence before it again."""
-        if len(phrase) < MIN_TRAILING_WORD_COUNT:
-            return
-        if not (self._is_new_sentence(phrase.start) and self._is_abandoned(phrase)):
+        if not self._is_abandoned(phrase):
             return
         for index in reversed(range(max(0, phrase.start - MAX_PHRASE_WORD_COUNT), phrase.start)):
-            if self._is_new_sentence(index) and (result := self._match_phrase(phrase, index)):
+            if self._is_phrase_boundary(index) and (result := self._match_phrase(phrase, index)):
                 opening, score = result
-                if opening.stop < phrase.start:
+                if opening.stop < phrase.start and not self._is_sentence_boundary(opening.stop):
                     yield Repeat(phrase, range(index, phrase.start), "false_start", score)
-            if self._is_sentence_boundary(index):
+            if self._is_sentence_boundary(index) and len(phrase) < LONG_TRAILING_WORD_COUNT:
                 return
 
     def _match_phrase(self, phrase: range, start_index: int) -> tuple[range, float] | None:
@@ -168,17 +168,16 @@ class RepeatFinder:
 
     def _is_abandoned(self, phrase: range) -> bool:
         """Whether a new sentence follows, and not the last word or two of this one."""
+        has_pause_before = self._words[phrase.start].pause_before_ms >= PAUSE_MS
+        if len(phrase) == 1 or not (has_pause_before or self._is_sentence_boundary(phrase.start)):
+            return False
         following = self._words[phrase.stop : phrase.stop + 2]
+        min_pause_ms = SHORT_TRAILING_PAUSE_MS if len(phrase) == 2 else PAUSE_MS
         return not following or (
-            following[0].pause_before_ms >= PAUSE_MS
+            following[0].pause_before_ms >= min_pause_ms
             and following[0].word.text[0].isupper()
             and not any(is_sentence_end(word.word.text) for word in following)
         )
-
-    def _is_new_sentence(self, index: int) -> bool:
-        """The recogniser ends some sentences with a comma, so a long pause also counts."""
-        is_after_pause = self._words[index].pause_before_ms >= SENTENCE_PAUSE_MS
-        return is_after_pause or self._is_sentence_boundary(index)
 
     def _is_sentence_boundary(self, index: int) -> bool:
         return index in (0, len(self._words)) or is_sentence_end(self._words[index - 1].word.text)

@@ -58,6 +58,22 @@ def test_false_start_at_the_end_of_a_take_is_cut():
     assert get_kept_text(cut_takes(f"{SENTENCE} | We bake every")) == SENTENCE
 
 
+def test_trailing_false_start_of_two_words_is_cut():
+    assert get_kept_text(cut_takes(f"{SENTENCE} | We bake")) == SENTENCE
+
+
+def test_trailing_false_start_from_the_middle_of_a_sentence_is_cut():
+    text = "To be honest, we bake every loaf before the sun comes up."
+
+    assert get_kept_text(cut_takes(f"{text} | We bake every")) == text
+
+
+def test_long_trailing_false_start_is_cut_despite_a_full_stop_at_a_pause():
+    transcript = cut_takes(f"{SENTENCE} | Even in winter. | We bake every loaf before the sun")
+
+    assert get_kept_text(transcript) == f"{SENTENCE} Even in winter."
+
+
 def test_apology_before_a_restart_is_cut():
     transcript = cut_takes(f"We bake every | Sorry, one more time. | {SENTENCE}")
 
@@ -84,6 +100,7 @@ def test_attempts_share_a_group():
         pytest.param("We open on Saturday. | We open on Sunday.", id="parallel sentences"),
         pytest.param("You can freeze it. | You can't freeze it twice.", id="negation"),
         pytest.param("You can freeze bread for weeks. | You can freeze cake.", id="same opening"),
+        pytest.param("You can freeze it. | You can | Toast it as well.", id="hesitation"),
         pytest.param("Call five five one five five one now.", id="phone number"),
         pytest.param("No sugar. | No butter. | No shortcuts.", id="list"),
         pytest.param(f"{SENTENCE} | {NEXT_SENTENCE} | {SENTENCE}", id="refrain"),
