@@ -26,6 +26,7 @@ const ExportContent = ({shoot, transcript, record}) => {
       <FinishedVideo
         key={render.id}
         shoot={shoot}
+        composition={composition}
         render={render}
         exporter={exporter}
         onCoverChange={storeCoverFrame}

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {getImageSource} from '../../tools/api/assets';
 import {formatFileSize, FRAME_SIZE_LABEL} from '../../tools/editing/labels';
@@ -12,12 +13,19 @@ import PortraitFrame from '../common/PortraitFrame';
 import TopBar from '../common/TopBar';
 import PendingFootageHint from '../Editor/PendingFootageHint';
 import TopBarButton from '../Editor/TopBarButton';
+import BlurredThumbnail from './BlurredThumbnail';
 import CoverPicker from './CoverPicker';
 import ExportStatus from './ExportStatus';
 import SaveButtons from './SaveButtons';
 import StartExportButton from './StartExportButton';
 
-const FinishedVideo = ({shoot, render, exporter, onCoverChange}) => {
+const FinishedVideo = ({
+  shoot,
+  composition,
+  render,
+  exporter,
+  onCoverChange,
+}) => {
   const navigation = useNavigation();
   const [isPickingCover, setIsPickingCover] = useState(false);
   const {hasUnexportedChanges} = exporter;
@@ -41,10 +49,13 @@ const FinishedVideo = ({shoot, render, exporter, onCoverChange}) => {
         />
       </TopBar>
       <PortraitFrame>
-        <ClipPlayer
-          uri={render.videoUrl}
-          posterSource={getImageSource(render.coverUrl)}
-        />
+        <BlurredThumbnail composition={composition} />
+        <View style={StyleSheet.absoluteFill}>
+          <ClipPlayer
+            uri={render.videoUrl}
+            posterSource={getImageSource(render.coverUrl)}
+          />
+        </View>
       </PortraitFrame>
       {hasUnexportedChanges ? (
         <ExportStatus

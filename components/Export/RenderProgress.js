@@ -1,18 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
 
 import {applyOpacity, colors} from '../../constants/theme';
 import {useIsOnline} from '../../tools/connectivity';
-import {getThumbnailSource} from '../../tools/editing/imageSources';
 import ActionBar from '../common/ActionBar';
 import Button from '../common/Button';
 import PortraitFrame from '../common/PortraitFrame';
 import TopBar from '../common/TopBar';
+import BlurredThumbnail from './BlurredThumbnail';
 import ExportStatus from './ExportStatus';
 import ProgressRing from './ProgressRing';
-
-const BLUR_RADIUS = 16;
 
 const RenderProgress = ({render, composition}) => {
   const navigation = useNavigation();
@@ -21,12 +18,7 @@ const RenderProgress = ({render, composition}) => {
     <>
       <TopBar title="Export" />
       <PortraitFrame>
-        <Image
-          accessibilityLabel=""
-          source={getThumbnailSource(composition.clips[0]?.asset)}
-          blurRadius={BLUR_RADIUS}
-          style={StyleSheet.absoluteFill}
-        />
+        <BlurredThumbnail composition={composition} />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
           <ProgressRing label="Export progress" progress={render.progress} />
         </View>
