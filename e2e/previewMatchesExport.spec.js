@@ -1,5 +1,4 @@
 const {randomUUID} = require('node:crypto');
-const fs = require('node:fs');
 
 const {PNG} = require('pngjs');
 
@@ -8,7 +7,10 @@ const {addBroll} = require('../tools/timeline/broll');
 const {composeEdit} = require('../tools/timeline/composition');
 const {createDefaultEdit, updateCaptions} = require('../tools/timeline/edit');
 const {addZoom} = require('../tools/timeline/zooms');
+const {pressButton} = require('./support/controls');
 const {setCredits} = require('./support/credits');
+const {exportVideo} = require('./support/editor');
+const {downloadLatestRender} = require('./support/exportedVideo');
 const {BRAND, createApiCaller, expect, test} = require('./support/fixtures');
 const {
   createShootWithFootage,
@@ -20,7 +22,7 @@ const {
   measureDisplacement,
   readVideoFrame,
   runFfmpeg,
-  waitForPlayers,
+  seekPreview,
 } = require('./support/previewFrames');
 
 const MAX_DISPLACEMENT_RATIO = 0.01;
@@ -155,38 +157,12 @@ const applyCase = async (sharedShoot, testCase) => {
 /** Exports from the editor, returns to it, and resolves with the path of the video. */
 const exportShoot = async (page, {owner, shootId}) => {
   await page.goto(`/shoots/${shootId}/editor`);
-  await expect(page.getByTestId('preview-stage')).toBeVisible();
-  await page
-    .getByRole('button', {name: /^Export/})
-    .last()
-    .click();
-  await expect(page.getByText('Your video is ready').first()).toBeVisible({
-    timeout: 180_000,
-  });
-  await page.getByRole('button', {name: 'Back'}).last().click();
-  const {latestRender} = await owner.callApi('GET', `/shoots/${shootId}`);
-  const videoPath = test.info().outputPath('export.mp4');
-  const response = await fetch(latestRender.videoUrl);
-  fs.writeFileSync(videoPath, Buffer.from(await response.arrayBuffer()));
-  return videoPath;
+  await exportVideo(page);
+  await pressButton(page, 'Back');
+  return downloadLatestRender(owner, {id: shootId});
 };
 
-const seekPreview = async (page, frame, frameCount) => {
-  const {x, y, width, height} = await page
-    .getByRole('slider', {name: 'Position in the video'})
-    .boundingBox();
-  await page.mouse.click(
-    x + (width * frame) / (frameCount - 1),
-    y + height / 2,
-  );
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  await waitForPlayers(page);
-};
-
-const capturePreviewFrame = async (page, frame, frameCount) => {
-  // Chromium can skip painting a seek that coincides with the video becoming visible.
-  await seekPreview(page, frame + 1, frameCount);
-  await seekPreview(page, frame, frameCount);
+const capturePreviewFrame = async (page, frame) => {
   const path = test.info().outputPath(`preview.${frame}.png`);
   return PNG.sync.read(
     await page.getByTestId('preview-stage').screenshot({path}),
@@ -217,14 +193,15 @@ for (const testCase of CASES) {
   }) => {
     await applyCase(sharedShoot, testCase);
     const videoPath = await exportShoot(page, sharedShoot);
-    await page.getByRole('button', {name: 'Full screen'}).click();
+    await pressButton(page, 'Full screen');
 
     const {frameCount} = sharedShoot.composition;
     for (const frame of COMPARED_FRAMES) {
       const exported = readVideoFrame(videoPath, frame, PREVIEW_SIZE);
+      await seekPreview(page, frame, frameCount);
       // Retried, because nothing reports when the pictures have loaded and been painted.
       await expect(async () => {
-        const preview = await capturePreviewFrame(page, frame, frameCount);
+        const preview = await capturePreviewFrame(page, frame);
         const displacementRatio = measureDisplacement(preview, exported);
         const colorShift = measureColorShift(preview, exported);
         expect(displacementRatio).toBeLessThanOrEqual(MAX_DISPLACEMENT_RATIO);

@@ -5,8 +5,10 @@ const {setCredits} = require('./support/credits');
 const {expect, test} = require('./support/fixtures');
 const {getDemoPath, uploadAsset} = require('./support/footage');
 const {
+  readPaintedColor,
   recordPaintedColors,
   runFfmpeg,
+  seekPreview,
   waitForPlayers,
 } = require('./support/previewFrames');
 const {countReactCommits, getCommitCount} = require('./support/reactCommits');
@@ -70,6 +72,14 @@ const openLoadedEditor = async (page, shootId) => {
   await waitForPlayers(page);
 };
 
+/** Returns a point of the preview that no graphic covers. */
+const getFootagePoint = async page => {
+  const {x, y, width, height} = await page
+    .getByTestId('preview-stage')
+    .boundingBox();
+  return {x: x + 0.9 * width, y: y + 0.9 * height};
+};
+
 const playToEnd = async (page, duration) => {
   await pressButton(page, 'Play');
   await expect(page.getByTestId('preview-time')).toHaveText(
@@ -83,13 +93,10 @@ test('takes of different sizes join with no stale or blank frame', async ({
   owner,
 }) => {
   await openLoadedEditor(page, await createShootWithTakes(owner, TAKES));
-  const {x, y, width, height} = await page
-    .getByTestId('preview-stage')
-    .boundingBox();
 
   const colors = await recordPaintedColors(
     page,
-    {x: x + 0.9 * width, y: y + 0.9 * height},
+    await getFootagePoint(page),
     () => playToEnd(page, '0:03'),
   );
 
@@ -100,6 +107,24 @@ test('takes of different sizes join with no stale or blank frame', async ({
   expect(frames).not.toContain(null);
   expect(staleFrames).toEqual([]);
   expect(frames.at(-1)).toBeGreaterThan(FRAMES_PER_TAKE);
+});
+
+test('one paused seek shows its frame, also in another take', async ({
+  page,
+  owner,
+}) => {
+  await openLoadedEditor(page, await createShootWithTakes(owner, TAKES));
+  const point = await getFootagePoint(page);
+
+  for (const frame of [20, 50, 80, 10, 70, 40]) {
+    await seekPreview(page, frame, TAKES.length * FRAMES_PER_TAKE);
+
+    const getFrameError = async () =>
+      Math.abs(decodeFrame(await readPaintedColor(page, point)) - frame);
+    await expect
+      .poll(getFrameError, `frame=${frame}`)
+      .toBeLessThan(FRAME_TOLERANCE);
+  }
 });
 
 test('playing does not render React on each frame', async ({page, owner}) => {

@@ -1,9 +1,8 @@
-const {execFileSync} = require('node:child_process');
-
 const {expect, test} = require('@playwright/test');
 
 const {getButton, pressButton} = require('./controls');
 const {createShootWithFootage, getDemoPath} = require('./footage');
+const {runFfmpeg} = require('./previewFrames');
 
 const EXPORT_TIMEOUT_MS = 180_000;
 const FILMSTRIP_POINTS_PER_SECOND = 48;
@@ -14,17 +13,8 @@ const SHORT_FOOTAGE = {takePath: getDemoPath('loaf.mp4')};
 /** Returns footage options with a small copy of the demo take's first sentence. */
 const createSpokenFootage = () => {
   const takePath = test.info().outputPath('sentence.mp4');
-  execFileSync('ffmpeg', [
-    ...[
-      '-v',
-      'error',
-      '-t',
-      FIRST_SENTENCE_SECONDS,
-      '-i',
-      getDemoPath('take.mp4'),
-    ],
-    ...['-vf', 'scale=360:640', '-preset', 'ultrafast', takePath],
-  ]);
+  const input = ['-t', FIRST_SENTENCE_SECONDS, '-i', getDemoPath('take.mp4')];
+  runFfmpeg([...input, '-s', '360x640', '-preset', 'ultrafast', takePath]);
   return {takePath};
 };
 

@@ -93,6 +93,29 @@ const waitForPlayers = page =>
     );
   });
 
+const seekPreview = async (page, frame, frameCount) => {
+  const {x, y, width, height} = await page
+    .getByRole('slider', {name: 'Position in the video'})
+    .boundingBox();
+  await page.mouse.click(
+    x + (width * frame) / (frameCount - 1),
+    y + height / 2,
+  );
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await waitForPlayers(page);
+};
+
+const readPngColor = (pngBytes, {x, y}) => {
+  const image = PNG.sync.read(pngBytes);
+  return CHANNELS.map(channel =>
+    readChannel(image, Math.round(x), Math.round(y), channel),
+  );
+};
+
+/** Returns the [red, green, blue] that the page shows at `point`. */
+const readPaintedColor = async (page, point) =>
+  readPngColor(await page.screenshot(), point);
+
 /** Returns the [red, green, blue] at `point` in each frame that Chromium painted during `runAction`. */
 const recordPaintedColors = async (page, point, runAction) => {
   const session = await page.context().newCDPSession(page);
@@ -106,19 +129,16 @@ const recordPaintedColors = async (page, point, runAction) => {
   await session.send('Page.stopScreencast');
   return frames
     .sort((first, second) => first.timestamp - second.timestamp)
-    .map(frame => {
-      const image = PNG.sync.read(Buffer.from(frame.data, 'base64'));
-      return CHANNELS.map(channel =>
-        readChannel(image, Math.round(point.x), Math.round(point.y), channel),
-      );
-    });
+    .map(frame => readPngColor(Buffer.from(frame.data, 'base64'), point));
 };
 
 module.exports = {
   measureColorShift,
   measureDisplacement,
+  readPaintedColor,
   readVideoFrame,
   recordPaintedColors,
   runFfmpeg,
+  seekPreview,
   waitForPlayers,
 };
