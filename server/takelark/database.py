@@ -76,8 +76,10 @@ def get_owned_record(
     model: type[OwnedRecordT], record_id: uuid.UUID, user_id: uuid.UUID, *, for_update: bool = False
 ) -> OwnedRecordT:
     """Load a row. Raise NotFoundError if it is missing or belongs to another account."""
+    # FOR NO KEY UPDATE: unlike FOR UPDATE, it does not block a worker's write to a child row.
+    lock_mode = {"key_share": True} if for_update else None
     record = db.session.get(
-        model, record_id, with_for_update=for_update or None, populate_existing=for_update
+        model, record_id, with_for_update=lock_mode, populate_existing=for_update
     )
     if record is None or record.user_id != user_id:
         raise NotFoundError

@@ -146,17 +146,21 @@ def _attempt_job(
 
 
 def _finish_job(model: type[JobT], job_id: uuid.UUID, error: str | None) -> JobT | None:
-    state = JobState.DONE if error is None else JobState.FAILED
+    # The row gets one UPDATE. A second would recheck its foreign keys, and so deadlock with a
+    # request that holds the parent row and waits for this one.
+    with db.session.no_autoflush:
+        job = db.session.scalar(
+            select(model)
+            .where(model.id == job_id, model.state.in_(UNFINISHED_STATES))
+            .with_for_update(of=model, key_share=True)
+        )
     # A dropped connection frees the lock, so another attempt may have finished the job first.
-    job = db.session.scalar(
-        update(model)
-        .where(model.id == job_id, model.state.in_(UNFINISHED_STATES))
-        .values(state=state, error=error)
-        .returning(model)
-    )
     if job is None:
         db.session.rollback()
-    else:
-        db.session.commit()
-        logger.info("%s id=%s ended in state=%s", model.__name__, job_id, state)
+        return None
+    state = JobState.DONE if error is None else JobState.FAILED
+    job.state = state
+    job.error = error
+    db.session.commit()
+    logger.info("%s id=%s ended in state=%s", model.__name__, job_id, state)
     return job

@@ -1,11 +1,16 @@
+import uuid
 from unittest.mock import Mock
 
 import pytest
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select, text, update
 
 from takelark.assets.models import IngestJob
-from takelark.database import db
+from takelark.database import db, get_owned_record
 from takelark.jobs import SWEEP_INTERVAL, JobState, PermanentJobError, run_job, try_lock_record
+from takelark.renders.models import Render
+from takelark.renders.rendering import execute_render
+from takelark.shoots.models import Shoot
+from tests.fixtures.renders import post_render
 from tests.fixtures.shoots import upload_asset
 
 
@@ -96,3 +101,25 @@ def test_asset_read_just_before_its_job_finished_is_still_processing(job):
     db.session.refresh(job, ["state"])
 
     assert asset.state == "processing"
+
+
+def test_render_finishes_while_a_request_holds_its_shoot(client, shoot_id, exportable_timeline):
+    render_id = uuid.UUID(post_render(client, shoot_id, exportable_timeline).json["id"])
+
+    def execute_with_lock_timeout(render):
+        execute_render(render)
+        db.session.connection().execute(text("SET LOCAL lock_timeout = '1s'"))
+
+    with db.engine.begin() as connection:
+        connection.execute(select(Shoot.id).with_for_update())
+        render = run_job(Render, render_id, execute_with_lock_timeout)
+
+    assert render.state == JobState.DONE
+
+
+def test_locked_shoot_does_not_block_a_foreign_key_check(owner, shoot_id):
+    get_owned_record(Shoot, shoot_id, owner.id, for_update=True)
+    key_share_query = select(Shoot.id).with_for_update(read=True, key_share=True, skip_locked=True)
+
+    with db.engine.begin() as connection:
+        assert connection.scalar(key_share_query) is not None
