@@ -4,6 +4,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {colors, spacing} from '../../constants/theme';
 import {FRAME_RATE} from '../../constants/video';
+import {useIsShortWindow} from '../common/useIsShortWindow';
 import {usePlaybackState} from '../Preview/usePreviewPlayback';
 import {useEditor} from './EditorContext';
 import {convertPointsToFrames, POINTS_PER_FRAME} from './Filmstrip/geometry';
@@ -12,7 +13,6 @@ import RangeTrack from './Filmstrip/RangeTrack';
 import Ruler from './Filmstrip/Ruler';
 import SentenceTrack from './Filmstrip/SentenceTrack';
 import {useScrubGesture} from './Filmstrip/useScrubGesture';
-import {useIsShortWindow} from './useIsShortWindow';
 
 /**
  * The timeline, as wide as the window, moving under a playhead at its centre.

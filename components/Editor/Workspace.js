@@ -7,6 +7,7 @@ import {useExport} from '../../tools/editing/useExport';
 import {usePrerender} from '../../tools/editing/usePrerender';
 import {getShootTitle} from '../../tools/shoots/labels';
 import TopBar from '../common/TopBar';
+import {useIsShortWindow} from '../common/useIsShortWindow';
 import Preview from '../Preview';
 import {usePreviewPlayback} from '../Preview/usePreviewPlayback';
 import {EditorContext} from './EditorContext';
@@ -15,7 +16,6 @@ import Hint from './Hint';
 import HistoryButtons from './HistoryButtons';
 import SaveIndicator from './SaveIndicator';
 import ToolPanel from './ToolPanel';
-import {useIsShortWindow} from './useIsShortWindow';
 
 const Workspace = ({shoot, transcript, record}) => {
   const {composition, brand, actions} = useEdit({shoot, transcript, record});

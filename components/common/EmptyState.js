@@ -4,22 +4,30 @@ import {colors, radii, scaleSize, spacing} from '../../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
+import {useIsShortWindow} from './useIsShortWindow';
 
 /** `action` holds the props of the one Button. */
-const EmptyState = ({icon, title, message, action}) => (
-  <View style={styles.container}>
-    <View style={styles.ring}>
-      <Icon name={icon} size={scaleSize(32)} color="accentText" />
+const EmptyState = ({icon, title, message, action}) => {
+  const isShortWindow = useIsShortWindow();
+  return (
+    <View style={[styles.container, isShortWindow && styles.shortContainer]}>
+      <View style={[styles.ring, isShortWindow && styles.smallRing]}>
+        <Icon
+          name={icon}
+          size={scaleSize(isShortWindow ? 22 : 32)}
+          color="accentText"
+        />
+      </View>
+      <AppText role="heading" variant="title" isCentered>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button style={styles.action} {...action} />}
     </View>
-    <AppText role="heading" variant="title" isCentered>
-      {title}
-    </AppText>
-    <AppText color="textSecondary" isCentered style={styles.message}>
-      {message}
-    </AppText>
-    {action && <Button style={styles.action} {...action} />}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   container: {
@@ -29,6 +37,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  shortContainer: {paddingVertical: spacing.sm},
   ring: {
     width: scaleSize(80),
     height: scaleSize(80),
@@ -40,6 +49,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accentBorder,
     backgroundColor: colors.accentSurface,
   },
+  smallRing: {width: scaleSize(48), height: scaleSize(48), marginBottom: 0},
   message: {maxWidth: 300},
   action: {minWidth: 180, marginTop: spacing.md, paddingHorizontal: spacing.xl},
 });

@@ -7,9 +7,9 @@ import {isAssetInUse} from '../../../tools/editing/footageStatus';
 import {getThumbnailSource} from '../../../tools/editing/imageSources';
 import AppText from '../../common/AppText';
 import IconButton from '../../common/IconButton';
+import {useIsShortWindow} from '../../common/useIsShortWindow';
 import {useImport} from '../../Import/useImport';
 import {useEditor} from '../EditorContext';
-import {useIsShortWindow} from '../useIsShortWindow';
 import TrayClip, {tileStyle} from './TrayClip';
 import {useClipDrag} from './useClipDrag';
 

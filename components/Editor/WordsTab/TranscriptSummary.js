@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
   autoCut: {flexGrow: 1, flexBasis: 150, minHeight: sizes.touchTarget},
   actions: {flexDirection: 'row', marginHorizontal: -3},
-  usageHint: {marginTop: -spacing.xs, marginBottom: spacing.xs},
+  usageHint: {marginTop: -spacing.xs, marginBottom: spacing.md},
 });
 
 export default memo(TranscriptSummary);

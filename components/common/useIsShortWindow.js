@@ -2,7 +2,7 @@ import {useWindowDimensions} from 'react-native';
 
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
-/** Whether the tool panel lacks the height for its optional rows. */
+/** Whether the window lacks the height for optional rows, at the system's text size. */
 export const useIsShortWindow = () => {
   const {height, fontScale} = useWindowDimensions();
   return height / fontScale < MIN_TALL_WINDOW_HEIGHT;
