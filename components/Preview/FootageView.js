@@ -15,7 +15,8 @@ const FootageView = ({segment, scale, isVisible, children}) => (
 );
 
 const styles = StyleSheet.create({
-  hidden: {opacity: 0},
+  // Not 0: a video that is not composited can keep its old frame after a seek.
+  hidden: {opacity: 0.002},
 });
 
 export default FootageView;
