@@ -8,7 +8,7 @@ const {
 } = require('./support/signIn');
 
 test('a new owner reaches Brand setup with the mailed code', async ({page}) => {
-  await page.goto('/', {waitUntil: 'networkidle'});
+  await page.goto('/');
   await page.getByText('No password needed.').waitFor();
   await captureScreen(page, 'sign-in');
 
@@ -45,7 +45,7 @@ test('requesting a code offline says so, and Retry works once online', async ({
   page,
   context,
 }) => {
-  await page.goto('/', {waitUntil: 'networkidle'});
+  await page.goto('/');
   await page.getByText('No password needed.').waitFor();
   await context.setOffline(true);
   await requestCode(page, createEmail());

@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,
   },
-  emptyMessage: {marginHorizontal: -spacing.xxl, marginVertical: -spacing.md},
+  emptyMessage: {marginHorizontal: -spacing.xxl},
 });
 
 export default ScriptTab;
