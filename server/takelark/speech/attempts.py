@@ -1,14 +1,12 @@
-"""Keeps the last complete attempt at each script sentence, and puts the result in script order."""
+"""Keeps the last complete attempt at each script sentence."""
 
 from collections import defaultdict
 from collections.abc import Sequence
-from itertools import pairwise
 
-from rapidfuzz.distance import Indel
-
-from takelark.speech.passages import Passage, cut_words, is_restart_remark, list_word_keys
-from takelark.speech.script import Script, ScriptSentence
-from takelark.speech.tokens import join_keys
+from takelark.speech.passages import Passage, cut_words, list_word_keys
+from takelark.speech.remarks import is_correction, is_restart_remark
+from takelark.speech.script import ScriptSentence
+from takelark.speech.wording import can_be_echo
 
 # A reading that omits more of the sentence's opening continues the attempt before it.
 MAX_OMITTED_OPENING_TOKEN_COUNT = 2
@@ -19,14 +17,12 @@ MAX_OMITTED_ENDING_RATIO = 0.1
 MIN_FINAL_READING_RATIO = 0.5
 # Up to this many stray words between a removed attempt and its restart are removed with it.
 MAX_FRAGMENT_WORD_COUNT = 2
-# An ad-lib whose letters resemble the opening of the next sentence this much is a false start.
-MIN_OPENING_SIMILARITY = 0.75
 
 # Readings that are spliced into one pass through a sentence.
 Attempt = list[Passage]
 
 
-def cut_attempts(takes: Sequence[Sequence[Passage]], script: Script) -> None:
+def cut_attempts(takes: Sequence[Sequence[Passage]]) -> None:
     readings_by_sentence: dict[ScriptSentence, list[Passage]] = defaultdict(list)
     for passages in takes:
         for passage in passages:
@@ -35,31 +31,13 @@ def cut_attempts(takes: Sequence[Sequence[Passage]], script: Script) -> None:
     for sentence, readings in readings_by_sentence.items():
         _keep_last_complete_attempt(_splice_attempts(readings, sentence), sentence)
     for passages in takes:
-        _cut_trailing_false_start(passages)
-        _cut_misrecognized_false_starts(passages, script)
+        if len(passages) < 2:
+            continue
+        last = passages[-1]
+        if last.sentence and last is readings_by_sentence[last.sentence][-1]:
+            _cut_trailing_false_start(last, last.sentence)
         _cut_restart_remarks(passages)
-
-
-def order_passages(takes: Sequence[Sequence[Passage]]) -> list[Passage]:
-    """Sorts by script sentence. An ad-lib stays beside the sentence that it was said with."""
-    before, within, after = range(3)
-    positioned: list[tuple[tuple[int, int], Passage]] = []
-    furthest_index = -1
-    for passages in takes:
-        for index, passage in enumerate(passages):
-            previous = passages[index - 1] if index > 0 else None
-            following = passages[index + 1].sentence if index + 1 < len(passages) else None
-            if passage.sentence:
-                position = (passage.sentence.start_index, within)
-                furthest_index = max(furthest_index, passage.sentence.start_index)
-            elif following and (not previous or previous.words[-1].cut_reason == "false_start"):
-                position = (following.start_index, before)
-            elif previous and previous.sentence:
-                position = (previous.sentence.start_index, after)
-            else:
-                position = (furthest_index, after)
-            positioned.append((position, passage))
-    return [passage for _, passage in sorted(positioned, key=lambda entry: entry[0])]
+        _cut_retake_announcement(passages[0], passages[1])
 
 
 def _splice_attempts(readings: Sequence[Passage], sentence: ScriptSentence) -> list[Attempt]:
@@ -70,10 +48,10 @@ def _splice_attempts(readings: Sequence[Passage], sentence: ScriptSentence) -> l
     attempts = [[readings[0]]]
     for reading in readings[1:]:
         attempt = attempts[-1]
-        restart_index = reading.script_indexes[0]
-        if restart_index <= attempt[0].script_indexes[0] + tolerance:
+        restart_index = reading.script_range[0]
+        if restart_index <= attempt[0].script_range[0] + tolerance:
             attempts.append([reading])
-        elif reading.script_indexes[-1] < _get_last_script_index(attempt):
+        elif reading.script_range[-1] < _get_last_script_index(attempt):
             cut_words(reading.words, "false_start")
         else:
             for earlier in attempt:
@@ -106,24 +84,13 @@ def _keep_last_complete_attempt(attempts: Sequence[Attempt], sentence: ScriptSen
                 cut_words(reading.words, "retake" if is_complete(attempt) else "false_start")
 
 
-def _cut_trailing_false_start(passages: Sequence[Passage]) -> None:
-    if len(passages) < 2 or not (sentence := passages[-1].sentence):
-        return
-    read_count = passages[-1].script_indexes[-1] + 1 - sentence.start_index
-    if max(read_count, len(passages[-1].words)) < MIN_FINAL_READING_RATIO * sentence.token_count:
-        cut_words(passages[-1].words, "false_start")
-
-
-def _cut_misrecognized_false_starts(passages: Sequence[Passage], script: Script) -> None:
-    for passage, following in pairwise(passages):
-        sentence = following.sentence
-        if passage.sentence or not sentence or not following.has_sentence_opening:
-            continue
-        letters = "".join(list_word_keys(passage.words))
-        sentence_letters = join_keys(script.tokens[sentence.start_index : sentence.end_index])
-        opening = sentence_letters[: len(letters)]
-        if letters and Indel.normalized_similarity(letters, opening) >= MIN_OPENING_SIMILARITY:
-            cut_words(passage.words, "false_start")
+def _cut_trailing_false_start(reading: Passage, sentence: ScriptSentence) -> None:
+    """Cuts a take's last reading, if it stops early and no later take continues it."""
+    words = reading.words
+    read_count = reading.script_range.stop - sentence.start_index
+    has_own_ending = not words[-1].is_scripted and can_be_echo(words)
+    if read_count < MIN_FINAL_READING_RATIO * sentence.token_count and not has_own_ending:
+        cut_words(words, "false_start")
 
 
 def _cut_restart_remarks(passages: Sequence[Passage]) -> None:
@@ -145,5 +112,12 @@ def _cut_restart_remarks(passages: Sequence[Passage]) -> None:
             cut_words(passage.words, "false_start")
 
 
+def _cut_retake_announcement(opening: Passage, following: Passage) -> None:
+    """Cuts "Let me do that again" from the start of a take that repeats a sentence."""
+    has_other_attempts = following.words[0].attempt_group_id is not None
+    if not opening.sentence and has_other_attempts and is_correction(opening.words):
+        cut_words(opening.words, "false_start")
+
+
 def _get_last_script_index(attempt: Attempt) -> int:
-    return attempt[-1].script_indexes[-1]
+    return attempt[-1].script_range[-1]

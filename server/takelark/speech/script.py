@@ -20,11 +20,22 @@ class ScriptSentence:
     def token_count(self) -> int:
         return self.end_index - self.start_index
 
+    @property
+    def token_range(self) -> range:
+        return range(self.start_index, self.end_index)
+
 
 @dataclass(frozen=True)
 class Script:
     tokens: list[str] = field(default_factory=list)
     sentence_by_token_index: list[ScriptSentence] = field(default_factory=list)
+
+    @property
+    def sentences(self) -> list[ScriptSentence]:
+        return list(dict.fromkeys(self.sentence_by_token_index))
+
+    def get_tokens(self, sentence: ScriptSentence) -> list[str]:
+        return self.tokens[sentence.start_index : sentence.end_index]
 
 
 def parse_script(text: str) -> Script:

@@ -2,15 +2,16 @@
 
 import math
 from collections.abc import Sequence
-from itertools import groupby
 
-from takelark.speech.attempts import cut_attempts, order_passages
+from takelark.speech.ad_libs import split_passages
+from takelark.speech.attempts import cut_attempts
+from takelark.speech.ordering import order_passages
+from takelark.speech.paraphrases import assign_paraphrases
 from takelark.speech.passages import Passage, TakeWord
-from takelark.speech.readings import split_passages
+from takelark.speech.readings import match_words
 from takelark.speech.repeats import cut_repeats
 from takelark.speech.script import parse_script
 from takelark.speech.sequences import split_between
-from takelark.speech.tokens import is_sentence_end
 from takelark.speech.words import TranscriptWord, Word
 
 
@@ -23,12 +24,14 @@ def build_transcript(
     """
     words_by_take = [_create_take_words(asset_id, words) for asset_id, words in takes]
     parsed_script = parse_script(script)
-    passages_by_take = split_passages(words_by_take, parsed_script)
-    cut_attempts(passages_by_take, parsed_script)
+    match_words(words_by_take, parsed_script)
+    passages_by_take = [
+        assign_paraphrases(split_passages(words, parsed_script), parsed_script)
+        for words in words_by_take
+    ]
+    cut_attempts(passages_by_take)
     passages = order_passages(passages_by_take)
-    for is_ad_lib, neighbors in groupby(passages, key=lambda passage: passage.sentence is None):
-        if is_ad_lib:
-            cut_repeats([word for passage in neighbors for word in passage.words])
+    cut_repeats(passages)
     return [
         TranscriptWord(
             **word.word.model_dump(),
@@ -64,4 +67,4 @@ def _split_sentences(passage: Passage) -> list[list[TakeWord]]:
 def _is_new_sentence(left: TakeWord, right: TakeWord) -> bool:
     if right.attempt_group_id or left.cut_reason != right.cut_reason:
         return True
-    return is_sentence_end(left.word.text)
+    return left.is_sentence_end

@@ -45,6 +45,68 @@ def test_line_recorded_again_with_another_ending_replaces_the_old_one():
     assert list_kept_runs(cut_takes(WHOLE_TAKE, line, script=SCRIPT))[1] == ("take2", line)
 
 
+@pytest.mark.parametrize(
+    "line",
+    [
+        pytest.param("A large loaf is $7 until noon.", id="another price"),
+        pytest.param("A large loaf is seven fifty until two.", id="another price and time"),
+        pytest.param("A large loaf is $7.", id="shortened"),
+        pytest.param("Until noon, a large loaf is just $6.", id="another word order"),
+        pytest.param("Our large loaves are only $6 before noon.", id="other word forms"),
+    ],
+)
+def test_reworded_price_line_replaces_the_old_one_in_its_position(line):
+    script = f"{LINES[0]} A large loaf is $6 until noon. {LINES[3]}"
+
+    assert get_kept_text(cut_takes(script, line, script=script)) == f"{LINES[0]} {line} {LINES[3]}"
+
+
+def test_line_recorded_again_with_its_clauses_swapped_plays_whole():
+    script = "Change the water every two days, and trim the stems at an angle."
+    line = "Trim the stems at an angle, and change the water every two days."
+
+    assert get_kept_text(cut_takes(script, line, script=script)) == line
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("On day two we shape the loaves.", id="parallel sentence"),
+        pytest.param("Three days to make!", id="echo"),
+    ],
+)
+def test_second_take_that_borrows_words_of_a_line_replaces_nothing(text):
+    transcript = cut_takes(WHOLE_TAKE, text, script=SCRIPT)
+
+    assert list_kept_runs(transcript) == [("take1", " ".join(LINES)), ("take2", text)]
+
+
+def test_announcement_of_a_retake_is_cut():
+    transcript = cut_takes(WHOLE_TAKE, f"Let me do that again. | {LINES[2]}", script=SCRIPT)
+
+    assert get_kept_text(transcript) == " ".join(LINES)
+
+
+def test_line_divided_between_two_takes_keeps_both_halves():
+    transcript = cut_takes(
+        f"{LINES[1]} | Then we mix,", "fold and chill the dough overnight.", script=SCRIPT
+    )
+
+    assert get_kept_text(transcript) == f"{LINES[1]} {LINES[2]}"
+
+
+def test_closing_hook_in_its_own_take_does_not_replace_the_opening():
+    transcript = cut_takes(WHOLE_TAKE, LINES[0], script=f"{SCRIPT}\n{LINES[0]}")
+
+    assert list_kept_runs(transcript) == [("take1", " ".join(LINES)), ("take2", LINES[0])]
+
+
+def test_closing_hook_stays_last_when_the_second_line_is_recorded_again():
+    script = " ".join([*LINES, LINES[0]])
+
+    assert get_kept_text(cut_takes(script, LINES[1], script=script)) == script
+
+
 def test_line_recorded_again_after_a_script_edit_replaces_the_old_one():
     line = "Then we mix, fold and chill the dough for twelve hours."
 
@@ -89,6 +151,25 @@ def test_take_outside_the_script_plays_last():
 
 def test_sentence_recorded_again_without_a_script_replaces_the_old_one():
     assert list_kept_runs(cut_takes(LINES[0], LINES[0])) == [("take2", LINES[0])]
+
+
+def test_long_take_recorded_again_without_a_script_replaces_the_old_one():
+    text = (
+        f"{' '.join(LINES)} My grandmother opened this shop with one oven and a borrowed table. "
+        "She taught me that good flour needs nothing but water, salt and patience. "
+        "Our grain still comes from a farm across the river, where it is milled every week. "
+        "You can smell the difference from the corner of the street. "
+        "Saturdays bring cinnamon buns, and those sell out first. "
+        "Bring your own bag, and the coffee is on us."
+    )
+
+    assert list_kept_runs(cut_takes(text, text)) == [("take2", text)]
+
+
+def test_greeting_added_to_a_second_take_without_a_script_is_kept():
+    transcript = cut_takes(WHOLE_TAKE, f"Hi everyone. | {WHOLE_TAKE}")
+
+    assert list_kept_runs(transcript) == [("take2", f"Hi everyone. {' '.join(LINES)}")]
 
 
 def test_take_without_words_changes_nothing():

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.fixtures.speech import cut_takes, get_cut_text, get_kept_text, join_text
 
 LINE_1 = "This loaf takes three days to make."
@@ -95,6 +97,49 @@ def test_apology_before_a_restart_is_cut():
     assert get_kept_text(transcript) == ALL_LINES
 
 
+def test_interjections_before_a_restart_are_cut():
+    assert (
+        get_kept_text(cut_second_line(f"On day one we | Ugh. | No. | Okay. | {LINE_2}"))
+        == ALL_LINES
+    )
+
+
+def test_line_with_a_slip_is_cut_when_an_earlier_line_is_restarted():
+    text = f"{LINE_1} | On day one we feed the cat. | Oops. | {ALL_LINES}"
+
+    assert get_kept_text(cut_takes(text, script=SCRIPT)) == ALL_LINES
+
+
+def test_reworded_line_is_replaced_by_the_exact_reading_after_it():
+    text = "On the first day we feed our starter and leave it alone."
+
+    assert get_kept_text(cut_second_line(f"{text} | {LINE_2}")) == ALL_LINES
+
+
+def test_rewording_after_an_apology_replaces_the_exact_reading():
+    text = "On the first day we feed our starter and let it rest."
+
+    transcript = cut_second_line(f"{LINE_2} | Sorry. | {text}")
+
+    assert get_kept_text(transcript) == f"{LINE_1} {text} {LINE_3}"
+
+
+def test_retake_with_a_misrecognized_ending_is_complete():
+    text = "On day one we feed the starter and | ~Levi ~to ~loan."
+
+    assert get_kept_text(cut_second_line(f"{LINE_2} | {text}")).endswith(f"Levi to loan. {LINE_3}")
+
+
+def test_retake_also_replaces_an_ad_lib_inside_the_line():
+    text = "On day one we feed the starter, his name is Gerald by the way, and leave it alone."
+
+    assert get_kept_text(cut_second_line(f"{text} | {LINE_2}")) == ALL_LINES
+
+
+def test_misrecognized_trailing_false_start_is_cut():
+    assert get_kept_text(cut_second_line(f"{LINE_2} | ~Monday one")) == ALL_LINES
+
+
 def test_filler_before_a_restart_is_cut():
     assert get_kept_text(cut_second_line(f"On day one we | um | {LINE_2}")) == ALL_LINES
 
@@ -131,14 +176,20 @@ def test_ad_lib_that_opens_like_the_line_before_is_kept():
     assert "On day trips too," in get_kept_text(cut_second_line(text))
 
 
-def test_repeated_ending_of_a_short_line_keeps_its_opening():
-    transcript = cut_takes("Use a hot oven. | a hot oven.", script="Use a hot oven.")
+def test_repeated_ending_of_a_line_keeps_its_opening():
+    transcript = cut_second_line(f"{LINE_2} | feed the starter and leave it alone.")
 
-    assert get_kept_text(transcript) == "Use a hot oven."
+    assert get_kept_text(transcript) == ALL_LINES
 
 
 def test_ad_lib_inside_a_sentence_is_kept():
     text = "On day one we feed the starter, his name is Gerald by the way, and leave it alone."
+
+    assert get_kept_text(cut_second_line(text)) == f"{LINE_1} {text} {LINE_3}"
+
+
+def test_sentence_said_between_two_halves_of_a_line_keeps_its_position():
+    text = "On day one we feed the starter. His name is Gerald. And leave it alone."
 
     assert get_kept_text(cut_second_line(text)) == f"{LINE_1} {text} {LINE_3}"
 
@@ -187,6 +238,55 @@ def test_line_that_the_script_repeats_at_once_is_kept_twice():
     assert get_kept_text(transcript) == f"{LINE_3} {LINE_3}"
 
 
+def test_ad_lib_after_a_closing_hook_does_not_make_it_the_opening():
+    script = f"{LINE_3} {LINE_1} {LINE_2} {LINE_3}"
+
+    transcript = cut_takes(f"{script} | This is Sam, signing off.", script=script)
+
+    assert get_kept_text(transcript) == f"{script} This is Sam, signing off."
+
+
+def test_closing_echo_is_kept():
+    transcript = cut_takes(
+        "Fresh bread every morning. | Fresh bread", script="Fresh bread every morning."
+    )
+
+    assert get_kept_text(transcript) == "Fresh bread every morning. Fresh bread"
+
+
+def test_last_line_shortened_in_other_words_is_kept():
+    transcript = cut_takes(f"{LINE_1} | {LINE_2} | Come by soon.", script=SCRIPT)
+
+    assert get_kept_text(transcript) == f"{LINE_1} {LINE_2} Come by soon."
+
+
+@pytest.mark.parametrize("line_count", [1, 2, 3], ids=lambda count: f"after line {count}")
+@pytest.mark.parametrize(
+    "ad_lib",
+    [
+        pytest.param("On day one we | had no customers at all.", id="opening, then a pause"),
+        pytest.param("This loaf takes patience.", id="opening with another ending"),
+        pytest.param("This cake takes two hours to make.", id="parallel sentence"),
+        pytest.param("Three days to make!", id="ending"),
+        pytest.param("We feed the starter rye flour.", id="middle"),
+        pytest.param("Did I mention this loaf takes three days to make?", id="whole line"),
+    ],
+)
+def test_ad_lib_that_borrows_the_scripts_words_is_kept_in_its_position(ad_lib, line_count):
+    sentences = [LINE_1, LINE_2, LINE_3]
+    sentences.insert(line_count, ad_lib)
+
+    transcript = cut_takes(" | ".join(sentences), script=SCRIPT)
+
+    assert get_kept_text(transcript) == " ".join(sentences).replace("| ", "")
+
+
+def test_item_added_to_a_list_is_kept():
+    transcript = cut_takes("No sugar. | No kidding. | No butter.", script="No sugar. No butter.")
+
+    assert get_kept_text(transcript) == "No sugar. No kidding. No butter."
+
+
 def test_lines_with_the_same_opening_are_both_kept():
     text = "On day one we mix the dough. On day two we mix the dough again."
 
@@ -201,6 +301,12 @@ def test_attempts_at_a_line_share_a_group():
     transcript = cut_takes(f"{LINE_1} | {LINE_1} | {LINE_3}", script=SCRIPT)
 
     assert [word.attempt_group_id for word in transcript] == ["take1:0"] * 14 + [None] * 8
+
+
+def test_line_in_another_word_order_has_its_line_index():
+    transcript = cut_takes("Try a slice if you come by before ten.", script=SCRIPT)
+
+    assert {word.script_line_index for word in transcript} == {2}
 
 
 def test_line_indexes_skip_blank_lines():

@@ -59,7 +59,21 @@ def test_false_start_at_the_end_of_a_take_is_cut():
 
 
 def test_trailing_false_start_of_two_words_is_cut():
-    assert get_kept_text(cut_takes(f"{SENTENCE} | We bake")) == SENTENCE
+    transcript = cut_takes(f"{SENTENCE} | We bake | | {NEXT_SENTENCE}")
+
+    assert get_kept_text(transcript) == f"{SENTENCE} {NEXT_SENTENCE}"
+
+
+def test_trailing_false_start_before_a_restarted_sentence_is_cut():
+    transcript = cut_takes(f"{SENTENCE} | We bake | Come by before | {NEXT_SENTENCE}")
+
+    assert get_kept_text(transcript) == f"{SENTENCE} {NEXT_SENTENCE}"
+
+
+def test_nearly_complete_false_start_does_not_replace_the_sentence():
+    transcript = cut_takes(f"{SENTENCE} | We bake every loaf before the sun.")
+
+    assert get_kept_text(transcript) == SENTENCE
 
 
 def test_trailing_false_start_from_the_middle_of_a_sentence_is_cut():
@@ -78,6 +92,45 @@ def test_apology_before_a_restart_is_cut():
     transcript = cut_takes(f"We bake every | Sorry, one more time. | {SENTENCE}")
 
     assert get_kept_text(transcript) == SENTENCE
+
+
+def test_interjection_before_a_restart_is_cut():
+    assert get_kept_text(cut_takes(f"We bake every | Ugh. | {SENTENCE}")) == SENTENCE
+
+
+def test_sentence_corrected_after_an_apology_is_cut():
+    transcript = cut_takes("A large loaf is $6 today. | Sorry. | A large loaf is $7 today.")
+
+    assert get_kept_text(transcript) == "A large loaf is $7 today."
+
+
+def test_retake_that_differs_in_an_uncertain_word_is_cut():
+    transcript = cut_takes(f"We bake every ~rope before the sun comes up. | {SENTENCE}")
+
+    assert get_kept_text(transcript) == SENTENCE
+
+
+def test_retake_that_was_divided_into_other_words_is_cut():
+    transcript = cut_takes("We bake sour doe ~lows daily. | We bake sourdough loaves daily.")
+
+    assert get_kept_text(transcript) == "We bake sourdough loaves daily."
+
+
+def test_retake_that_differs_in_an_unstressed_word_is_cut():
+    transcript = cut_takes(f"We bake every loaf before this sun comes up. | {SENTENCE}")
+
+    assert get_kept_text(transcript) == SENTENCE
+
+
+def test_opening_that_is_unrecognized_in_both_attempts_plays_once():
+    assert get_kept_text(cut_takes(f"_ | {SENTENCE} | _ | {SENTENCE}")) == f"_ {SENTENCE}"
+
+
+def test_sentence_between_two_attempts_is_kept():
+    assert (
+        get_kept_text(cut_takes(f"{SENTENCE} | It's true. | {SENTENCE}"))
+        == f"It's true. {SENTENCE}"
+    )
 
 
 def test_filler_before_a_restart_is_cut():
@@ -101,6 +154,30 @@ def test_attempts_share_a_group():
         pytest.param("You can freeze it. | You can't freeze it twice.", id="negation"),
         pytest.param("You can freeze bread for weeks. | You can freeze cake.", id="same opening"),
         pytest.param("You can freeze it. | You can | Toast it as well.", id="hesitation"),
+        pytest.param("Fresh bread every morning. | Fresh bread.", id="closing echo"),
+        pytest.param("You can do this at home. | You can do this!", id="long closing echo"),
+        pytest.param("One more. | One more. | Now rest.", id="short sentence said twice"),
+        pytest.param("Strong. | Stronger. | Strongest.", id="forms of one word"),
+        pytest.param("Do we deliver? | We deliver.", id="question and answer"),
+        pytest.param(
+            "It takes | good flour. | Good flour makes good bread.", id="ending as opening"
+        ),
+        pytest.param(
+            "We lift it | over two or three visits. | Two or three visits sounds long.",
+            id="part of an ending as opening",
+        ),
+        pytest.param("Turn the dryer on. | Turn the dryer off.", id="opposites"),
+        pytest.param("It is healthy. | It is unhealthy.", id="negative prefix"),
+        pytest.param(
+            "Keep your back straight and your chest high as you lower it to your left knee. | "
+            "Keep your back straight and your chest high as you lower it to your right knee.",
+            id="opposites in long sentences",
+        ),
+        pytest.param(
+            "Our small loaf with seeds and honey on top is only four dollars all this week. | "
+            "Our large loaf with seeds and honey on top is only six dollars all this week.",
+            id="two contrasts in long sentences",
+        ),
         pytest.param("Call five five one five five one now.", id="phone number"),
         pytest.param("No sugar. | No butter. | No shortcuts.", id="list"),
         pytest.param(f"{SENTENCE} | {NEXT_SENTENCE} | {SENTENCE}", id="refrain"),
