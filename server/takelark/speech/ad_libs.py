@@ -12,7 +12,6 @@ from takelark.speech.remarks import is_correction, is_restart_remark
 from takelark.speech.script import Script
 from takelark.speech.wording import can_be_echo, is_new_word, is_unfinished
 
-MIN_EXACT_MATCH_RATIO = 0.5
 # This many exact matches are no coincidence. Fewer suffice for the opening of a sentence.
 MIN_EXACT_MATCH_COUNT = 4
 MIN_OPENING_MATCH_COUNT = 2
@@ -60,7 +59,7 @@ class ReadingClassifier:
             return self._is_slip(reading) or self._is_after_correction(reading)
         if reading.is_whole and reading.exact_count >= MIN_EXACT_MATCH_COUNT:
             return is_best or self._is_separate(reading)
-        if not (_has_enough_matches(reading) and self._is_separate(reading)):
+        if not (reading.has_enough_matches and self._is_separate(reading)):
             return False
         return reading.is_whole or self._is_resumption(reading) or not self._is_quotation(reading)
 
@@ -106,7 +105,7 @@ class ReadingClassifier:
         is_broken_off = is_unfinished(reading.words) or not reading.words[-1].is_sentence_end
         has_one_wrong_word = MIN_EXACT_MATCH_COUNT <= reading.exact_count == reading.word_count - 1
         return self._is_restarted(reading) and (
-            (is_broken_off and _has_enough_matches(reading))
+            (is_broken_off and reading.has_enough_matches)
             or has_one_wrong_word
             or reading.is_whole
             or get_wording_similarity(reading.words, tokens) >= MIN_SLIP_SIMILARITY
@@ -182,8 +181,3 @@ def _are_consecutive(left: Reading | None, right: Reading | None) -> bool:
 
 def _has_opening(reading: Reading) -> bool:
     return reading.omitted_opening_count <= MAX_OMITTED_OPENING_COUNT
-
-
-def _has_enough_matches(reading: Reading) -> bool:
-    word_count = sum(bool(word.key) and not word.word.is_uncertain for word in reading.words)
-    return reading.exact_count >= MIN_EXACT_MATCH_RATIO * word_count

@@ -14,6 +14,7 @@ WORD_COUNT_PER_CONTRAST = 14
 MIN_CONTRAST_LETTER_COUNT = 3
 MIN_CONTRAST_DISTANCE = 2
 MAX_CONTRAST_SIMILARITY = 0.8
+MAX_FRAGMENT_LETTER_COUNT = 4
 # The letters of unrelated phrases are less similar than this.
 CHANCE_SIMILARITY = 0.5
 # One word can match by chance, and one word can be a slip.
@@ -38,9 +39,8 @@ def is_parallel(phrase: Sequence[TakeWord], other: Sequence[TakeWord], is_openin
     start = other_start = 0
     for block in _list_matching_blocks(phrase, other):
         left, right = phrase[start : block.a], other[other_start : block.b]
-        if (left or right) and not (
-            is_opening and _is_broken_off(phrase[start:], other[other_start:])
-        ):
+        is_broken_off = is_opening and _is_broken_off(phrase[start:], other[other_start:])
+        if (left or right) and not is_broken_off:
             differences.append((left, right))
         start, other_start = block.a + block.size, block.b + block.size
     contrast_count = sum(_is_contrast(left, right) for left, right in differences)
@@ -53,23 +53,29 @@ def has_same_opening(phrase: Sequence[TakeWord], other: Sequence[TakeWord]) -> b
     """False if either begins with the last words of the sentence before it."""
     if phrase[0].is_sentence_end or other[0].is_sentence_end:
         return phrase[0].key == other[0].key
-    return not _count_unmatched_opening_words(phrase, other)
+    runs = _list_matching_runs(phrase, other)
+    return not runs or not _are_unrelated(phrase[: runs[0].a], other[: runs[0].b])
 
 
 def count_unmatched_ending_words(phrase: Sequence[TakeWord], other: Sequence[TakeWord]) -> int:
     """Counts the last words of `phrase`, if `other` clearly does not say them."""
-    return _count_unmatched_opening_words(phrase[::-1], other[::-1])
+    if not (runs := _list_matching_runs(phrase, other)):
+        return 0
+    last = runs[-1]
+    ending = phrase[last.a + last.size :]
+    return len(ending) if _are_unrelated(ending, other[last.b + last.size :]) else 0
 
 
-def _count_unmatched_opening_words(phrase: Sequence[TakeWord], other: Sequence[TakeWord]) -> int:
+def _are_unrelated(left: Sequence[TakeWord], right: Sequence[TakeWord]) -> bool:
+    is_explained = _are_alike(left, right) or _is_doubtful(left, right)
+    return len(left) >= MIN_RUN_WORD_COUNT and not is_explained
+
+
+def _list_matching_runs(
+    phrase: Sequence[TakeWord], other: Sequence[TakeWord]
+) -> list[MatchingBlock]:
     blocks = _list_matching_blocks(phrase, other)
-    first_block = next((block for block in blocks if block.size >= MIN_RUN_WORD_COUNT), None)
-    if not first_block or first_block.a < MIN_RUN_WORD_COUNT:
-        return 0
-    opening, other_opening = phrase[: first_block.a], other[: first_block.b]
-    if _are_alike(opening, other_opening) or _is_doubtful(opening, other_opening):
-        return 0
-    return len(opening)
+    return [block for block in blocks if block.size >= MIN_RUN_WORD_COUNT]
 
 
 def _list_matching_blocks(
@@ -98,7 +104,9 @@ def _is_broken_off(ending: Sequence[TakeWord], continuation: Sequence[TakeWord])
     if len(ending) != 1 or not continuation:
         return not ending
     is_finished = ending[0].is_sentence_end and not is_unfinished(ending)
-    return not is_finished or ending[0].key[0] == continuation[0].key[0]
+    key = ending[0].key
+    is_fragment = len(key) <= MAX_FRAGMENT_LETTER_COUNT and key[0] == continuation[0].key[0]
+    return is_fragment or not is_finished
 
 
 def _is_contrast(left: Sequence[TakeWord], right: Sequence[TakeWord]) -> bool:

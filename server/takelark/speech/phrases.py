@@ -42,6 +42,9 @@ class SpokenText:
         )
         return range(start_index, end_index), similarity
 
+    def has_same_word_pair(self, index: int, other_index: int) -> bool:
+        return self.keys[index : index + 2] == self.keys[other_index : other_index + 2]
+
     def is_question(self, phrase: range) -> bool:
         """Whether the sentence in which `phrase` ends has a question mark."""
         endings = (word.word.text for word in self.words[phrase[-1] :] if word.is_sentence_end)

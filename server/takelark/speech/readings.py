@@ -13,6 +13,7 @@ from takelark.speech.sequences import split_between
 # A longer run of other words, before a sentence's opening or after its ending, is an ad-lib.
 MAX_DEVIATION_WORD_COUNT = 3
 WHOLE_SENTENCE_RATIO = 0.8
+MIN_EXACT_MATCH_RATIO = 0.5
 # After this pause, even "I" or a possible name begins a sentence.
 LONG_PAUSE_MS = 1000
 
@@ -49,6 +50,11 @@ class Reading:
     @property
     def is_whole(self) -> bool:
         return self.exact_count >= WHOLE_SENTENCE_RATIO * self.sentence.token_count
+
+    @property
+    def has_enough_matches(self) -> bool:
+        word_count = sum(bool(word.key) and not word.word.is_uncertain for word in self.words)
+        return self.exact_count >= MIN_EXACT_MATCH_RATIO * word_count
 
     @property
     def script_range(self) -> range:
@@ -120,11 +126,13 @@ def _is_sentence_boundary(words: Sequence[TakeWord], index: int) -> bool:
 
 
 def _is_coincidence(reading: Reading) -> bool:
-    """Whether the reading is one word, other than a sentence's first word said on its own."""
+    """Whether the matches are scattered, or are one word other than an opening said on its own."""
+    if reading.exact_count > 1:
+        return not (reading.is_whole or reading.has_enough_matches)
     is_separate = all(
         is_boundary(reading.take_words, index) for index in (reading.start_index, reading.end_index)
     )
-    return reading.exact_count == 1 and (reading.omitted_opening_count > 0 or not is_separate)
+    return reading.omitted_opening_count > 0 or not is_separate
 
 
 def _are_swapped_clauses(left: Reading, right: Reading) -> bool:
@@ -155,8 +163,10 @@ def _attach_words_between(
     boundaries = [index for index in gap if is_boundary(words, index)] or [end_index]
     sentence_boundaries = [index for index in gap if _is_sentence_boundary(words, index)]
     if right:
-        if right.omitted_opening_count and sentence_boundaries:
-            right.start_index = sentence_boundaries[-1]
+        omitted_count = right.omitted_opening_count
+        word_count = end_index - max(sentence_boundaries, default=end_index)
+        if omitted_count and sentence_boundaries and _can_attach(word_count, right, omitted_count):
+            right.start_index -= word_count
         elif end_index - boundaries[-1] <= MAX_DEVIATION_WORD_COUNT:
             right.start_index = boundaries[-1]
         if end_index - start_index <= right.omitted_opening_count <= MAX_DEVIATION_WORD_COUNT:
@@ -165,7 +175,14 @@ def _attach_words_between(
     if left:
         sentence_end_index = min([*sentence_boundaries, end_index])
         has_remark = is_restart_remark(words[boundaries[0] : sentence_end_index])
-        if (left.omitted_ending_count or not left.is_whole) and not has_remark:
-            left.end_index = sentence_end_index
+        word_count = sentence_end_index - start_index
+        if not has_remark and _can_attach(word_count, left, left.omitted_ending_count):
+            left.end_index += word_count
         elif boundaries[0] - start_index <= MAX_DEVIATION_WORD_COUNT:
             left.end_index = boundaries[0]
+
+
+def _can_attach(word_count: int, reading: Reading, omitted_token_count: int) -> bool:
+    """A whole reading takes few words, because a retake would remove them with it."""
+    max_word_count = omitted_token_count + MAX_DEVIATION_WORD_COUNT if omitted_token_count else 0
+    return not reading.is_whole or word_count <= max_word_count

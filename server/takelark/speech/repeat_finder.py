@@ -133,11 +133,14 @@ class RepeatFinder:
         opening, score = result
         if opening.stop >= phrase.start or text.is_sentence_boundary(opening.stop):
             return None
+        # If both go on alike, the pause is a hesitation within a parallel sentence.
+        if text.has_same_word_pair(phrase.stop, opening.stop):
+            return None
         words, opening_words = text.get_words(phrase), text.get_words(opening)
         if count_unmatched_ending_words(words, opening_words) or self._is_parallel(phrase, opening):
             return None
         # Within a sentence, a clause that is merely similar is that sentence's own ending.
-        has_same_first_words = list_word_keys(words[:2]) == list_word_keys(opening_words[:2])
+        has_same_first_words = text.has_same_word_pair(phrase.start, opening.start)
         if not (has_same_first_words or text.is_sentence_boundary(phrase.start)):
             return None
         return Repeat(phrase, range(index, phrase.start), "false_start", score)

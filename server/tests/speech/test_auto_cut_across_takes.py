@@ -81,6 +81,13 @@ def test_second_take_that_borrows_words_of_a_line_replaces_nothing(text):
     assert list_kept_runs(transcript) == [("take1", " ".join(LINES)), ("take2", text)]
 
 
+def test_ad_lib_that_runs_on_from_a_replaced_line_is_kept():
+    ad_lib = "which is why my alarm rings at four."
+    take = f"Then we mix, fold and chill the dough tonight, | {ad_lib}"
+
+    assert get_kept_text(cut_takes(take, LINES[2], script=SCRIPT)) == f"{LINES[2]} {ad_lib}"
+
+
 def test_announcement_of_a_retake_is_cut():
     transcript = cut_takes(WHOLE_TAKE, f"Let me do that again. | {LINES[2]}", script=SCRIPT)
 

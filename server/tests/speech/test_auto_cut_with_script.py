@@ -281,6 +281,12 @@ def test_ad_lib_that_borrows_the_scripts_words_is_kept_in_its_position(ad_lib, l
     assert get_kept_text(transcript) == " ".join(sentences).replace("| ", "")
 
 
+def test_opening_of_a_line_inside_an_ad_lib_is_kept():
+    ad_lib = "And honestly | on day one we sold this sad little brick for days."
+
+    assert get_cut_text(cut_second_line(f"{ad_lib} | {LINE_2}"), "false_start") == ""
+
+
 def test_item_added_to_a_list_is_kept():
     transcript = cut_takes("No sugar. | No kidding. | No butter.", script="No sugar. No butter.")
 

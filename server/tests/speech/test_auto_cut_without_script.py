@@ -151,6 +151,9 @@ def test_attempts_share_a_group():
         pytest.param("On day one we mix the dough. | On day two we mix the dough.", id="numbers"),
         pytest.param("A small loaf is $4. | A large loaf is $6.", id="prices"),
         pytest.param("We open on Saturday. | We open on Sunday.", id="parallel sentences"),
+        pytest.param(
+            "We open on Sunday. | We open on Saturday too.", id="longer parallel sentence"
+        ),
         pytest.param("You can freeze it. | You can't freeze it twice.", id="negation"),
         pytest.param("You can freeze bread for weeks. | You can freeze cake.", id="same opening"),
         pytest.param("You can freeze it. | You can | Toast it as well.", id="hesitation"),
@@ -177,6 +180,10 @@ def test_attempts_share_a_group():
             "Our small loaf with seeds and honey on top is only four dollars all this week. | "
             "Our large loaf with seeds and honey on top is only six dollars all this week.",
             id="two contrasts in long sentences",
+        ),
+        pytest.param(
+            "We open at nine on Saturday. | We open at. | Nine on Sunday as well.",
+            id="hesitation within a shared opening",
         ),
         pytest.param("Call five five one five five one now.", id="phone number"),
         pytest.param("No sugar. | No butter. | No shortcuts.", id="list"),
