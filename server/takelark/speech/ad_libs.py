@@ -95,7 +95,7 @@ class ReadingClassifier:
         if not new_words or is_restart_remark(new_words):
             return False
         has_new_ending = new_words[-1] is reading.words[-1] and not is_unfinished(new_words)
-        return len(new_words) >= MIN_VARIATION_RATIO * reading.word_count or (
+        return len(new_words) >= MIN_VARIATION_RATIO * reading.certain_word_count or (
             has_new_ending and not reading.is_whole
         )
 

@@ -36,6 +36,10 @@ class Reading:
         return len(list_word_keys(self.words))
 
     @property
+    def certain_word_count(self) -> int:
+        return sum(bool(word.key) and not word.word.is_uncertain for word in self.words)
+
+    @property
     def exact_count(self) -> int:
         return len(self.exact_script_indexes)
 
@@ -53,8 +57,7 @@ class Reading:
 
     @property
     def has_enough_matches(self) -> bool:
-        word_count = sum(bool(word.key) and not word.word.is_uncertain for word in self.words)
-        return self.exact_count >= MIN_EXACT_MATCH_RATIO * word_count
+        return self.exact_count >= MIN_EXACT_MATCH_RATIO * self.certain_word_count
 
     @property
     def script_range(self) -> range:
@@ -128,7 +131,8 @@ def _is_sentence_boundary(words: Sequence[TakeWord], index: int) -> bool:
 def _is_coincidence(reading: Reading) -> bool:
     """Whether the matches are scattered, or are one word other than an opening said on its own."""
     if reading.exact_count > 1:
-        return not (reading.is_whole or reading.has_enough_matches)
+        is_scattered = reading.exact_count <= MIN_EXACT_MATCH_RATIO * reading.word_count
+        return is_scattered and not reading.is_whole
     is_separate = all(
         is_boundary(reading.take_words, index) for index in (reading.start_index, reading.end_index)
     )

@@ -7,6 +7,8 @@ from takelark.speech.passages import TakeWord, list_word_keys
 from takelark.speech.wording import FUNCTION_WORDS
 
 MAX_REMARK_WORD_COUNT = 12
+# More words than this before "sorry", other than CORRECTION_WORDS, were said to the audience.
+MAX_LEADING_WORD_COUNT = 1
 # The patterns and sets hold keys, so they have no apostrophes.
 CORRECTION_PATTERN = re.compile(
     r"\b(?:sorry|oops|whoops|no wait|wait no|scratch that|messed|redo|start over|start again"
@@ -22,8 +24,12 @@ def is_restart_remark(words: Sequence[TakeWord]) -> bool:
     """Whether words between two attempts announce the second, as "Sorry, the phone rang" does."""
     keys = list_word_keys(words)
     text = " ".join(keys)
-    has_phrase = bool(CORRECTION_PATTERN.search(text) or INTERRUPTION_PATTERN.search(text))
-    return 0 < len(keys) <= MAX_REMARK_WORD_COUNT and (has_phrase or INTERJECTIONS.issuperset(keys))
+    if not 0 < len(keys) <= MAX_REMARK_WORD_COUNT:
+        return False
+    if not (match := CORRECTION_PATTERN.search(text) or INTERRUPTION_PATTERN.search(text)):
+        return INTERJECTIONS.issuperset(keys)
+    other_keys = set(INTERRUPTION_PATTERN.sub("", text[: match.start()]).split()) - CORRECTION_WORDS
+    return len(other_keys) <= MAX_LEADING_WORD_COUNT
 
 
 def is_correction(words: Sequence[TakeWord]) -> bool:

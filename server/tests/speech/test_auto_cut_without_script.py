@@ -94,6 +94,14 @@ def test_apology_before_a_restart_is_cut():
     assert get_kept_text(transcript) == SENTENCE
 
 
+def test_apology_does_not_remove_the_sentence_before_the_false_start():
+    transcript = cut_takes(
+        "We open | at seven on weekdays. | We open | Sorry. | We open at nine on Sundays."
+    )
+
+    assert get_kept_text(transcript) == "We open at seven on weekdays. We open at nine on Sundays."
+
+
 def test_interjection_before_a_restart_is_cut():
     assert get_kept_text(cut_takes(f"We bake every | Ugh. | {SENTENCE}")) == SENTENCE
 
