@@ -41,11 +41,16 @@ def measure_levels(input_arguments: Arguments, audio_filter: str = "anull") -> A
     return AudioLevels(peak_db=float(peaks[-1]), loudness_lufs=float(loudnesses[-1]))
 
 
-def get_take_gain_db(info: MediaInfo) -> float | None:
-    """Return the gain that brings the take to the target, or None if it is only room noise."""
-    if info.loudness_lufs is None or info.loudness_lufs < MIN_SPEECH_LOUDNESS_LUFS:
+def get_speech_gain_db(loudness_lufs: float | None) -> float | None:
+    """Return the gain that brings `loudness_lufs` to the target, or None for room noise."""
+    if loudness_lufs is None or loudness_lufs < MIN_SPEECH_LOUDNESS_LUFS:
         return None
-    return TARGET_LOUDNESS_LUFS - info.loudness_lufs
+    return TARGET_LOUDNESS_LUFS - loudness_lufs
+
+
+def get_take_gain_db(info: MediaInfo) -> float:
+    """Return the gain that brings the whole take to the target. Room noise gets none."""
+    return get_speech_gain_db(info.loudness_lufs) or 0
 
 
 def build_gain_filter(gain_db: float) -> str:

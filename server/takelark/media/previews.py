@@ -65,7 +65,7 @@ def create_proxy(source_path: Path, info: MediaInfo, output_path: Path) -> None:
         *build_h264_arguments(PROXY_CRF, PROXY_GOP_FRAME_COUNT),
     ]
     if info.has_audio:
-        audio_filter = f"{AUDIO_SYNC_FILTER},{build_gain_filter(get_take_gain_db(info) or 0)}"
+        audio_filter = f"{AUDIO_SYNC_FILTER},{build_gain_filter(get_take_gain_db(info))}"
         arguments += ["-map", f"0:{info.audio_stream_index}", "-af", audio_filter, *AAC_ARGUMENTS]
     arguments += [*NO_METADATA_ARGUMENTS, "-movflags", "+faststart", "-f", "mp4"]
     with refuse_undecodable_video():

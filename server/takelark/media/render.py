@@ -9,7 +9,8 @@ from functools import partial
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from takelark.media.audio import encode_audio, plan_audio
+from takelark.media.audio import encode_audio
+from takelark.media.audio_plan import plan_audio
 from takelark.media.cache import ChunkCache, build_cache_key
 from takelark.media.chunks import EXPORT_ENCODER_ARGUMENTS, ChunkEncoder
 from takelark.media.errors import MediaError

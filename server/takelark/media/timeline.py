@@ -19,6 +19,7 @@ MAX_FRAME_COUNT = 10 * 60 * FRAME_RATE
 MAX_SOURCE_FRAME_COUNT = 20 * 60 * FRAME_RATE
 MAX_CONCURRENT_BROLL_COUNT = 8
 MAX_CONCURRENT_ELEMENT_COUNT = 300
+MAX_AUDIO_OFFSET_MS = 1000 // FRAME_RATE
 
 FrameIndex = Annotated[int, Field(strict=True, ge=0, le=MAX_FRAME_COUNT)]
 SourceFrameIndex = Annotated[int, Field(strict=True, ge=0, le=MAX_SOURCE_FRAME_COUNT)]
@@ -27,7 +28,12 @@ Coordinate = Annotated[int, Field(strict=True, ge=-32768, le=32768)]
 Length = Annotated[int, Field(strict=True, ge=1, le=32768)]
 Color = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
 Opacity = Annotated[float, Field(strict=True, ge=0, le=1)]
+AudioOffset = Annotated[int, Field(strict=True, ge=-MAX_AUDIO_OFFSET_MS, le=MAX_AUDIO_OFFSET_MS)]
 AssetId = Annotated[Text, Field(min_length=1, max_length=1024)]
+
+
+def is_none(value: object) -> bool:
+    return value is None
 
 
 class Rect(Schema):
@@ -62,7 +68,14 @@ class Clip(Footage):
 
     After the last clip, its final frame is held in silence until the Timeline ends. A GIF shows
     its first frame.
+
+    At a cut in fluent speech, an audio offset says how long after the picture's edge the sound
+    starts or ends. It stays in sync, and is mixed with the adjacent clip's where they overlap.
     """
+
+    # Omitted from a dump when None, so that the hashes of stored renders still match.
+    audio_start_offset_ms: AudioOffset | None = Field(default=None, exclude_if=is_none)
+    audio_end_offset_ms: AudioOffset | None = Field(default=None, exclude_if=is_none)
 
 
 class Broll(Footage):

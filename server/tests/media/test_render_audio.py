@@ -1,6 +1,7 @@
 import numpy as np
 import pytest
 
+from takelark.media.audio_plan import SPEECH_FADE_MS
 from takelark.media.probe import probe_file
 from tests.fixtures.media import build_footage, generate_solid_video, read_header, read_samples
 
@@ -14,6 +15,10 @@ def measure_level_db(samples):
     return 10 * np.log10(np.mean(samples**2))
 
 
+def get_largest_tone_step(samples):
+    return np.abs(samples).max() * 2 * np.pi * 217 / 48_000
+
+
 @pytest.fixture
 def tone_clips(tmp_path):
     source = generate_tone(tmp_path / "a.mp4", 0.3)
@@ -23,8 +28,7 @@ def tone_clips(tmp_path):
 def test_cuts_in_a_steady_tone_do_not_click(render_video, tone_clips):
     samples = read_samples(render_video(tone_clips))
 
-    largest_tone_step = np.abs(samples).max() * 2 * np.pi * 217 / 48_000
-    assert 0 < np.abs(np.diff(samples)).max() < 1.5 * largest_tone_step
+    assert 0 < np.abs(np.diff(samples)).max() < 1.5 * get_largest_tone_step(samples)
 
 
 def test_audio_and_video_are_equally_long(render_video, tone_clips):
@@ -42,6 +46,39 @@ def test_contiguous_clips_are_not_faded(render_video, tmp_path):
     assert np.array_equal(samples, expected)
 
 
+def test_audio_offsets_remove_sound_inside_the_frames(render_video, tmp_path):
+    source = generate_tone(tmp_path / "a.mp4", "if(between(t,0.985,2.015),0.5,0.05)")
+    clips = [
+        build_footage(source, 15, 15, audio_end_offset_ms=-16),
+        build_footage(source, 60, 15, audio_start_offset_ms=16),
+    ]
+
+    samples = np.abs(read_samples(render_video(clips)))
+
+    assert samples.max() == pytest.approx(samples[4_800:9_600].max(), rel=0.2)
+
+
+def test_audio_offsets_play_sound_outside_the_frames_in_sync(render_video, tmp_path):
+    silence = generate_solid_video(tmp_path / "a.mp4", "gray")
+    source = generate_tone(tmp_path / "b.mp4", 0.3)
+    clip = build_footage(source, 30, 15, audio_start_offset_ms=-16, audio_end_offset_ms=16)
+
+    path = render_video([build_footage(silence, 0, 3), clip, build_footage(silence, 0, 3)])
+
+    samples = np.abs(read_samples(path))
+    audible_times_ms = np.flatnonzero(samples > samples.max() / 2) / 48
+    expected_times_ms = [100 - 16 + SPEECH_FADE_MS / 2, 600 + 16 - SPEECH_FADE_MS / 2]
+    assert audible_times_ms[[0, -1]] == pytest.approx(expected_times_ms, abs=2.5)
+
+
+def test_overlapping_sound_does_not_click(render_video, tone_clips):
+    offsets = {"audio_start_offset_ms": -5, "audio_end_offset_ms": 5}
+
+    samples = read_samples(render_video([{**clip, **offsets} for clip in tone_clips]))
+
+    assert 0 < np.abs(np.diff(samples)).max() < 1.5 * get_largest_tone_step(samples)
+
+
 def test_quiet_part_of_a_loud_take_reaches_the_target_loudness(render_video, tmp_path):
     source = generate_tone(tmp_path / "a.mp4", "if(lt(t,1.5),0.04,0.1)")
 
@@ -55,6 +92,19 @@ def test_takes_are_matched_in_loudness(render_video, tmp_path):
 
     first, second = np.array_split(
         read_samples(render_video([build_footage(take, 0, 10) for take in takes])), 2
+    )
+
+    assert measure_level_db(first) == pytest.approx(measure_level_db(second), abs=1)
+
+
+def test_loud_cut_part_does_not_lower_its_take(render_video, tmp_path):
+    takes = (
+        generate_tone(tmp_path / "a.mp4", 0.1),
+        generate_tone(tmp_path / "b.mp4", "if(lt(t,1.5),0.1,0.7)"),
+    )
+
+    first, second = np.array_split(
+        read_samples(render_video([build_footage(take, 0, 36) for take in takes])), 2
     )
 
     assert measure_level_db(first) == pytest.approx(measure_level_db(second), abs=1)

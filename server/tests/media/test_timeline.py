@@ -35,6 +35,17 @@ def test_timeline_with_every_word_deleted_is_rejected():
         build_timeline([], frame_count=0)
 
 
+@pytest.mark.parametrize("key", ["audio_start_offset_ms", "audio_end_offset_ms"])
+@pytest.mark.parametrize("offset_ms", [-34, 34])
+def test_audio_offset_over_one_frame_is_rejected(key, offset_ms):
+    with pytest.raises(ValidationError, match=key):
+        build_timeline([{**CLIP, key: offset_ms}])
+
+
+def test_absent_audio_offsets_stay_out_of_the_hashed_json():
+    assert "offset" not in build_timeline([CLIP]).model_dump_json()
+
+
 def test_zooms_may_touch_each_other_and_the_end():
     assert len(build_timeline([CLIP], zooms=[build_zoom(0, 10), build_zoom(10, 20)]).zooms) == 2
 
