@@ -1,5 +1,6 @@
 import {composeEdit} from '../../tools/timeline/composition';
 import {createDefaultEdit} from '../../tools/timeline/edit';
+import {convertFramesToMs} from '../../tools/timeline/frames';
 import {getVisibleGraphics} from '../../tools/timeline/graphics/elements';
 import {createMemoizer} from '../../tools/timeline/memo';
 import {setWordsDeleted} from '../../tools/timeline/wordOperations';
@@ -129,3 +130,11 @@ export const listSourceRanges = ({timeline}) =>
     clip.sourceStartFrame,
     clip.sourceStartFrame + clip.frameCount,
   ]);
+
+/** Returns the sound that `clip` plays as [startMs, endMs] in its source. */
+export const getAudioRange = clip => [
+  Math.round(convertFramesToMs(clip.sourceStartFrame)) +
+    (clip.audioStartOffsetMs ?? 0),
+  Math.round(convertFramesToMs(clip.sourceStartFrame + clip.frameCount)) +
+    (clip.audioEndOffsetMs ?? 0),
+];

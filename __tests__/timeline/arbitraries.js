@@ -37,15 +37,18 @@ import {
 
 const createKeyArbitrary = object => fc.constantFrom(...Object.keys(object));
 
+// Most words in fluent speech have no silence around them.
+const silenceArbitrary = fc.oneof(fc.constant(0), fc.nat(120));
+
 const wordTimingArbitrary = fc.record({
   gapMs: fc.oneof(
     {arbitrary: fc.constant(0), weight: 4},
     fc.nat(100),
     fc.nat(2000),
   ),
-  leadMs: fc.nat(120),
+  leadMs: silenceArbitrary,
   speechMs: fc.integer({min: 60, max: 600}),
-  tailMs: fc.nat(120),
+  tailMs: silenceArbitrary,
 });
 
 /** Each word's text is unique, so a caption can be traced to its word. Sentences pair up as attempts. */

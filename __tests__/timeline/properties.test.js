@@ -14,6 +14,7 @@ import {
 } from '../../tools/timeline/graphics/palette';
 import {measureText} from '../../tools/timeline/graphics/text';
 import {createAnchor, resolveAnchor} from '../../tools/timeline/timeMapping';
+import {getAudioRange} from '../support/timelineFixtures';
 import {
   colorsArbitrary,
   editedCompositionArbitrary,
@@ -30,6 +31,9 @@ const listCaptionTexts = timeline =>
   timeline.graphics.flatMap(graphic =>
     graphic.elements.map(element => element.text),
   );
+
+const listAudioRanges = ({clips}, assetId) =>
+  clips.filter(clip => clip.assetId === assetId).map(getAudioRange);
 
 const isValidRange = ({startFrame = 0, frameCount = 1}, maxEndFrame) =>
   Number.isInteger(startFrame) &&
@@ -99,19 +103,42 @@ describe('after any series of edits', () => {
     });
   });
 
-  test('no clip holds any speech of a deleted word', () => {
+  test('no clip plays any speech of a deleted word', () => {
     assertProperty(editedCompositionArbitrary, ({timeline, words}) => {
       const isAudible = word =>
-        timeline.clips.some(
-          clip =>
-            clip.assetId === word.assetId &&
-            convertFramesToMs(clip.sourceStartFrame) < word.endMs &&
-            word.startMs <
-              convertFramesToMs(clip.sourceStartFrame + clip.frameCount),
+        listAudioRanges(timeline, word.assetId).some(
+          ([startMs, endMs]) => startMs < word.endMs && word.startMs < endMs,
         );
       expect(words.filter(word => word.isDeleted && isAudible(word))).toEqual(
         [],
       );
+    });
+  });
+
+  test('no cut removes any speech of a kept word', () => {
+    assertProperty(editedCompositionArbitrary, ({timeline, words}) => {
+      // A take's last word can end in the partial frame that follows its last whole one.
+      const isComplete = word =>
+        listAudioRanges(timeline, word.assetId).some(
+          ([startMs, endMs]) =>
+            startMs <= word.startMs &&
+            (word.sourceNext ? word.endMs : word.startMs) <= endMs,
+        );
+      expect(
+        words.filter(word => !word.isDeleted && !isComplete(word)),
+      ).toEqual([]);
+    });
+  });
+
+  test("audio offsets are within the renderer's limit", () => {
+    assertProperty(editedCompositionArbitrary, ({timeline: {clips}}) => {
+      const isValidOffset = (offsetMs = 0) =>
+        Number.isInteger(offsetMs) && Math.abs(offsetMs) <= 33;
+      expect(
+        clips
+          .flatMap(clip => [clip.audioStartOffsetMs, clip.audioEndOffsetMs])
+          .filter(offsetMs => !isValidOffset(offsetMs)),
+      ).toEqual([]);
     });
   });
 

@@ -180,6 +180,24 @@ test('automatic zooms cover every other clip, however often they are added', () 
   ]);
 });
 
+test('an automatic zoom anchored one frame inside its clip covers the clip', () => {
+  const zoom = {
+    id: 'auto-0',
+    scale: 1.15,
+    isAuto: true,
+    firstAnchor: {assetId: 'take', sourceFrame: 25},
+    lastAnchor: {assetId: 'take', sourceFrame: 34},
+  };
+
+  const {zooms} = applyOperations(
+    createInputs(),
+    deleteWords('take:1', 'take:3'),
+    ({edit}) => ({...edit, zooms: [zoom]}),
+  );
+
+  expect(listRanges(zooms)).toEqual([[12, 24]]);
+});
+
 test('automatic zooms are disabled without a jump cut', () => {
   expect(getAutoZoomDisabledReason(composeEdit(createInputs()))).toBe(
     'No jump cuts to hide',

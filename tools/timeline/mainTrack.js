@@ -1,6 +1,17 @@
 // A span is the footage of one word, or of one whole asset without speech:
 // {asset, word, sourceStartFrame, startFrame, frameCount}. A deleted word's span has no frames.
-import {convertMsToFrames, getAssetFrameCount, hasFrames} from './frames';
+import {
+  getAudioEndOffset,
+  getAudioStartOffset,
+  getCutOutMs,
+  getOpeningFrame,
+} from './cutPoints';
+import {
+  convertMsToFrames,
+  getAssetFrameCount,
+  getEndFrame,
+  hasFrames,
+} from './frames';
 import {getFraming} from './framing';
 
 const isContinuous = (word, nextWord) =>
@@ -9,22 +20,6 @@ const isContinuous = (word, nextWord) =>
   !word.isDeleted &&
   !nextWord.isDeleted &&
   !word.pause?.isDeleted;
-
-// At a cut, rounding to a frame must not reach into the neighbouring word's speech.
-const getCutInFrame = word =>
-  Math.max(
-    convertMsToFrames(word.cutStartMs),
-    convertMsToFrames(word.sourcePrevious?.endMs ?? 0, Math.ceil),
-  );
-
-const getCutOutFrame = word => {
-  const keptPauseMs =
-    word.pause?.isDeleted === false ? word.pause.durationMs : 0;
-  return Math.min(
-    convertMsToFrames(word.cutEndMs + keptPauseMs),
-    convertMsToFrames(word.sourceNext?.startMs ?? Infinity, Math.floor),
-  );
-};
 
 const createSpan = (asset, word, sourceStartFrame, sourceEndFrame) => ({
   asset,
@@ -39,19 +34,23 @@ const createSpan = (asset, word, sourceStartFrame, sourceEndFrame) => ({
       ),
 });
 
-const createWordSpans = (words, assetsById) =>
-  words.map((word, index) =>
+const createWordSpans = (words, assetsById) => {
+  const firstKeptIndex = words.findIndex(word => !word.isDeleted);
+  return words.map((word, index) =>
     createSpan(
       assetsById.get(word.assetId),
       word,
-      isContinuous(words[index - 1], word)
-        ? convertMsToFrames(word.cutStartMs)
-        : getCutInFrame(word),
-      isContinuous(word, words[index + 1])
-        ? convertMsToFrames(word.sourceNext.cutStartMs)
-        : getCutOutFrame(word),
+      index === firstKeptIndex
+        ? getOpeningFrame(word, words[index - 1])
+        : convertMsToFrames(word.cutStartMs),
+      convertMsToFrames(
+        isContinuous(word, words[index + 1])
+          ? word.sourceNext.cutStartMs
+          : getCutOutMs(word),
+      ),
     ),
   );
+};
 
 /** Footage without speech plays whole, after all footage that precedes it in the shoot. */
 const createSpans = (words, mainAssets) => {
@@ -70,22 +69,39 @@ const createSpans = (words, mainAssets) => {
   return spans;
 };
 
+/** A deleted word that is shorter than a frame may cut only the sound, which still ends the clip. */
+const isSameClip = (span, nextSpan) =>
+  span.asset === nextSpan.asset &&
+  span.sourceStartFrame + span.frameCount === nextSpan.sourceStartFrame &&
+  span.word.sourceNext?.id === nextSpan.word.id;
+
+const createClip = (firstSpan, lastSpan, edit) => {
+  const {asset, word, sourceStartFrame, startFrame} = firstSpan;
+  return {
+    asset,
+    sourceStartFrame,
+    startFrame,
+    frameCount: getEndFrame(lastSpan) - startFrame,
+    framing: getFraming(edit, asset),
+    audioStartOffsetMs: word
+      ? getAudioStartOffset(word, sourceStartFrame)
+      : undefined,
+    audioEndOffsetMs: word ? getAudioEndOffset(lastSpan.word) : undefined,
+  };
+};
+
 const joinSpans = (spans, edit) => {
+  const keptSpans = spans.filter(span => !span.word?.isDeleted);
   const clips = [];
-  for (const span of spans.filter(hasFrames)) {
-    const {asset, sourceStartFrame, startFrame, frameCount} = span;
-    const clip = clips[clips.length - 1];
-    if (
-      clip?.asset === asset &&
-      clip.sourceStartFrame + clip.frameCount === sourceStartFrame
-    ) {
-      clip.frameCount += frameCount;
-    } else {
-      const framing = getFraming(edit, asset);
-      clips.push({asset, sourceStartFrame, startFrame, frameCount, framing});
+  let firstSpan = keptSpans[0];
+  keptSpans.forEach((span, index) => {
+    const nextSpan = keptSpans[index + 1];
+    if (!nextSpan || !isSameClip(span, nextSpan)) {
+      clips.push(createClip(firstSpan, span, edit));
+      firstSpan = nextSpan;
     }
-  }
-  return clips;
+  });
+  return clips.filter(hasFrames);
 };
 
 /** Maps each asset id to its spans in source order. */

@@ -26,6 +26,12 @@ const serializeFootage = ({asset, sourceStartFrame, frameCount}, rect) => ({
   colorLayers: asset.look?.colorLayers ?? [],
 });
 
+const serializeClip = clip => ({
+  ...serializeFootage(clip, getClipRect(clip)),
+  audioStartOffsetMs: clip.audioStartOffsetMs,
+  audioEndOffsetMs: clip.audioEndOffsetMs,
+});
+
 /** An automatic zoom has no easing, because it must change the picture exactly at a cut. */
 const serializeZoom = ({startFrame, frameCount, scale, isAuto}, clips) => ({
   startFrame,
@@ -108,7 +114,7 @@ export const serializeTimeline = ({
   schemaVersion: SCHEMA_VERSION,
   frameCount,
   backgroundColor,
-  clips: clips.map(clip => serializeFootage(clip, getClipRect(clip))),
+  clips: clips.map(serializeClip),
   zooms: zooms.map(zoom => serializeZoom(zoom, clips)),
   broll: serializeBroll(broll, backgroundColor),
   graphics,

@@ -6,6 +6,7 @@ import {
   createRange,
   findRangeAt,
   getEndFrame,
+  hasFrames,
   hasOverlap,
 } from './frames';
 import {createAnchor, resolveAnchor} from './timeMapping';
@@ -21,6 +22,19 @@ const TOO_SMALL_REASON = 'Footage too small to zoom';
 
 const isZoomable = clip => clip.asset.height >= MIN_SOURCE_HEIGHT;
 
+/** A stored Edit's anchors can lie one frame inside the clip, and that frame would flash unzoomed. */
+const snapToCuts = (range, clips) => {
+  const endFrame = getEndFrame(range);
+  const firstClip = findRangeAt(clips, range.startFrame);
+  const lastClip = findRangeAt(clips, endFrame - 1);
+  return createRange(
+    firstClip.startFrame === range.startFrame - 1
+      ? firstClip.startFrame
+      : range.startFrame,
+    getEndFrame(lastClip) === endFrame + 1 ? getEndFrame(lastClip) : endFrame,
+  );
+};
+
 const resolveZoom = (
   mainTrack,
   {id, firstAnchor, lastAnchor, scale, isAuto},
@@ -35,7 +49,16 @@ const resolveZoom = (
     anchoredEndFrame < startFrame
       ? getEndFrame(findRangeAt(mainTrack.clips, startFrame))
       : anchoredEndFrame;
-  return [{id, scale, isAuto, ...createRange(startFrame, endFrame)}];
+  const range = createRange(startFrame, endFrame);
+  const shouldSnap = isAuto && hasFrames(range);
+  return [
+    {
+      id,
+      scale,
+      isAuto,
+      ...(shouldSnap ? snapToCuts(range, mainTrack.clips) : range),
+    },
+  ];
 };
 
 /** Returns the zooms that play, in order. Where two overlap, the later one starts late. */
