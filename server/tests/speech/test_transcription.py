@@ -8,7 +8,7 @@ import numpy as np
 import pytest
 
 import dev.demo
-from benchmarks.speech.cuts import render_words
+from benchmarks.speech.cut_rendering import build_timelines, list_kept_words, render_samples
 from benchmarks.speech.scoring import normalize_words
 from benchmarks.speech.signals import NOISE_SOURCES, add_noise, generate_noise, write_video
 from takelark.speech.audio import decode_audio
@@ -37,6 +37,11 @@ def transcribe_audio(samples, script="", vocabulary=()):
 
 def list_spoken_words(words):
     return normalize_words(word.text for word in words)
+
+
+def transcribe_render(transcript, deletion):
+    [timeline] = build_timelines(transcript, [deletion])
+    return list_spoken_words(transcribe_audio(render_samples(timeline)))
 
 
 @pytest.fixture(scope="module")
@@ -153,17 +158,17 @@ class TestCuts:
 
     def test_rendered_audio_has_exactly_the_kept_words(self, tmp_path):
         path = write_video(load_clip("scottish"), tmp_path / "take.mp4")
-        spoken_words = transcribe_file(path, SCOTTISH_LINE)
-        words = [word for word in spoken_words if word.text not in ("bread", "and")]
+        transcript = build_transcript([(str(path), transcribe_file(path, SCOTTISH_LINE))], "")
+        deletion = {word.id for word in transcript if word.text in ("bread", "and")}
 
-        rendered_words = transcribe_file(render_words(path, words))
+        rendered_words = transcribe_render(transcript, deletion)
 
-        assert list_spoken_words(rendered_words) == list_spoken_words(words)
+        assert rendered_words == list_spoken_words(list_kept_words(transcript, deletion))
 
-    def test_rendered_auto_cut_has_no_fragment_of_the_false_start(self, take_transcript, tmp_path):
-        path = write_video(decode_audio(TAKE_PATH), tmp_path / "take.mp4")
-        words = [w for w in take_transcript if w.script_line_index == 1 and not w.cut_reason]
+    def test_rendered_auto_cut_has_no_fragment_of_the_false_start(self, take_transcript):
+        transcript = [w.model_copy(update={"asset_id": str(TAKE_PATH)}) for w in take_transcript]
+        deletion = {word.id for word in transcript if word.script_line_index != 1}
 
-        rendered_words = transcribe_file(render_words(path, words))
+        rendered_words = transcribe_render(transcript, deletion)
 
-        assert list_spoken_words(rendered_words) == list_spoken_words(words)
+        assert rendered_words == list_spoken_words(list_kept_words(transcript, deletion))
