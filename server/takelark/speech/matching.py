@@ -80,7 +80,9 @@ def _fill_table(
     best_columns = [0]
 
     def keep_cheaper(row: int, candidate_costs: NDArray[np.float64], operation: Operation) -> None:
-        is_cheaper = candidate_costs < costs - ROUNDING_TOLERANCE
+        # A substitution wins a tie, so that the second copy of a stutter is matched.
+        margin = ROUNDING_TOLERANCE if operation == Operation.SUBSTITUTE else -ROUNDING_TOLERANCE
+        is_cheaper = candidate_costs < costs + margin
         np.copyto(costs, candidate_costs, where=is_cheaper)
         np.copyto(operations[row], operation.value, where=is_cheaper)
 

@@ -3,13 +3,13 @@
 import math
 from collections.abc import Sequence
 
-from takelark.speech.ad_libs import split_passages
-from takelark.speech.attempts import cut_attempts
-from takelark.speech.ordering import order_passages
-from takelark.speech.paraphrases import assign_paraphrases
-from takelark.speech.passages import Passage, TakeWord
-from takelark.speech.readings import match_words
-from takelark.speech.repeats import cut_repeats
+from takelark.speech.auto_cut.ad_libs import split_passages
+from takelark.speech.auto_cut.attempts import cut_attempts
+from takelark.speech.auto_cut.ordering import order_passages
+from takelark.speech.auto_cut.paraphrases import assign_paraphrases
+from takelark.speech.auto_cut.passages import Passage, TakeWord
+from takelark.speech.auto_cut.readings import match_words
+from takelark.speech.auto_cut.repeats import cut_repeats
 from takelark.speech.script import parse_script
 from takelark.speech.sequences import split_between
 from takelark.speech.words import TranscriptWord, Word

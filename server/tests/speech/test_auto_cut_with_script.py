@@ -246,12 +246,26 @@ def test_ad_lib_after_a_closing_hook_does_not_make_it_the_opening():
     assert get_kept_text(transcript) == f"{script} This is Sam, signing off."
 
 
-def test_closing_echo_is_kept():
-    transcript = cut_takes(
-        "Fresh bread every morning. | Fresh bread", script="Fresh bread every morning."
-    )
+def test_opening_of_the_last_line_said_again_is_cut():
+    script = "Fresh bread every morning."
 
-    assert get_kept_text(transcript) == "Fresh bread every morning. Fresh bread"
+    assert get_kept_text(cut_takes(f"{script} | Fresh bread", script=script)) == script
+
+
+def test_trailing_false_start_that_was_joined_to_an_ad_lib_is_cut():
+    script = "We bake every loaf by hand."
+
+    transcript = cut_takes(f"{script} | We bake every | you should try one.", script=script)
+
+    assert get_cut_text(transcript, "false_start") == "We bake every"
+
+
+def test_stutter_inside_a_line_is_cut():
+    script = "On day one we feed the starter."
+
+    assert (
+        get_kept_text(cut_takes("On day one | we | we feed the starter.", script=script)) == script
+    )
 
 
 def test_last_line_shortened_in_other_words_is_kept():

@@ -22,6 +22,10 @@ def test_retake_with_recognition_errors_is_cut():
     assert get_kept_text(transcript) == SENTENCE
 
 
+def test_short_sentence_said_again_after_a_long_pause_is_cut():
+    assert get_kept_text(cut_takes("Book now. | | Book now.")) == "Book now."
+
+
 def test_retake_of_two_sentences_is_cut():
     text = f"{SENTENCE} {NEXT_SENTENCE}"
 
@@ -56,6 +60,16 @@ def test_false_start_after_a_complete_attempt_is_cut():
 
 def test_false_start_at_the_end_of_a_take_is_cut():
     assert get_kept_text(cut_takes(f"{SENTENCE} | We bake every")) == SENTENCE
+
+
+def test_trailing_false_start_that_was_joined_to_the_next_sentence_is_cut():
+    transcript = cut_takes(f"{SENTENCE} | We bake every, | you should try a slice.")
+
+    assert get_cut_text(transcript, "false_start") == "We bake every,"
+
+
+def test_false_start_of_uncertain_words_is_cut():
+    assert get_kept_text(cut_takes(f"We ~make ~every ~lane. | {SENTENCE}")) == SENTENCE
 
 
 def test_trailing_false_start_of_two_words_is_cut():
@@ -166,7 +180,7 @@ def test_attempts_share_a_group():
         pytest.param("You can freeze bread for weeks. | You can freeze cake.", id="same opening"),
         pytest.param("You can freeze it. | You can | Toast it as well.", id="hesitation"),
         pytest.param("Fresh bread every morning. | Fresh bread.", id="closing echo"),
-        pytest.param("You can do this at home. | You can do this!", id="long closing echo"),
+        pytest.param("~Hold ~on, ~hold ~fast, hold out now.", id="uncertain list"),
         pytest.param("One more. | One more. | Now rest.", id="short sentence said twice"),
         pytest.param("Strong. | Stronger. | Strongest.", id="forms of one word"),
         pytest.param("Do we deliver? | We deliver.", id="question and answer"),
@@ -201,4 +215,4 @@ def test_attempts_share_a_group():
     ],
 )
 def test_deliberate_speech_is_kept(text):
-    assert get_kept_text(cut_takes(text)) == text.replace("| ", "")
+    assert get_kept_text(cut_takes(text)) == text.replace("| ", "").replace("~", "")

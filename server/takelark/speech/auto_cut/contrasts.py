@@ -5,9 +5,9 @@ from collections.abc import Sequence
 
 from rapidfuzz.distance import Indel, Levenshtein, MatchingBlock
 
+from takelark.speech.auto_cut.passages import TakeWord, list_word_keys
+from takelark.speech.auto_cut.wording import FUNCTION_WORDS, is_unfinished
 from takelark.speech.numbers import compare_numbers
-from takelark.speech.passages import TakeWord, list_word_keys
-from takelark.speech.wording import FUNCTION_WORDS, is_unfinished
 
 # With fewer contrasts than one in this many words, a phrase is a retake in which a word changed.
 WORD_COUNT_PER_CONTRAST = 14
@@ -126,6 +126,8 @@ def _are_confusable(left: str, right: str) -> bool:
         left[0] == right[0] or min(len(left), len(right)) < MIN_CONTRAST_LETTER_COUNT
     ):
         return True
+    if FUNCTION_WORDS.issuperset([left, right]):
+        return Indel.normalized_similarity(left, right) > CHANCE_SIMILARITY
     return (
         Levenshtein.distance(left, right) < MIN_CONTRAST_DISTANCE
         or Indel.normalized_similarity(left, right) > MAX_CONTRAST_SIMILARITY

@@ -4,13 +4,13 @@ from collections import Counter
 from collections.abc import Sequence
 from itertools import chain, pairwise
 
+from takelark.speech.auto_cut.paraphrases import get_wording_similarity
+from takelark.speech.auto_cut.passages import Passage, TakeWord, list_word_keys
+from takelark.speech.auto_cut.readings import Reading, find_readings, is_boundary
+from takelark.speech.auto_cut.remarks import is_correction, is_restart_remark
+from takelark.speech.auto_cut.wording import can_be_echo, is_new_word, is_unfinished
 from takelark.speech.numbers import is_number
-from takelark.speech.paraphrases import get_wording_similarity
-from takelark.speech.passages import Passage, TakeWord, list_word_keys
-from takelark.speech.readings import Reading, find_readings, is_boundary
-from takelark.speech.remarks import is_correction, is_restart_remark
 from takelark.speech.script import Script
-from takelark.speech.wording import can_be_echo, is_new_word, is_unfinished
 
 # This many exact matches are no coincidence. Fewer suffice for the opening of a sentence.
 MIN_EXACT_MATCH_COUNT = 4
@@ -124,7 +124,7 @@ class ReadingClassifier:
         if self._is_best(reading):
             return self._neighbor_counts[reading.sentence] < self._count_required_neighbors(reading)
         if self._get_previous_attempt(reading):
-            return is_echo and (reading.omitted_opening_count > 0 or self._is_closing(reading))
+            return is_echo and reading.omitted_opening_count > 0
         return not (has_opening and is_unfinished(reading.words))
 
     def _count_required_neighbors(self, reading: Reading) -> int:
@@ -134,10 +134,6 @@ class ReadingClassifier:
             return 1 if is_close else 2
         is_abandoned_take = _has_opening(reading) and len(self._best_by_sentence) == 1
         return 1 if can_be_echo(reading.words) and not is_abandoned_take else 0
-
-    def _is_closing(self, reading: Reading) -> bool:
-        is_last_sentence = reading.sentence.end_index == len(self._script.tokens)
-        return is_last_sentence and reading.end_index == len(reading.take_words)
 
     def _is_after_correction(self, reading: Reading) -> bool:
         previous = self._get_previous_attempt(reading)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from takelark.speech.passages import Passage
+from takelark.speech.auto_cut.passages import Passage
 
 # Positions relative to a script sentence, in play order.
 BEFORE, WITHIN, AFTER = range(3)

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 
 from rapidfuzz.distance import Indel
 
-from takelark.speech.passages import TakeWord, list_word_keys
+from takelark.speech.auto_cut.passages import PAUSE_MS, TakeWord, list_word_keys
 
 MAX_ECHO_WORD_COUNT = 4
 # Keys this similar are forms of one word, or one word recognised in two ways.
@@ -20,6 +20,10 @@ FUNCTION_WORDS = frozenset({
     "have", "had", "did", "does", "can", "could", "may", "might", "must", "shall", "should",
     "will", "would", "not", "cant", "didnt", "doesnt", "dont", "isnt", "wont",
 })
+OPENING_WORDS = frozenset({
+    "i", "you", "he", "she", "it", "we", "they", "im", "youre", "its", "thats", "there", "here",
+    "but", "so", "now",
+})
 # fmt: on
 # These also end a phrasal verb: "Come by."
 PARTICLES = frozenset({"by", "in", "on"})
@@ -34,6 +38,13 @@ def is_unfinished(words: Sequence[TakeWord]) -> bool:
     if last_word.key in PARTICLES:
         return not last_word.is_sentence_end
     return last_word.key in FUNCTION_WORDS
+
+
+def can_open_sentence(word: TakeWord) -> bool:
+    """The recogniser may join a false start to the next sentence, which then has no capital."""
+    return word.pause_before_ms >= PAUSE_MS and (
+        word.word.text[:1].isupper() or word.key in OPENING_WORDS
+    )
 
 
 def can_be_echo(words: Sequence[TakeWord]) -> bool:

@@ -3,10 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 
-from takelark.speech.passages import Passage, cut_words, list_word_keys
-from takelark.speech.remarks import is_correction, is_restart_remark
+from takelark.speech.auto_cut.passages import Passage, cut_words, list_word_keys
+from takelark.speech.auto_cut.remarks import is_correction, is_restart_remark
+from takelark.speech.auto_cut.wording import can_be_echo
 from takelark.speech.script import ScriptSentence
-from takelark.speech.wording import can_be_echo
 
 # A reading that omits more of the sentence's opening continues the attempt before it.
 MAX_OMITTED_OPENING_TOKEN_COUNT = 2

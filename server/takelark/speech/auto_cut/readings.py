@@ -2,11 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
+from takelark.speech.auto_cut.passages import PAUSE_MS, TakeWord, list_word_keys
+from takelark.speech.auto_cut.refrains import resolve_refrains
+from takelark.speech.auto_cut.remarks import is_restart_remark
+from takelark.speech.auto_cut.wording import can_open_sentence
 from takelark.speech.matching import match_script
-from takelark.speech.passages import PAUSE_MS, TakeWord, list_word_keys
-from takelark.speech.refrains import resolve_refrains
-from takelark.speech.remarks import is_restart_remark
 from takelark.speech.script import Script, ScriptSentence
 from takelark.speech.sequences import split_between
 
@@ -26,6 +28,8 @@ class Reading:
     # Indexes into take_words.
     start_index: int
     end_index: int
+    # Whether it begins the previous reading again, and stops earlier.
+    is_repeated_opening: bool = False
 
     @property
     def words(self) -> list[TakeWord]:
@@ -104,6 +108,12 @@ def find_readings(words: list[TakeWord], script: Script) -> list[Reading]:
     credible = (reading for reading in readings if not _is_coincidence(reading))
     groups = split_between(credible, lambda left, right: not _are_swapped_clauses(left, right))
     readings = [_merge_readings(group) for group in groups]
+    for previous, reading in pairwise(readings):
+        reading.is_repeated_opening = (
+            reading.sentence == previous.sentence
+            and reading.omitted_opening_count == 0
+            and reading.omitted_ending_count > previous.omitted_ending_count
+        )
     for left, right in zip([None, *readings], [*readings, None], strict=True):
         _attach_words_between(left, right, words)
     return readings
@@ -180,7 +190,11 @@ def _attach_words_between(
         sentence_end_index = min([*sentence_boundaries, end_index])
         has_remark = is_restart_remark(words[boundaries[0] : sentence_end_index])
         word_count = sentence_end_index - start_index
-        if not has_remark and _can_attach(word_count, left, left.omitted_ending_count):
+        following = words[boundaries[0] : boundaries[0] + 1]
+        is_abandoned = left.is_repeated_opening and any(map(can_open_sentence, following))
+        if not (has_remark or is_abandoned) and _can_attach(
+            word_count, left, left.omitted_ending_count
+        ):
             left.end_index += word_count
         elif boundaries[0] - start_index <= MAX_DEVIATION_WORD_COUNT:
             left.end_index = boundaries[0]

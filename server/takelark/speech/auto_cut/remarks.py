@@ -3,8 +3,8 @@
 import re
 from collections.abc import Sequence
 
-from takelark.speech.passages import TakeWord, list_word_keys
-from takelark.speech.wording import FUNCTION_WORDS
+from takelark.speech.auto_cut.passages import TakeWord, list_word_keys
+from takelark.speech.auto_cut.wording import FUNCTION_WORDS
 
 MAX_REMARK_WORD_COUNT = 12
 # More words than this before "sorry", other than CORRECTION_WORDS, were said to the audience.

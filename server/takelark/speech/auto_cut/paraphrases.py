@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+from takelark.speech.auto_cut.passages import Passage, TakeWord, split_sentences
+from takelark.speech.auto_cut.wording import FUNCTION_WORDS, is_unfinished
 from takelark.speech.numbers import is_number
-from takelark.speech.passages import Passage, TakeWord, split_sentences
 from takelark.speech.script import Script, ScriptSentence
 from takelark.speech.sequences import split_between
 from takelark.speech.tokens import get_key
-from takelark.speech.wording import FUNCTION_WORDS, is_unfinished
 
 MIN_PARAPHRASE_SIMILARITY = 0.65
 # "Loaf" and "loaves" share this many letters.

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import groupby
 
-from takelark.speech.passages import TakeWord
+from takelark.speech.auto_cut.passages import TakeWord
 from takelark.speech.script import Script, ScriptSentence
 from takelark.speech.tokens import join_keys
 

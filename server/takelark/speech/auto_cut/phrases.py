@@ -6,7 +6,7 @@ from itertools import accumulate
 
 from rapidfuzz.distance import Indel
 
-from takelark.speech.passages import PAUSE_MS, TakeWord, list_word_keys
+from takelark.speech.auto_cut.passages import PAUSE_MS, TakeWord, list_word_keys
 from takelark.speech.tokens import strip_punctuation
 
 

@@ -5,20 +5,22 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import product
 
-from takelark.speech.contrasts import (
-    CHANCE_SIMILARITY,
+from takelark.speech.auto_cut.contrasts import (
     count_unmatched_ending_words,
     has_same_opening,
     is_parallel,
 )
+from takelark.speech.auto_cut.passages import PAUSE_MS, TakeWord, list_word_keys, split_sentences
+from takelark.speech.auto_cut.phrases import SpokenText
+from takelark.speech.auto_cut.remarks import MAX_REMARK_WORD_COUNT, is_correction, is_restart_remark
+from takelark.speech.auto_cut.wording import can_be_echo, can_open_sentence, is_unfinished
 from takelark.speech.numbers import is_number
-from takelark.speech.passages import PAUSE_MS, TakeWord, list_word_keys, split_sentences
-from takelark.speech.phrases import SpokenText
-from takelark.speech.remarks import MAX_REMARK_WORD_COUNT, is_correction, is_restart_remark
-from takelark.speech.wording import can_be_echo, is_unfinished
 from takelark.speech.words import CutReason
 
 MIN_SIMILARITY = 0.75
+# For a phrase in which most words are uncertain, and which this pause follows.
+MIN_DOUBTFUL_SIMILARITY = 0.6
+MIN_DOUBTFUL_PAUSE_MS = 500
 MAX_PHRASE_WORD_COUNT = 60
 # A take up to this long is also compared as a whole.
 MAX_TAKE_WORD_COUNT = 500
@@ -26,6 +28,7 @@ MAX_TAKE_WORD_COUNT = 500
 MIN_RESTART_PAUSES_MS = {1: 500, 2: PAUSE_MS}
 # A sentence this short is said twice for emphasis: "One more. One more."
 MAX_EMPHASIS_WORD_COUNT = 2
+MAX_EMPHASIS_PAUSE_MS = 1000
 # Sentences often share their first two words, so a shorter pause after them is a hesitation.
 SHORT_TRAILING_PAUSE_MS = 1000
 # Moonshine also writes full stops at pauses, so a false start this long is compared across them.
@@ -134,7 +137,8 @@ class RepeatFinder:
         if opening.stop >= phrase.start or text.is_sentence_boundary(opening.stop):
             return None
         # If both go on alike, the pause is a hesitation within a parallel sentence.
-        if text.has_same_word_pair(phrase.stop, opening.stop):
+        remaining_keys = text.keys[opening.stop : phrase.start][:2]
+        if remaining_keys == text.keys[phrase.stop : phrase.stop + len(remaining_keys)]:
             return None
         words, opening_words = text.get_words(phrase), text.get_words(opening)
         if count_unmatched_ending_words(words, opening_words) or self._is_parallel(phrase, opening):
@@ -149,10 +153,23 @@ class RepeatFinder:
         """Returns the words from `start_index` that say `phrase`, and the score of the match."""
         text = self._text
         other, similarity = text.find_closest_phrase(phrase, start_index)
-        is_similar = similarity >= (MIN_SIMILARITY if len(phrase) > 1 else 1)
-        if not (is_similar and has_same_opening(text.get_words(phrase), text.get_words(other))):
+        words = text.get_words(phrase)
+        is_similar = similarity >= self._get_min_similarity(phrase)
+        if not (is_similar and has_same_opening(words, text.get_words(other))):
             return None
-        return other, (similarity - CHANCE_SIMILARITY) * len(text.get_letters(phrase))
+        return other, (similarity - MIN_DOUBTFUL_SIMILARITY) * len(text.get_letters(phrase))
+
+    def _get_min_similarity(self, phrase: range) -> float:
+        if len(phrase) == 1:
+            return 1
+        text = self._text
+        is_separate = (
+            text.is_take_boundary(phrase.stop)
+            or text.words[phrase.stop].pause_before_ms >= MIN_DOUBTFUL_PAUSE_MS
+        )
+        uncertain_count = sum(word.word.is_uncertain for word in text.get_words(phrase))
+        is_doubtful = is_separate and 2 * uncertain_count > len(phrase)
+        return MIN_DOUBTFUL_SIMILARITY if is_doubtful else MIN_SIMILARITY
 
     def _is_parallel(self, phrase: range, other: range) -> bool:
         """Also compares the first sentence alone, which a long retake after it would outweigh."""
@@ -177,7 +194,7 @@ class RepeatFinder:
             return True
         is_short = len(phrase) <= MAX_EMPHASIS_WORD_COUNT
         if text.is_sentence_boundary(repetition.stop):
-            return is_short
+            return is_short and text.words[repetition.start].pause_before_ms < MAX_EMPHASIS_PAUSE_MS
         keys, restart_key = list_word_keys(words), text.keys[repetition.start]
         omits_first_word = restart_key in keys and restart_key != keys[0]
         return not text.is_sentence_boundary(phrase.start) and (is_short or omits_first_word)
@@ -189,12 +206,12 @@ class RepeatFinder:
         if len(phrase) == 1 or not (has_pause_before or text.is_sentence_boundary(phrase.start)):
             return False
         if text.is_take_boundary(phrase.stop):
-            return not can_be_echo(text.get_words(phrase))
+            return len(phrase) > MAX_EMPHASIS_WORD_COUNT or not can_be_echo(text.get_words(phrase))
         following = text.words[phrase.stop : phrase.stop + 2]
         is_before_attempt = following[0].attempt_group_id or not self._is_removable[phrase.stop]
         min_pause_ms = SHORT_TRAILING_PAUSE_MS if len(phrase) == 2 else PAUSE_MS
         return bool(is_before_attempt) or (
             following[0].pause_before_ms >= min_pause_ms
-            and following[0].word.text[0].isupper()
+            and (len(phrase) >= LONG_TRAILING_WORD_COUNT or can_open_sentence(following[0]))
             and not any(word.is_sentence_end for word in following)
         )

@@ -3,10 +3,16 @@
 from collections.abc import Iterable, Sequence
 from itertools import takewhile
 
-from takelark.speech.passages import Passage, TakeWord, cut_words, list_word_keys, split_sentences
-from takelark.speech.remarks import is_restart_remark
-from takelark.speech.repeat_finder import Repeat, RepeatFinder
-from takelark.speech.wording import is_new_word, is_unfinished
+from takelark.speech.auto_cut.passages import (
+    Passage,
+    TakeWord,
+    cut_words,
+    list_word_keys,
+    split_sentences,
+)
+from takelark.speech.auto_cut.remarks import is_restart_remark
+from takelark.speech.auto_cut.repeat_finder import Repeat, RepeatFinder
+from takelark.speech.auto_cut.wording import is_new_word, is_unfinished
 
 # A sentence with this many new words is no part of the retake that surrounds it.
 MIN_ASIDE_NEW_WORD_COUNT = 2
@@ -16,13 +22,18 @@ MIN_ASIDE_NEW_WORD_RATIO = 0.5
 def cut_repeats(passages: Sequence[Passage]) -> None:
     """Cuts in rounds, because removing one attempt makes neighbours of those around it.
 
-    Only ad-libs are cut. One that repeats a reading is a misrecognised attempt at its sentence.
+    Only unscripted words are cut. If they repeat a reading, they are a stutter or a misrecognised
+    attempt at its sentence.
     """
     words = [word for passage in passages for word in passage.words]
-    is_ad_lib = [passage.sentence is None for passage in passages for _ in passage.words]
+    is_removable = [
+        not (passage.sentence and word.is_scripted)
+        for passage in passages
+        for word in passage.words
+    ]
     while True:
         indexes = [index for index, word in enumerate(words) if word.key and not word.cut_reason]
-        finder = RepeatFinder([words[i] for i in indexes], [is_ad_lib[i] for i in indexes])
+        finder = RepeatFinder([words[i] for i in indexes], [is_removable[i] for i in indexes])
         repeats = _select_disjoint(finder.find_restarts()) or _select_disjoint(
             finder.find_trailing_false_starts()
         )

@@ -1,0 +1,1 @@
+"""The rules by which `build_transcript` cuts and orders words."""
