@@ -4,7 +4,7 @@ import logging
 
 from dev.factory import create_dev_app
 from dev.settings import DevSettings
-from takelark.speech.recognition import check_speech_model
+from takelark.speech.configured_model import check_speech_model
 from takelark.speech.settings import SpeechSettings
 
 # A line for each request would push the printed sign-in code off the terminal.

@@ -24,7 +24,7 @@ from takelark.integrations.writing.factory import create_script_writer
 from takelark.logs import LogSettings, configure_logging, register_request_logging
 from takelark.services import Services
 from takelark.settings import Settings
-from takelark.speech.recognition import SpeechModelError, check_speech_model
+from takelark.speech.configured_model import SpeechModelError, check_speech_model
 from takelark.speech.settings import SpeechSettings
 
 REQUIRED_PROGRAMS = ("ffmpeg", "ffprobe", "fc-list")

@@ -4,15 +4,15 @@ import math
 import sys
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import accumulate, count, pairwise
+from itertools import accumulate, count, pairwise, product
 
 import numpy as np
 from pocketsphinx import Decoder
 
 from takelark.speech.audio import Samples, get_duration_ms, normalize_peak, slice_samples
-from takelark.speech.numbers import is_number
 from takelark.speech.pronunciation import list_pronunciations
-from takelark.speech.tokens import get_key
+from takelark.speech.slots import Slot, Token
+from takelark.speech.tokens import get_key, is_sentence_end
 from takelark.speech.voice_activity import Utterance, get_extent
 
 FRAME_MS = 10
@@ -23,38 +23,26 @@ FILLER_PENALTY = 25
 # an utterance may end after any slot.
 TRUNCATION_MARGIN_MS = 50
 TRUNCATION_PENALTY = 20
-# A path with a larger penalty could fall outside the decoder's beams.
-MAX_PENALTY = 80
+# Moonshine may write a false start and its restart as one, so the grammar can go back.
+RESTART_PENALTY = 40
+RESTART_SLOT_COUNTS = range(2, 9)
+# A path with a larger penalty would fall outside the decoder's beams.
+MAX_PENALTY_PER_TOKEN = 80
 FAILED_ALIGNMENT_SCORE = -6.0
+# -60 dBFS. The digital silence of a noise gate fits no acoustic model.
+DITHER_AMPLITUDE = 0.001
 SEARCH_NAME = "utterance"
 
 Transition = tuple[int, int, float] | tuple[int, int, float, str]
 
 
-@dataclass(frozen=True)
-class Candidate:
-    tokens: Sequence[str]
-    # The prior probability is 10 ** -penalty.
-    penalty: float = 0
-    # Whether the spelling is the owner's, from the script or the vocabulary.
-    is_written: bool = False
-    # Whether any figure among the tokens rests on the script alone.
-    has_unconfirmed_figures: bool = False
-
-
-# The candidates for one part of an utterance. The first is what Moonshine recognised.
-Slot = list[Candidate]
-
-
-@dataclass(frozen=True)
-class TimedToken:
-    text: str
+@dataclass(frozen=True, kw_only=True)
+class TimedToken(Token):
     start_ms: int
     end_ms: int
-    is_written: bool = False
     # Log-likelihood per frame, relative to the best state: 0 is a perfect fit.
     score: float = FAILED_ALIGNMENT_SCORE
-    is_unconfirmed_figure: bool = False
+    is_doubtful_figure: bool = False
 
 
 class Aligner:
@@ -69,8 +57,7 @@ class Aligner:
             wbeam=1e-100,
             loglevel="FATAL",
         )
-        # Dictionary entry name: the token's text and its candidate.
-        self._entries: dict[str, tuple[str, Candidate]] = {}
+        self._tokens_by_entry: dict[str, Token] = {}
 
     def align_slots(
         self, samples: Samples, utterance: Utterance, slots: Sequence[Slot]
@@ -78,17 +65,16 @@ class Aligner:
         if not slots:
             return []
         final_state = len(slots)
-        transitions = self._list_transitions(slots)
+        transitions = self._list_transitions(slots) + _list_restarts(slots)
         if get_duration_ms(samples) - utterance.voice_ranges[-1].end_ms < TRUNCATION_MARGIN_MS:
             probability = 10**-TRUNCATION_PENALTY
             transitions += [(state, final_state, probability) for state in range(1, final_state)]
         grammar = self.decoder.create_fsg(SEARCH_NAME, 0, final_state, transitions)
         self.decoder.add_fsg(SEARCH_NAME, grammar)
         self.decoder.activate_search(SEARCH_NAME)
-        audio = normalize_peak(slice_samples(samples, utterance.time_range))
-        pcm_samples = (audio * np.iinfo(np.int16).max).astype(np.int16)
+        audio = _convert_to_pcm(slice_samples(samples, utterance.time_range))
         self.decoder.start_utt()
-        self.decoder.process_raw(pcm_samples.tobytes(), full_utt=True)
+        self.decoder.process_raw(audio, full_utt=True)
         self.decoder.end_utt()
         tokens = self._read_tokens(utterance.time_range.start_ms)
         return tokens or _interpolate_tokens(utterance, slots)
@@ -98,27 +84,29 @@ class Aligner:
         transitions: list[Transition] = []
         unused_states = count(len(slots) + 1)
         for slot_index, slot in enumerate(slots):
+            min_penalty = min(candidate.penalty for candidate in slot)
             for candidate in slot:
-                probability = 10 ** -min(candidate.penalty, MAX_PENALTY)
+                penalty = (candidate.penalty - min_penalty) / max(1, len(candidate.tokens))
+                if penalty > MAX_PENALTY_PER_TOKEN:
+                    continue
                 if not candidate.tokens:
-                    transitions.append((slot_index, slot_index + 1, probability))
+                    transitions.append((slot_index, slot_index + 1, 10**-penalty))
                     continue
                 inner_states = [next(unused_states) for _ in candidate.tokens[1:]]
                 state_pairs = pairwise([slot_index, *inner_states, slot_index + 1])
                 for token, (source, target) in zip(candidate.tokens, state_pairs, strict=True):
-                    entry = self._add_entry(token, candidate)
-                    transitions.append((source, target, probability, entry))
-                    probability = 1
+                    transitions.append((source, target, 10**-penalty, self._add_entry(token)))
         for filler in OPTIONAL_FILLERS:
-            entry = self._add_entry(filler, Candidate([filler]))
+            entry = self._add_entry(Token(filler))
             states = range(len(slots) + 1)
             transitions += [(state, state, 10**-FILLER_PENALTY, entry) for state in states]
         return transitions
 
-    def _add_entry(self, token: str, candidate: Candidate) -> str:
-        name = f"token{len(self._entries)}"
-        self._entries[name] = (token, candidate)
-        for number, phones in enumerate(list_pronunciations(self.decoder, token), start=1):
+    def _add_entry(self, token: Token) -> str:
+        """Adds `token` to the decoder's dictionary, and returns the name of its entry."""
+        name = f"token{len(self._tokens_by_entry)}"
+        self._tokens_by_entry[name] = token
+        for number, phones in enumerate(list_pronunciations(self.decoder, token.text), start=1):
             self.decoder.add_word(name if number == 1 else f"{name}({number})", phones, False)
         return name
 
@@ -126,27 +114,55 @@ class Aligner:
         tokens = []
         # seg() returns None when no path reaches the final state.
         for segment in self.decoder.seg() or []:
-            if entry := self._entries.get(segment.word.partition("(")[0]):
-                text, candidate = entry
+            if token := self._tokens_by_entry.get(segment.word.partition("(")[0]):
                 frame_count = segment.end_frame + 1 - segment.start_frame
                 start_ms = offset_ms + segment.start_frame * FRAME_MS
                 end_ms = start_ms + frame_count * FRAME_MS
                 # PocketSphinx stores log-likelihoods divided by 1024.
                 score = 1024 * math.log(max(segment.ascore, sys.float_info.min)) / frame_count
-                is_unconfirmed = candidate.has_unconfirmed_figures and is_number(text)
-                tokens.append(
-                    TimedToken(text, start_ms, end_ms, candidate.is_written, score, is_unconfirmed)
-                )
+                tokens.append(_time_token(token, start_ms, end_ms, score))
         return tokens
 
 
-def _interpolate_tokens(utterance: Utterance, slots: Sequence[Slot]) -> list[TimedToken]:
-    """Spreads the recognised tokens over the utterance by their letter counts."""
-    entries = [(token, slot[0].is_written) for slot in slots for token in slot[0].tokens]
-    extent = get_extent(utterance.voice_ranges)
-    offsets = [0, *accumulate(len(get_key(token)) for token, _ in entries)]
-    bounds_ms = [extent.start_ms + extent.duration_ms * offset // offsets[-1] for offset in offsets]
-    return [
-        TimedToken(token, bounds_ms[index], bounds_ms[index + 1], is_written)
-        for index, (token, is_written) in enumerate(entries)
+def _list_restarts(slots: Sequence[Slot]) -> list[Transition]:
+    """Returns the transitions from within each sentence back to its start."""
+    sentence_states = [0] + [
+        state
+        for state, slot in enumerate(slots, start=1)
+        if any(map(is_sentence_end, slot[0].texts))
     ]
+    return [
+        (state + slot_count, state, 10**-RESTART_PENALTY)
+        for state, slot_count in product(sentence_states, RESTART_SLOT_COUNTS)
+        if state + slot_count <= len(slots)
+    ]
+
+
+def _convert_to_pcm(samples: Samples) -> bytes:
+    dither = np.random.default_rng(0).normal(0, DITHER_AMPLITUDE, len(samples))
+    audio = normalize_peak(samples) + dither
+    return (audio * np.iinfo(np.int16).max).astype(np.int16).tobytes()
+
+
+def _interpolate_tokens(utterance: Utterance, slots: Sequence[Slot]) -> list[TimedToken]:
+    """Spreads the most probable candidates over the utterance by their letter counts."""
+    candidates = (min(slot, key=lambda candidate: candidate.penalty) for slot in slots)
+    tokens = [token for candidate in candidates for token in candidate.tokens]
+    extent = get_extent(utterance.voice_ranges)
+    offsets = list(accumulate(len(get_key(token.text)) for token in tokens))
+    ends_ms = [extent.start_ms + extent.duration_ms * offset // offsets[-1] for offset in offsets]
+    return [
+        _time_token(token, *bounds_ms, FAILED_ALIGNMENT_SCORE)
+        for token, bounds_ms in zip(tokens, pairwise([extent.start_ms, *ends_ms]), strict=True)
+    ]
+
+
+def _time_token(token: Token, start_ms: int, end_ms: int, score: float) -> TimedToken:
+    return TimedToken(
+        token.text,
+        token.is_written,
+        token.confidence,
+        start_ms=start_ms,
+        end_ms=end_ms,
+        score=score,
+    )

@@ -1,12 +1,21 @@
-"""Checks figures such as 15 and 50, which Moonshine confuses, against the audio."""
+"""Checks figures such as 15 and 50, which sound alike, against the audio. The script has no say."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import replace
 
-from takelark.speech.alignment import Aligner, Candidate, TimedToken
-from takelark.speech.audio import Samples
-from takelark.speech.voice_activity import Utterance
+import numpy as np
+
+from takelark.speech.alignment import TimedToken
+from takelark.speech.phrase_scores import PhraseScorer
+from takelark.speech.slots import (
+    Slot,
+    Token,
+    create_fixed_slots,
+    create_written_candidate,
+    list_texts,
+)
+from takelark.speech.spoken_forms import list_spoken_forms
 
 # fmt: off
 TENS_BY_TEEN = {
@@ -21,10 +30,12 @@ CONFUSABLE_PATTERN = re.compile(
     rf"(?:{'|'.join(CONFUSIONS)})(?![0-9]|(?<=y)-)", re.IGNORECASE | re.ASCII
 )
 
-# Both are log10 likelihood ratios. A figure that wins by less than the first is underlined.
-CONFIRMATION_MARGIN = 6
-# In synthetic voices, the aligner prefers the wrong figure by up to this much.
-REPLACEMENT_MARGIN = 12
+# Converts Moonshine's log probability to the aligner's unit, log10 likelihood.
+LOG_PROBABILITY_WEIGHT = 4
+# In that unit. A figure that wins by less is underlined.
+CONFIRMATION_MARGIN = 15
+# A figure that wins by this much with Moonshine alone is not aligned again.
+DECISIVE_MARGIN = 25
 
 
 def list_confusable_figures(token: str) -> list[str]:
@@ -36,26 +47,45 @@ def list_confusable_figures(token: str) -> list[str]:
 
 
 def verify_figures(
-    aligner: Aligner, samples: Samples, utterance: Utterance, tokens: Sequence[TimedToken]
+    tokens: Sequence[TimedToken],
+    scorer: PhraseScorer,
+    align_slots: Callable[[Sequence[Slot]], list[TimedToken]],
 ) -> list[TimedToken]:
-    """Marks each doubtful figure, and replaces a written one that the audio contradicts."""
-
-    def choose_figure(index: int, figure_penalty: float, confusable_penalty: float) -> str:
-        """Aligns the utterance again. Only the candidates at `index` are marked as written."""
-        figure = tokens[index].text
-        slots = [[Candidate([token.text])] for token in tokens]
-        slots[index] = [Candidate([figure], figure_penalty, is_written=True)]
-        for confusable in list_confusable_figures(figure):
-            slots[index].append(Candidate([confusable], confusable_penalty, is_written=True))
-        aligned = aligner.align_slots(samples, utterance, slots)
-        return next((token.text for token in aligned if token.is_written), figure)
+    """Marks each figure that does not win clearly, and replaces a written one that loses."""
+    texts = list_texts(tokens)
 
     def verify_token(index: int, token: TimedToken) -> TimedToken:
-        if not list_confusable_figures(token.text):
+        figures = [token.text, *list_confusable_figures(token.text)]
+        if len(figures) == 1:
             return token
-        if choose_figure(index, CONFIRMATION_MARGIN, 0) == token.text:
+        penalties = _list_penalties(scorer, texts[:index], figures, texts[index + 1 :])
+        if min(penalties[1:]) - penalties[0] >= DECISIVE_MARGIN:
             return token
-        text = choose_figure(index, 0, REPLACEMENT_MARGIN) if token.is_written else token.text
-        return replace(token, text=text, is_unconfirmed_figure=True)
+
+        def choose_figure(handicap: float) -> str:
+            """Aligns the utterance again. Only the candidates at `index` are marked as written."""
+            slots = create_fixed_slots(map(Token, texts))
+            handicapped = [penalties[0] + handicap, *penalties[1:]]
+            slots[index] = [
+                create_written_candidate([figure], penalty)
+                for figure, penalty in zip(figures, handicapped, strict=True)
+            ]
+            return next((item.text for item in align_slots(slots) if item.is_written), token.text)
+
+        if choose_figure(CONFIRMATION_MARGIN) == token.text:
+            return token
+        text = choose_figure(0) if token.is_written else token.text
+        return replace(token, text=text, is_doubtful_figure=True)
 
     return [verify_token(index, token) for index, token in enumerate(tokens)]
+
+
+def _list_penalties(
+    scorer: PhraseScorer, before: Sequence[str], figures: Sequence[str], after: Sequence[str]
+) -> list[float]:
+    """Adds each figure's probabilities as written and in words, because Moonshine uses both."""
+    written = [[figure] for figure in figures]
+    spoken = [list_spoken_forms(figure)[0].split() for figure in figures]
+    scores = scorer.score_phrases(before, written + spoken, after)
+    totals = np.logaddexp(scores[: len(figures)], scores[len(figures) :])
+    return [-LOG_PROBABILITY_WEIGHT * float(total) for total in totals]

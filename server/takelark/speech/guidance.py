@@ -5,48 +5,50 @@ gap between anchors becomes a slot, in which the recognised tokens compete with 
 """
 
 from collections.abc import Sequence
-from itertools import islice
+from dataclasses import replace
+from itertools import islice, product
 
-from rapidfuzz.distance import Indel, LCSseq
+from rapidfuzz.distance import Indel
 
-from takelark.speech.alignment import Candidate, Slot
 from takelark.speech.matching import Match, match_script
 from takelark.speech.numbers import compare_numbers, is_inside_number
 from takelark.speech.respelling import index_spellings, respell_tokens
 from takelark.speech.script import Script
-from takelark.speech.script_phrases import list_connecting_phrases, list_false_starts
+from takelark.speech.script_phrases import list_connecting_phrases, list_openings
+from takelark.speech.slots import Candidate, Slot, Token, create_fixed_slots, list_texts
 from takelark.speech.tokens import is_filler, join_keys, strip_punctuation
 
-# Recognised text that resembles the script is more likely an error than a deviation.
-DEVIATION_PENALTY = 6
-PENALTY_PER_SHARED_LETTER = 10
-# The aligner readily fits a short script word into a breath or the decay of the word before.
-PENALTY_PER_EXTRA_TOKEN = 12
 # A longer gap is an ad-lib.
 MAX_GAP_TOKEN_COUNT = 10
 # How many more tokens than were recognised the script may supply in one gap.
 MAX_EXTRA_TOKEN_COUNT = 2
 # An utterance without an anchor is an ad-lib, unless it resembles a phrase this much.
-MIN_UNANCHORED_SIMILARITY = 0.4
+MIN_UNANCHORED_SIMILARITY = 0.5
+# Moonshine's text for a false start this short may not resemble what was said.
+MAX_FRAGMENT_TOKEN_COUNT = 2
+UNANCHORED_PENALTY = 90
+# An anchor needs another within this many tokens, in both the speech and the script.
+MAX_ANCHOR_DISTANCE = 3
 
 # The anchors of one utterance, by token index.
 Anchors = dict[int, Match]
 
 
-def build_slots(tokens_by_utterance: Sequence[Sequence[str]], script: Script) -> list[list[Slot]]:
+def build_slots(tokens_by_utterance: Sequence[Sequence[Token]], script: Script) -> list[list[Slot]]:
     """Returns the slots of each utterance."""
     spellings = index_spellings(script)
     utterances = [respell_tokens(tokens, spellings) for tokens in tokens_by_utterance]
     # Words have no times yet, so punctuation stands for the pauses within an utterance.
     has_pause_before = [
-        index == 0 or strip_punctuation(tokens[index - 1]) != tokens[index - 1]
+        index == 0 or strip_punctuation(tokens[index - 1].text) != tokens[index - 1].text
         for tokens in utterances
         for index in range(len(tokens))
     ]
-    all_tokens = [token for tokens in utterances for token in tokens]
-    matches = iter(match_script(all_tokens, has_pause_before, script))
+    texts = [token.text for tokens in utterances for token in tokens]
+    matches = iter(_discard_isolated_matches(match_script(texts, has_pause_before, script), script))
     anchors_by_utterance = [
-        _find_anchors(tokens, list(islice(matches, len(tokens))), script) for tokens in utterances
+        _find_anchors(list_texts(tokens), list(islice(matches, len(tokens))), script)
+        for tokens in utterances
     ]
     padded = [{}, *anchors_by_utterance, {}]
     return [
@@ -59,8 +61,8 @@ def build_slots(tokens_by_utterance: Sequence[Sequence[str]], script: Script) ->
     ]
 
 
-def _build_anchored_slots(tokens: Sequence[str], anchors: Anchors, script: Script) -> list[Slot]:
-    def build_gap_slots(gap: Sequence[str], left: int | None, right: int | None) -> list[Slot]:
+def _build_anchored_slots(tokens: Sequence[Token], anchors: Anchors, script: Script) -> list[Slot]:
+    def build_gap_slots(gap: Sequence[Token], left: int | None, right: int | None) -> list[Slot]:
         max_token_count = len(gap) + MAX_EXTRA_TOKEN_COUNT
         return _offer_phrases(gap, list_connecting_phrases(left, right, max_token_count, script))
 
@@ -69,14 +71,14 @@ def _build_anchored_slots(tokens: Sequence[str], anchors: Anchors, script: Scrip
     left_anchor = None
     for index, match in anchors.items():
         slots += build_gap_slots(tokens[gap_start_index:index], left_anchor, match.script_index)
-        token = script.tokens[match.script_index] if match.is_exact else tokens[index]
-        slots.append([Candidate([token], is_written=match.is_exact)])
+        written = replace(tokens[index], text=script.tokens[match.script_index], is_written=True)
+        slots.append([Candidate([written if match.is_exact else tokens[index]])])
         gap_start_index, left_anchor = index + 1, match.script_index
     return slots + build_gap_slots(tokens[gap_start_index:], left_anchor, None)
 
 
 def _build_unanchored_slots(
-    tokens: Sequence[str], previous: Anchors, following: Anchors, script: Script
+    tokens: Sequence[Token], previous: Anchors, following: Anchors, script: Script
 ) -> list[Slot]:
     """Uses the anchors of the neighbouring utterances."""
     left = previous[max(previous)].script_index if previous else None
@@ -84,15 +86,41 @@ def _build_unanchored_slots(
     max_token_count = len(tokens) + MAX_EXTRA_TOKEN_COUNT
     phrases = [
         *list_connecting_phrases(left, right, max_token_count, script),
-        *list_false_starts(left, max_token_count, script),
-        *list_false_starts(right, max_token_count, script),
+        *list_openings(left, max_token_count, script),
+        *list_openings(0 if left is None else left + 1, max_token_count, script),
+        *list_openings(right, max_token_count, script),
     ]
 
-    def is_similar(phrase: list[str]) -> bool:
-        similarity = Indel.normalized_similarity(join_keys(tokens), join_keys(phrase))
+    def is_similar(phrase: Candidate) -> bool:
+        similarity = Indel.normalized_similarity(
+            join_keys(list_texts(tokens)), join_keys(phrase.texts)
+        )
         return similarity >= MIN_UNANCHORED_SIMILARITY
 
-    return _offer_phrases(tokens, list(filter(is_similar, phrases)))
+    is_fragment = len(tokens) <= MAX_FRAGMENT_TOKEN_COUNT and bool(previous or following)
+    offers = [
+        replace(phrase, penalty=phrase.penalty + UNANCHORED_PENALTY)
+        for phrase in dict.fromkeys(phrases)
+        if phrase.tokens and (is_fragment or is_similar(phrase))
+    ]
+    return _offer_phrases(tokens, offers)
+
+
+def _discard_isolated_matches(
+    matches: Sequence[Match | None], script: Script
+) -> list[Match | None]:
+    """One word of an ad-lib can equal a script token by chance."""
+    exact = {i: match.script_index for i, match in enumerate(matches) if match and match.is_exact}
+    distances = range(1, MAX_ANCHOR_DISTANCE + 1)
+
+    def is_supported(index: int, match: Match) -> bool:
+        return script.sentence_by_token_index[match.script_index].token_count == 1 or any(
+            direction * (exact[other_index] - match.script_index) in distances
+            for direction, distance in product((-1, 1), distances)
+            if (other_index := index + direction * distance) in exact
+        )
+
+    return [match if match and is_supported(i, match) else None for i, match in enumerate(matches)]
 
 
 def _find_anchors(
@@ -116,40 +144,11 @@ def _find_anchors(
     }
 
 
-def _offer_phrases(recognized: Sequence[str], phrases: Sequence[list[str]]) -> list[Slot]:
-    recognized_slots = [[Candidate([token])] for token in recognized]
-    if len(recognized) > MAX_GAP_TOKEN_COUNT:
-        return recognized_slots
-    offers = [
-        (phrase, _get_script_advantage(recognized, phrase))
-        for phrase in phrases
-        # The script's advantage would outweigh what tells "fifty" from "fifteen".
-        if compare_numbers(recognized, phrase) != "different"
-    ]
-    has_script_tokens = any(phrase for phrase, _ in offers)
-    if not offers or (not has_script_tokens and all(map(is_filler, recognized))):
-        return recognized_slots
-    best_advantage = max(0, *(advantage for _, advantage in offers))
-    script_candidates = [
-        Candidate(
-            phrase,
-            best_advantage - advantage,
-            is_written=True,
-            has_unconfirmed_figures=compare_numbers(recognized, phrase) != "equal",
-        )
-        for phrase, advantage in offers
-    ]
-    return [[Candidate(recognized, best_advantage), *script_candidates]]
-
-
-def _get_script_advantage(recognized: Sequence[str], phrase: Sequence[str]) -> float:
-    """Returns log10 of the prior odds that `phrase` was said where `recognized` was written."""
-    if compare_numbers(recognized, phrase) == "ambiguous":
-        return 0
-    shared_letter_count = LCSseq.similarity(join_keys(recognized), join_keys(phrase))
-    extra_token_count = max(0, len(phrase) - len(recognized))
-    return (
-        DEVIATION_PENALTY
-        + PENALTY_PER_SHARED_LETTER * shared_letter_count
-        - PENALTY_PER_EXTRA_TOKEN * extra_token_count
-    )
+def _offer_phrases(recognized: Sequence[Token], phrases: Sequence[Candidate]) -> list[Slot]:
+    texts = list_texts(recognized)
+    # The script's advantage would outweigh what tells "fifty" from "fifteen".
+    offers = [phrase for phrase in phrases if compare_numbers(texts, phrase.texts) != "different"]
+    has_only_fillers = not any(offer.tokens for offer in offers) and all(map(is_filler, texts))
+    if not offers or has_only_fillers or len(recognized) > MAX_GAP_TOKEN_COUNT:
+        return create_fixed_slots(recognized)
+    return [[Candidate(recognized), *offers]]

@@ -1,98 +1,104 @@
 """Discards the English that Moonshine invents for other languages, laughter and animals.
 
-No single measure tells invented text from accented or noisy English, so three are added up:
-the aligner's score, how much of the text survives a change of speed, and the level of noise,
-which excuses a low score.
+No single measure tells invented text from accented or noisy English, so several are added up:
+both recognisers' scores, the shares of unknown, repeated and scripted words, and the level of
+noise, which excuses low scores.
 """
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 import numpy as np
-from moonshine_voice import Transcriber
+from pocketsphinx import Decoder
 
 from takelark.speech.alignment import FAILED_ALIGNMENT_SCORE, TimedToken
 from takelark.speech.audio import SAMPLES_PER_MS, Samples, slice_samples
-from takelark.speech.recognition import open_recognizer, recognize_text
-from takelark.speech.settings import SpeechSettings
-from takelark.speech.tokens import get_key, split_tokens
-from takelark.speech.voice_activity import Utterance
+from takelark.speech.pronunciation import is_in_dictionary
+from takelark.speech.recognition import RecognizedUtterance
+from takelark.speech.slots import Token
+from takelark.speech.tokens import get_key
 
-# An utterance that reads the script, or that aligns this well, needs no second recognition.
-MIN_WRITTEN_TOKEN_COUNT = 4
-MIN_WRITTEN_TOKEN_RATIO = 0.5
-MIN_TRUSTED_SCORE = -2.5
-
-SECOND_PASS_SPEED = 0.9
 LEVEL_FRAME_MS = 20
 MAX_DYNAMIC_RANGE_DB = 35
-# Rounded from a logistic regression.
-CONSISTENCY_WEIGHT = 2.5
-DYNAMIC_RANGE_WEIGHT = -0.04
-MIN_EVIDENCE = -3.1
-# In an English file, an utterance with too little evidence is kept if it is this consistent.
-MIN_CONSISTENCY = 0.3
+MIN_LOG_PROBABILITY_PER_SECOND = -8
+# Rounded from a logistic regression. Evidence is the log odds of English.
+BASE_EVIDENCE = 10.6
+LOG_PROBABILITY_WEIGHT = 1.8
+CONFIDENCE_WEIGHT = 5
+ALIGNMENT_SCORE_WEIGHT = 1.45
+DYNAMIC_RANGE_WEIGHT = -0.11
+UNKNOWN_WORD_WEIGHT = -7
+REPEATED_PAIR_WEIGHT = -9
+# Applies to the share of script words beyond what invented text has by chance.
+SCRIPT_WORD_WEIGHT = 10
+CHANCE_SCRIPT_WORD_SHARE = 0.2
+
+MIN_FILE_EVIDENCE = 1
+# What one utterance needs in a file that is English as a whole, and in one that is not.
+MIN_EVIDENCE_IN_ENGLISH_FILE = -4
+MIN_EVIDENCE_IN_OTHER_FILE = 5
+# A word or two of any language can be good English.
+MIN_TOKEN_COUNT_IN_OTHER_FILE = 5
 
 
 def discard_invented_text(
     samples: Samples,
-    utterances: Sequence[Utterance],
+    utterances: Sequence[RecognizedUtterance],
     tokens_by_utterance: Sequence[list[TimedToken]],
-    settings: SpeechSettings,
+    decoder: Decoder,
 ) -> list[list[TimedToken]]:
     """Returns `tokens_by_utterance` with an empty list for each utterance that is not English."""
-    recognized = {index: tokens for index, tokens in enumerate(tokens_by_utterance) if tokens}
-    if not recognized:
-        return list(tokens_by_utterance)
-    audio = {index: slice_samples(samples, utterances[index].time_range) for index in recognized}
-    scores = {index: _get_mean_score(tokens) for index, tokens in recognized.items()}
-    kept_indexes = {index for index, tokens in recognized.items() if _is_script_reading(tokens)}
-    doubtful = [i for i in recognized if i not in kept_indexes and scores[i] < MIN_TRUSTED_SCORE]
-    if not doubtful:
-        return list(tokens_by_utterance)
-
-    consistencies = dict.fromkeys(recognized, 1.0)
-    with open_recognizer(settings) as recognizer:
-        for index in doubtful:
-            consistencies[index] = _measure_consistency(recognizer, audio[index], recognized[index])
     evidence = {
-        index: scores[index]
-        + CONSISTENCY_WEIGHT * consistencies[index]
-        + DYNAMIC_RANGE_WEIGHT * _measure_dynamic_range_db(audio[index])
-        for index in recognized
+        index: _measure_evidence(samples, utterances[index], tokens, decoder)
+        for index, tokens in enumerate(tokens_by_utterance)
+        if tokens and utterances[index].tokens
     }
-    sample_counts = [len(audio[index]) for index in evidence]
-    if np.average(list(evidence.values()), weights=sample_counts) >= MIN_EVIDENCE:
-        kept_indexes |= {
-            index
-            for index in recognized
-            if evidence[index] >= MIN_EVIDENCE
-            or consistencies[index] >= MIN_CONSISTENCY
-            or all(token.is_written for token in recognized[index])
-        }
-    return [tokens if i in kept_indexes else [] for i, tokens in enumerate(tokens_by_utterance)]
+    if not evidence:
+        return [[] for _ in tokens_by_utterance]
+    durations_ms = [utterances[index].time_range.duration_ms for index in evidence]
+    file_evidence = np.average(list(evidence.values()), weights=durations_ms)
+
+    def is_english(index: int, tokens: Sequence[TimedToken]) -> bool:
+        if index not in evidence:
+            return False
+        if file_evidence < MIN_FILE_EVIDENCE:
+            is_long_enough = len(tokens) >= MIN_TOKEN_COUNT_IN_OTHER_FILE
+            return is_long_enough and evidence[index] >= MIN_EVIDENCE_IN_OTHER_FILE
+        is_written = all(token.is_written for token in tokens)
+        return is_written or evidence[index] >= MIN_EVIDENCE_IN_ENGLISH_FILE
+
+    return [tokens if is_english(i, tokens) else [] for i, tokens in enumerate(tokens_by_utterance)]
 
 
-def _is_script_reading(tokens: Sequence[TimedToken]) -> bool:
-    written_count = sum(token.is_written for token in tokens)
-    return written_count >= max(MIN_WRITTEN_TOKEN_COUNT, MIN_WRITTEN_TOKEN_RATIO * len(tokens))
-
-
-def _get_mean_score(tokens: Sequence[TimedToken]) -> float:
-    scores = [token.score for token in tokens]
-    durations_ms = [token.end_ms - token.start_ms for token in tokens]
-    return max(FAILED_ALIGNMENT_SCORE, float(np.average(scores, weights=durations_ms)))
-
-
-def _measure_consistency(
-    recognizer: Transcriber, samples: Samples, tokens: Sequence[TimedToken]
+def _measure_evidence(
+    samples: Samples, utterance: RecognizedUtterance, tokens: Sequence[TimedToken], decoder: Decoder
 ) -> float:
-    """Returns the overlap, from 0 to 1, with the words recognised in a slower copy."""
-    indexes = np.arange(0, len(samples), SECOND_PASS_SPEED)
-    slower = np.interp(indexes, np.arange(len(samples)), samples).astype(np.float32)
-    first_keys = {get_key(token.text) for token in tokens}
-    second_keys = {get_key(token) for token in split_tokens(recognize_text(recognizer, slower))}
-    shared_letter_count = len("".join(first_keys & second_keys))
-    return 2 * shared_letter_count / len("".join([*first_keys, *second_keys]))
+    durations_ms = [token.end_ms - token.start_ms for token in tokens]
+    log_probability = utterance.log_probability * 1000 / sum(durations_ms)
+    score = float(np.average([token.score for token in tokens], weights=durations_ms))
+    dynamic_range_db = _measure_dynamic_range_db(slice_samples(samples, utterance.time_range))
+    # A script token that Moonshine did not recognise has no confidence, so it is no evidence.
+    script_confidences = [token.confidence if token.is_written else 0 for token in tokens]
+    script_share = float(np.average(script_confidences, weights=durations_ms))
+    return (
+        BASE_EVIDENCE
+        + LOG_PROBABILITY_WEIGHT * max(MIN_LOG_PROBABILITY_PER_SECOND, log_probability)
+        + ALIGNMENT_SCORE_WEIGHT * max(FAILED_ALIGNMENT_SCORE, score)
+        + DYNAMIC_RANGE_WEIGHT * dynamic_range_db
+        + SCRIPT_WORD_WEIGHT * max(0, script_share - CHANCE_SCRIPT_WORD_SHARE)
+        + _measure_text_evidence(utterance.tokens, decoder)
+    )
+
+
+def _measure_text_evidence(tokens: Sequence[Token], decoder: Decoder) -> float:
+    unknown_count = sum(not is_in_dictionary(decoder, token.text) for token in tokens)
+    pairs = list(pairwise(get_key(token.text) for token in tokens))
+    total = (
+        CONFIDENCE_WEIGHT * sum(token.confidence for token in tokens)
+        + UNKNOWN_WORD_WEIGHT * unknown_count
+        + REPEATED_PAIR_WEIGHT * (len(pairs) - len(set(pairs)))
+    )
+    return total / len(tokens)
 
 
 def _measure_dynamic_range_db(samples: Samples) -> float:

@@ -1,6 +1,7 @@
 """ARPABET pronunciations of tokens, from PocketSphinx's dictionary and spelling rules."""
 
 import re
+from collections.abc import Iterable
 from itertools import count, takewhile
 
 from pocketsphinx import Decoder
@@ -40,6 +41,16 @@ def list_pronunciations(decoder: Decoder, token: str) -> list[str]:
         variants = (_list_word_variants(decoder, word, token.isupper()) for word in form.split())
         pronunciations += combine_variants(variants)[:count_per_form]
     return list(dict.fromkeys(pronunciations))
+
+
+def list_phone_sequences(decoder: Decoder, tokens: Iterable[str]) -> list[list[str]]:
+    """Returns the phones of each way to say `tokens` in sequence, the usual one first."""
+    pronunciations = combine_variants(list_pronunciations(decoder, token) for token in tokens)
+    return [pronunciation.split() for pronunciation in pronunciations] or [[]]
+
+
+def is_in_dictionary(decoder: Decoder, token: str) -> bool:
+    return all(map(decoder.lookup_word, list_spoken_forms(token)[0].split()))
 
 
 def _list_word_variants(decoder: Decoder, word: str, is_uppercase: bool) -> list[str]:

@@ -1,10 +1,12 @@
 """Repairs sentence punctuation and capitals where separately recognised utterances meet."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import replace
 
 from takelark.speech.alignment import TimedToken
 from takelark.speech.tokens import get_key, is_filler, is_sentence_end, strip_punctuation
+from takelark.speech.voice_activity import UTTERANCE_PAUSE_MS
 
 SENTENCE_PAUSE_MS = 500
 # A pause after one of these is a hesitation, although Moonshine ends the utterance with a stop.
@@ -32,12 +34,12 @@ def punctuate_tokens(tokens: Sequence[TimedToken]) -> list[TimedToken]:
 
 
 def _punctuate_ending(token: TimedToken, following: TimedToken | None) -> str:
-    if not following and token.text.endswith(","):
-        return f"{strip_punctuation(token.text)}."
-    if following and following.start_ms - token.end_ms < SENTENCE_PAUSE_MS:
+    pause_ms = following.start_ms - token.end_ms if following else math.inf
+    if pause_ms < SENTENCE_PAUSE_MS:
         return token.text
     if following and (get_key(token.text) in CONTINUING_WORDS or is_filler(token.text)):
         return token.text.rstrip(".")
-    is_last_of_sentence = following is None or following.text[0].isupper()
-    has_punctuation = strip_punctuation(token.text) != token.text
-    return f"{token.text}." if is_last_of_sentence and not has_punctuation else token.text
+    if following and not following.text[0].isupper():
+        return token.text
+    text = token.text.rstrip(",") if pause_ms >= UTTERANCE_PAUSE_MS else token.text
+    return f"{text}." if strip_punctuation(text) == text else text

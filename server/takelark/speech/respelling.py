@@ -5,6 +5,7 @@ from itertools import islice, product
 
 from takelark.speech.numbers import is_inside_number
 from takelark.speech.script import Script
+from takelark.speech.slots import Token, list_texts
 from takelark.speech.tokens import copy_punctuation, get_key, list_keys
 
 MAX_PHRASE_TOKEN_COUNT = 10
@@ -17,13 +18,16 @@ def index_spellings(script: Script) -> dict[str, str]:
     return spellings | {get_key(token): token for token in script.tokens}
 
 
-def respell_tokens(tokens: Sequence[str], spellings: Mapping[str, str]) -> list[str]:
+def respell_tokens(tokens: Sequence[Token], spellings: Mapping[str, str]) -> list[Token]:
     """Turns "four dollars fifty" into the script's "$4.50", and "sour dough" into "sourdough"."""
+    texts = list_texts(tokens)
     respelled = []
     index = 0
     while index < len(tokens):
-        token, index = _read_next_token(tokens, index, spellings)
-        respelled.append(token)
+        text, end_index = _read_next_token(texts, index, spellings)
+        confidence = min(token.confidence for token in tokens[index:end_index])
+        respelled.append(Token(text, confidence=confidence))
+        index = end_index
     return respelled
 
 

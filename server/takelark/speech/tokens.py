@@ -4,6 +4,8 @@ import re
 from collections.abc import Iterable
 from functools import lru_cache
 
+from rapidfuzz.distance import Levenshtein
+
 from takelark.speech.spoken_forms import list_spoken_forms
 
 # Longer runs of characters, such as pasted links, are not read aloud.
@@ -34,6 +36,16 @@ def get_key(token: str) -> str:
 
 def join_keys(tokens: Iterable[str]) -> str:
     return "".join(get_key(token) for token in tokens)
+
+
+def pair_tokens(tokens: Iterable[str], other_tokens: Iterable[str]) -> dict[int, int]:
+    """Aligns two texts, and maps the index of each shared token to its index in `other_tokens`."""
+    edits = Levenshtein.editops(list(map(get_key, tokens)), list(map(get_key, other_tokens)))
+    return {
+        block.a + offset: block.b + offset
+        for block in edits.as_matching_blocks()
+        for offset in range(block.size)
+    }
 
 
 def strip_punctuation(token: str) -> str:

@@ -2,26 +2,25 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import partial
 from itertools import chain
 from pathlib import Path
 
 from takelark.speech.alignment import Aligner, TimedToken
-from takelark.speech.audio import (
-    Samples,
-    TimeRange,
-    decode_audio,
-    get_duration_ms,
-    slice_samples,
-)
+from takelark.speech.audio import Samples, TimeRange, decode_audio, get_duration_ms
+from takelark.speech.configured_model import apply_configured_model
 from takelark.speech.cut_bounds import find_cut_ranges
 from takelark.speech.figures import verify_figures
 from takelark.speech.guidance import build_slots
 from takelark.speech.language import discard_invented_text
+from takelark.speech.phrase_scores import PhraseScorer
 from takelark.speech.punctuation import punctuate_tokens
-from takelark.speech.recognition import open_recognizer, recognize_text
+from takelark.speech.recognition import RecognizedUtterance, recognize_utterance
+from takelark.speech.rescoring import rescore_slots
 from takelark.speech.script import parse_script
 from takelark.speech.settings import SpeechSettings
-from takelark.speech.tokens import is_filler, split_tokens
+from takelark.speech.tokens import is_filler
+from takelark.speech.transcriber import BUNDLED_MODEL_DIRECTORY
 from takelark.speech.uncertainty import find_uncertain_tokens
 from takelark.speech.vocabulary import offer_name
 from takelark.speech.voice_activity import Utterance, detect_voice, group_utterances
@@ -35,8 +34,7 @@ class Recognition:
     """The result of the stages that do not depend on the script."""
 
     samples: Samples
-    utterances: list[Utterance]
-    tokens_by_utterance: list[list[str]]
+    utterances: list[RecognizedUtterance]
 
 
 def transcribe_file(
@@ -56,32 +54,36 @@ def transcribe_file(
 def transcribe_samples(
     samples: Samples, script: str, vocabulary: Sequence[str], settings: SpeechSettings
 ) -> list[Word]:
-    return align_words(recognize_speech(samples, settings), script, vocabulary, settings)
+    return align_words(recognize_speech(samples, settings), script, vocabulary)
 
 
 def recognize_speech(samples: Samples, settings: SpeechSettings) -> Recognition:
-    utterances = group_utterances(detect_voice(samples), get_duration_ms(samples))
-    with open_recognizer(settings) as recognizer:
-        texts = [
-            recognize_text(recognizer, slice_samples(samples, utterance.time_range))
-            for utterance in utterances
-        ]
-    return Recognition(samples, utterances, [split_tokens(text) for text in texts])
+    utterances = [
+        recognize_utterance(samples, utterance)
+        for utterance in group_utterances(detect_voice(samples), get_duration_ms(samples))
+    ]
+    if settings.speech_model_directory != BUNDLED_MODEL_DIRECTORY:
+        utterances = apply_configured_model(samples, utterances, settings)
+    return Recognition(samples, utterances)
 
 
 def align_words(
-    recognition: Recognition, script: str, vocabulary: Sequence[str], settings: SpeechSettings
+    recognition: Recognition, script: str, vocabulary: Sequence[str] = ()
 ) -> list[Word]:
     samples, utterances = recognition.samples, recognition.utterances
-    slots_by_utterance = build_slots(recognition.tokens_by_utterance, parse_script(script))
+    slots_by_utterance = build_slots([item.tokens for item in utterances], parse_script(script))
     aligner = Aligner()
     tokens_by_utterance = []
     for utterance, slots in zip(utterances, slots_by_utterance, strict=True):
         for name in vocabulary:
             slots = offer_name(slots, name, aligner.decoder)
-        aligned_tokens = aligner.align_slots(samples, utterance, slots)
-        tokens_by_utterance.append(verify_figures(aligner, samples, utterance, aligned_tokens))
-    tokens_by_utterance = discard_invented_text(samples, utterances, tokens_by_utterance, settings)
+        scorer = PhraseScorer(utterance.audio)
+        align_slots = partial(aligner.align_slots, samples, utterance)
+        aligned_tokens = align_slots(rescore_slots(slots, scorer, aligner.decoder))
+        tokens_by_utterance.append(verify_figures(aligned_tokens, scorer, align_slots))
+    tokens_by_utterance = discard_invented_text(
+        samples, utterances, tokens_by_utterance, aligner.decoder
+    )
     if not any(tokens_by_utterance):
         return []
     tokens = punctuate_tokens(list(chain.from_iterable(tokens_by_utterance)))
@@ -103,7 +105,9 @@ def find_unrecognized_speech(
             if voice.start_ms < end_ms and voice.end_ms > start_ms
         ]
         if any(overlap.duration_ms >= MIN_UNRECOGNIZED_SPEECH_MS for overlap in overlaps):
-            unrecognized.append(TimedToken("", overlaps[0].start_ms, overlaps[-1].end_ms))
+            unrecognized.append(
+                TimedToken("", start_ms=overlaps[0].start_ms, end_ms=overlaps[-1].end_ms)
+            )
     return unrecognized
 
 

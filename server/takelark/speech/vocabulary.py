@@ -5,17 +5,17 @@ from dataclasses import dataclass
 from itertools import product
 
 from pocketsphinx import Decoder
-from rapidfuzz.distance import Indel, LCSseq
+from rapidfuzz.distance import Indel
 
-from takelark.speech.alignment import Candidate, Slot
-from takelark.speech.pronunciation import list_pronunciations
-from takelark.speech.spoken_forms import combine_variants, list_spoken_forms
+from takelark.speech.pronunciation import list_phone_sequences
+from takelark.speech.slots import Candidate, Slot, create_written_candidate
 from takelark.speech.tokens import copy_punctuation, join_keys, split_tokens, strip_punctuation
 
-MIN_PHONE_SIMILARITY = 0.55
-# Short names resemble too many ordinary words, so only further shared phones favour a name.
-NEUTRAL_PHONE_COUNT = 3
-PENALTY_PER_SHARED_PHONE = 8
+MIN_PHONE_SIMILARITY = 0.5
+# Unlike the script's next word, a name is improbable at any one position.
+NAME_PENALTY = 170
+# Words that sound exactly like a name of this length are the name. "Need" is not "Knead".
+MIN_DISTINCTIVE_PHONE_COUNT = 5
 # How many more tokens than the name has the recogniser may have written for it.
 MAX_EXTRA_TOKEN_COUNT = 2
 # The recogniser writes these endings of a name as "'s".
@@ -34,12 +34,11 @@ def offer_name(slots: Sequence[Slot], name: str, decoder: Decoder) -> list[Slot]
     name_tokens = split_tokens(name)
     if not name_tokens:
         return list(slots)
-    pronunciations = combine_variants(list_pronunciations(decoder, token) for token in name_tokens)
-    name_variants = [pronunciation.split() for pronunciation in pronunciations]
+    name_variants = list_phone_sequences(decoder, name_tokens)
     phones_by_index = {
-        index: list_pronunciations(decoder, slot[0].tokens[0])[0].split()
+        index: list_phone_sequences(decoder, slot[0].texts)[0]
         for index, slot in enumerate(slots)
-        if len(slot) == 1 and not slot[0].is_written
+        if len(slot) == 1 and not slot[0].tokens[0].is_written
     }
     mentions = []
     token_counts = range(1, len(name_tokens) + MAX_EXTRA_TOKEN_COUNT + 1)
@@ -47,26 +46,17 @@ def offer_name(slots: Sequence[Slot], name: str, decoder: Decoder) -> list[Slot]
         indexes = range(start_index, start_index + token_count)
         if not all(index in phones_by_index for index in indexes):
             continue
-        phrase = [slots[index][0].tokens[0] for index in indexes]
+        recognized = Candidate([slots[index][0].tokens[0] for index in indexes])
+        texts = _inflect_name(name_tokens, recognized.texts[-1])
+        written = create_written_candidate(texts, NAME_PENALTY)
         phones = [phone for index in indexes for phone in phones_by_index[index]]
-        written = Candidate(_inflect_name(name_tokens, phrase[-1]), is_written=True)
-        similarity, name_phones = max(
-            (Indel.normalized_similarity(phones, variant), variant) for variant in name_variants
-        )
-        shared_phone_count = LCSseq.similarity(phones, name_phones)
-        if _is_in_dictionary(phrase, decoder):
-            shared_phone_count -= NEUTRAL_PHONE_COUNT
-        advantage = PENALTY_PER_SHARED_PHONE * shared_phone_count
-        if join_keys(phrase) == join_keys(written.tokens):
+        similarity = max(Indel.normalized_similarity(phones, variant) for variant in name_variants)
+        is_homophone = similarity == 1 and len(phones) >= MIN_DISTINCTIVE_PHONE_COUNT
+        if is_homophone or join_keys(recognized.texts) == join_keys(texts):
             mentions.append(Mention(indexes, 1, [written]))
-        elif similarity >= MIN_PHONE_SIMILARITY and advantage > 0:
-            mentions.append(Mention(indexes, similarity, [Candidate(phrase, advantage), written]))
+        elif similarity >= MIN_PHONE_SIMILARITY:
+            mentions.append(Mention(indexes, similarity, [recognized, written]))
     return _replace_slots(slots, mentions)
-
-
-def _is_in_dictionary(tokens: Sequence[str], decoder: Decoder) -> bool:
-    words = (word for token in tokens for word in list_spoken_forms(token)[0].split())
-    return all(map(decoder.lookup_word, words))
 
 
 def _inflect_name(name_tokens: Sequence[str], last_recognized_token: str) -> list[str]:

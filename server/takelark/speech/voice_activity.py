@@ -29,7 +29,8 @@ TYPICAL_PEAK_PERCENTILE = 90
 TYPICAL_PEAK_HEADROOM = 2
 # Protects the speech in a block that is mostly silent.
 MAX_CLIPPING_RATIO = 20
-UTTERANCE_PAUSE_MS = 500
+# Moonshine makes more errors in a fragment than in a whole sentence.
+UTTERANCE_PAUSE_MS = 1000
 MIN_UTTERANCE_MS = 150
 MAX_UTTERANCE_MS = 12_000
 UTTERANCE_PADDING_MS = 250

@@ -1,21 +1,23 @@
+from dataclasses import replace
+from functools import partial
+
 import pytest
 
-from takelark.speech.alignment import Aligner, Candidate
-from takelark.speech.audio import TimeRange, decode_audio, get_duration_ms
+from takelark.speech.alignment import Aligner
 from takelark.speech.figures import list_confusable_figures, verify_figures
-from takelark.speech.voice_activity import Utterance
-from tests.fixtures.speech import CLIP_DIRECTORY
+from takelark.speech.phrase_scores import PhraseScorer
+from takelark.speech.slots import create_fixed_slots
+from tests.fixtures.speech import build_recognized_tokens, load_clip, recognize_clip
 
 
 def verify_price(price, is_written):
     """The clip says "Coffee is three fifteen all morning"."""
-    samples = decode_audio(CLIP_DIRECTORY / "fifteen.m4a")
-    time_range = TimeRange(0, get_duration_ms(samples))
-    utterance = Utterance(time_range, [time_range])
-    aligner = Aligner()
-    candidate = Candidate(f"Coffee is {price} all morning".split(), is_written=is_written)
-    tokens = aligner.align_slots(samples, utterance, [[candidate]])
-    return verify_figures(aligner, samples, utterance, tokens)[2]
+    utterance = recognize_clip("fifteen")
+    align_slots = partial(Aligner().align_slots, load_clip("fifteen"), utterance)
+    tokens = build_recognized_tokens(f"Coffee is {price} all morning")
+    tokens[2] = replace(tokens[2], is_written=is_written)
+    timed_tokens = align_slots(create_fixed_slots(tokens))
+    return verify_figures(timed_tokens, PhraseScorer(utterance.audio), align_slots)[2]
 
 
 @pytest.mark.parametrize(
@@ -37,16 +39,16 @@ def test_teens_and_tens_are_confusable(token, expected):
 def test_figure_that_fits_the_audio_is_confirmed():
     token = verify_price("$3.15", is_written=True)
 
-    assert (token.text, token.is_unconfirmed_figure) == ("$3.15", False)
+    assert (token.text, token.is_doubtful_figure) == ("$3.15", False)
 
 
 def test_script_figure_that_the_audio_contradicts_is_replaced_and_marked():
     token = verify_price("$3.50", is_written=True)
 
-    assert (token.text, token.is_unconfirmed_figure) == ("$3.15", True)
+    assert (token.text, token.is_doubtful_figure) == ("$3.15", True)
 
 
 def test_recognized_figure_that_the_audio_contradicts_is_only_marked():
     token = verify_price("$3.50", is_written=False)
 
-    assert (token.text, token.is_unconfirmed_figure) == ("$3.50", True)
+    assert (token.text, token.is_doubtful_figure) == ("$3.50", True)

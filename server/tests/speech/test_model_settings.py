@@ -3,11 +3,11 @@ import shutil
 
 import pytest
 
-from takelark.speech.recognition import SpeechModelError, check_speech_model
+from takelark.speech.configured_model import SpeechModelError, check_speech_model, replace_tokens
 from takelark.speech.settings import SpeechSettings
 from takelark.speech.transcriber import BUNDLED_MODEL_DIRECTORY
 from takelark.speech.transcription import transcribe_file
-from tests.fixtures.speech import CLIP_DIRECTORY
+from tests.fixtures.speech import CLIP_DIRECTORY, build_recognized_tokens
 
 
 def test_model_is_loaded_from_the_configured_directory(tmp_path, monkeypatch):
@@ -16,6 +16,18 @@ def test_model_is_loaded_from_the_configured_directory(tmp_path, monkeypatch):
 
     assert SpeechSettings().speech_model_directory == model_directory
     assert transcribe_file(CLIP_DIRECTORY / "fifty.m4a")
+
+
+def test_text_of_the_configured_model_replaces_the_bundled_models():
+    tokens = replace_tokens(build_recognized_tokens("We make bread"), "We bake bread")
+
+    assert [token.text for token in tokens] == ["We", "bake", "bread"]
+
+
+def test_only_tokens_on_which_both_models_agree_are_certain():
+    tokens = replace_tokens(build_recognized_tokens("We make bread"), "We bake bread")
+
+    assert [token.confidence == 1 for token in tokens] == [True, False, True]
 
 
 def test_missing_directory_fails_at_start_up_and_names_the_setting(tmp_path, monkeypatch):

@@ -66,9 +66,16 @@ class TestUnrecognizedSpeech:
     UTTERANCE = Utterance(TimeRange(0, 2000), [TimeRange(200, 1800)])
 
     def test_voice_under_no_word_becomes_an_empty_token(self):
-        tokens = find_unrecognized_speech(self.UTTERANCE, [TimedToken("Hello", 200, 1000)])
+        tokens = find_unrecognized_speech(
+            self.UTTERANCE, [TimedToken("Hello", start_ms=200, end_ms=1000)]
+        )
 
-        assert tokens == [TimedToken("", 1000, 1800)]
+        assert tokens == [TimedToken("", start_ms=1000, end_ms=1800)]
 
     def test_decay_after_a_word_is_ignored(self):
-        assert find_unrecognized_speech(self.UTTERANCE, [TimedToken("Hello", 200, 1700)]) == []
+        assert (
+            find_unrecognized_speech(
+                self.UTTERANCE, [TimedToken("Hello", start_ms=200, end_ms=1700)]
+            )
+            == []
+        )

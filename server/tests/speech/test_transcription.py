@@ -10,14 +10,19 @@ import pytest
 import dev.demo
 from benchmarks.speech.cut_rendering import build_timelines, list_kept_words, render_samples
 from benchmarks.speech.scoring import normalize_words
-from benchmarks.speech.signals import NOISE_SOURCES, add_noise, generate_noise, write_video
-from takelark.speech.audio import decode_audio
+from benchmarks.speech.signals import (
+    NOISE_SOURCES,
+    add_noise,
+    generate_noise,
+    join_with_pauses,
+    write_video,
+)
 from takelark.speech.settings import SpeechSettings
 from takelark.speech.transcript import build_transcript
 from takelark.speech.transcription import transcribe_file, transcribe_samples
 from takelark.speech.voice_activity import detect_voice
 from tests.fixtures.media import generate_solid_video
-from tests.fixtures.speech import CLIP_DIRECTORY, get_cut_text, get_kept_text, join_text
+from tests.fixtures.speech import get_cut_text, get_kept_text, join_text, load_clip
 
 DEMO_DIRECTORY = Path(dev.demo.__file__).parent
 TAKE_PATH = DEMO_DIRECTORY / "media" / "take.mp4"
@@ -25,10 +30,6 @@ SCRIPT_LINES = json.loads((DEMO_DIRECTORY / "content.json").read_text())["script
 SCRIPT = "\n".join(SCRIPT_LINES)
 PRICE_LINE = "Loaves are $4.50 until 11"
 SCOTTISH_LINE = "Our little shop sells fresh bread and coffee every morning."
-
-
-def load_clip(name):
-    return decode_audio(CLIP_DIRECTORY / f"{name}.m4a")
 
 
 def transcribe_audio(samples, script="", vocabulary=()):
@@ -88,6 +89,11 @@ class TestScript:
 
         assert join_text(words) == SCOTTISH_LINE
 
+    def test_similar_word_is_captioned_as_said(self):
+        words = transcribe_audio(load_clip("scottish"), SCOTTISH_LINE.replace("morning", "evening"))
+
+        assert join_text(words) == SCOTTISH_LINE
+
     def test_skipped_line_is_not_captioned(self):
         words = transcribe_audio(load_clip("price"), f"Good morning!\n{PRICE_LINE}\nSee you soon.")
 
@@ -104,6 +110,9 @@ class TestScript:
     def test_brand_name_is_spelled_without_a_script(self):
         assert "Brytewell" in join_text(transcribe_audio(load_clip("brand"), "", ["Brytewell"]))
 
+    def test_common_word_that_sounds_like_a_short_name_is_kept(self):
+        assert "bread" in join_text(transcribe_audio(load_clip("scottish"), "", ["Bred"]))
+
 
 class TestLanguage:
     @pytest.mark.parametrize("name", NOISE_SOURCES)
@@ -115,6 +124,13 @@ class TestLanguage:
     @pytest.mark.parametrize("script", ["", SCRIPT], ids=["no script", "script"])
     def test_another_language_gives_no_words(self, script):
         assert transcribe_audio(load_clip("german"), script) == []
+
+    def test_english_beside_another_language_is_captioned_alone(self):
+        clips = [load_clip(name) for name in ("german", "scottish", "german")]
+
+        words = transcribe_audio(join_with_pauses(clips, pause_ms=1500))
+
+        assert join_text(words) == f"_ {SCOTTISH_LINE} _"
 
     @pytest.mark.parametrize("sample_count", [0, 1, 600, 16_000])
     def test_silence_gives_no_words(self, sample_count):
