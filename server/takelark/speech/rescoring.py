@@ -23,6 +23,7 @@ MAX_DOUBT = 1.2
 SUBSTITUTION_WEIGHT = 25
 # Offsets Moonshine's bias against rare words, which have more subwords.
 SUBWORD_WEIGHT = 37
+MAX_SUBWORDS_PER_TOKEN = 6
 # Moonshine rejects an unusual spelling even if it sounds right, as "Knead" does for "need".
 MAX_LOG_PROBABILITY_LOSS_PER_PHONE = 12
 
@@ -65,4 +66,7 @@ def _count_phone_edits(decoder: Decoder, left: Candidate, right: Candidate) -> i
 
 def _count_subwords(candidate: Candidate) -> int:
     """A figure counts as one, although each of its digits is a subword."""
-    return sum(1 if is_number(text) else len(encode_phrase([text])) for text in candidate.texts)
+    return sum(
+        1 if is_number(text) else min(len(encode_phrase([text])), MAX_SUBWORDS_PER_TOKEN)
+        for text in candidate.texts
+    )

@@ -34,6 +34,10 @@ def test_script_word_that_was_not_said_is_not_preferred(decoder):
     assert get_advantage(decoder, recognized="coffee", written="tea") < 0
 
 
+def test_long_token_is_not_preferred_for_its_length(decoder):
+    assert get_advantage(decoder, recognized="coffee", written="Sooooooooooooooooooooooooooooo") < 0
+
+
 def test_unusual_spelling_of_the_same_sounds_is_preferred(decoder):
     assert get_advantage(decoder, recognized="coffee", written="Kawfee") > 0
 
