@@ -18,6 +18,8 @@ from takelark.speech.recognition import RecognizedUtterance
 from takelark.speech.slots import Token
 from takelark.speech.tokens import get_key
 
+# What Moonshine writes, with confidence, for a breath or a click.
+SILENCE_KEY = "you"
 LEVEL_FRAME_MS = 20
 MAX_DYNAMIC_RANGE_DB = 35
 MIN_LOG_PROBABILITY_PER_SECOND = -8
@@ -51,7 +53,7 @@ def discard_invented_text(
     evidence = {
         index: _measure_evidence(samples, utterances[index], tokens, decoder)
         for index, tokens in enumerate(tokens_by_utterance)
-        if tokens and utterances[index].tokens
+        if tokens and utterances[index].tokens and not _is_silence_text(tokens)
     }
     if not evidence:
         return [[] for _ in tokens_by_utterance]
@@ -68,6 +70,10 @@ def discard_invented_text(
         return is_written or evidence[index] >= MIN_EVIDENCE_IN_ENGLISH_FILE
 
     return [tokens if is_english(i, tokens) else [] for i, tokens in enumerate(tokens_by_utterance)]
+
+
+def _is_silence_text(tokens: Sequence[Token]) -> bool:
+    return len(tokens) == 1 and get_key(tokens[0].text) == SILENCE_KEY and not tokens[0].is_written
 
 
 def _measure_evidence(

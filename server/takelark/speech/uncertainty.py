@@ -23,7 +23,9 @@ MIN_WRITTEN_SCORE = -3.5
 
 def find_uncertain_tokens(tokens: Sequence[TimedToken]) -> set[TimedToken]:
     """Returns doubtful figures, and the words that the aligner or Moonshine scores low."""
-    confidences = [1 if token.is_written else token.confidence for token in tokens]
+    confidences = [
+        1 if token.is_written or is_filler(token.text) else token.confidence for token in tokens
+    ]
     combined = _smooth_values(confidences, [1] * len(tokens))
     scores = _list_alignment_scores(tokens)
     combined += SCORE_WEIGHT * (scores - TYPICAL_SCORE)

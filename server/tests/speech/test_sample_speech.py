@@ -6,6 +6,7 @@ from benchmarks.speech.corpus import Inputs, select_set
 from benchmarks.speech.rejection import VIDEOS_WITHOUT_ENGLISH
 from benchmarks.speech.scoring import count_word_errors
 from benchmarks.speech.signals import add_noise
+from takelark.speech.tokens import get_key
 from takelark.speech.transcription import transcribe_file, transcribe_samples
 
 
@@ -22,6 +23,13 @@ def measure_word_error(transcript, words):
 @pytest.mark.parametrize("name", VIDEOS_WITHOUT_ENGLISH)
 def test_video_without_english_gives_no_words(sample_data_directory, name):
     assert transcribe_file(sample_data_directory / name) == []
+
+
+def test_noise_before_speech_is_not_captioned(inputs):
+    clips = select_set(inputs.clips, "spontaneous")
+    clip = next(clip for clip in clips if clip.transcript.startswith("alright"))
+
+    assert get_key(transcribe_file(clip.file)[0].text) != "you"
 
 
 def test_script_read_as_written_has_almost_no_errors(inputs):

@@ -64,6 +64,12 @@ class TestUncertainty:
 
         assert find_uncertain_tokens(tokens) == {tokens[2]}
 
+    def test_filler_that_only_the_aligner_found_leaves_its_neighbors_certain(self):
+        tokens = [replace(token, confidence=0.85) for token in build_tokens("We are um open now")]
+        tokens[2] = replace(tokens[2], confidence=0)
+
+        assert find_uncertain_tokens(tokens) == set()
+
     def test_figure_that_only_the_script_has_is_uncertain(self):
         tokens = build_tokens("We close at 5 today", is_written=True)
         tokens[3] = replace(tokens[3], confidence=0)
