@@ -15,14 +15,19 @@ import PendingFootageHint from '../PendingFootageHint';
 import InlineChip from './InlineChip';
 import UsageHint from './UsageHint';
 
+const MIN_SHOWN_DURATION_MS = 1000;
+
 const formatAutoCut = ({removedMs, retakeCount, pauseCount}) => {
   const removedParts = [
     retakeCount > 0 && formatCount(retakeCount, 'retake'),
     pauseCount > 0 && formatCount(pauseCount, 'pause'),
   ].filter(Boolean);
-  return removedParts.length > 0
-    ? `Auto-cut removed ${formatDuration(removedMs)} · ${removedParts.join(', ')}`
-    : 'No retakes or long pauses removed';
+  if (removedParts.length === 0) {
+    return 'No retakes or long pauses removed';
+  }
+  const duration =
+    removedMs >= MIN_SHOWN_DURATION_MS ? `${formatDuration(removedMs)} · ` : '';
+  return `Auto-cut removed ${duration}${removedParts.join(', ')}`;
 };
 
 const TranscriptSummary = ({
