@@ -33,6 +33,13 @@ test('in fluent speech, the picture is cut at the nearest frames', () => {
   ]);
 });
 
+test('a kept word that is shorter than a frame is captioned', () => {
+  const {timeline} = applyOperations(createFluentInputs([0, 385, 415, 1000]));
+
+  const elements = timeline.graphics.flatMap(graphic => graphic.elements);
+  expect(elements.map(element => element.text)).toContain('a');
+});
+
 test.each([
   ['in the deleted word', 420, 610],
   ['in its neighbours', 410, 620],

@@ -1,6 +1,6 @@
 // A token is one measured caption word. It shows from `startFrame` to `endFrame`, and is
 // spoken from `spokenFrame`.
-import {convertMsToFrames, getEndFrame, hasFrames} from '../frames';
+import {convertMsToFrames, getEndFrame} from '../frames';
 import {mapSourceFrame} from '../timeMapping';
 import {getLineWidthEm, measureWords, wrapGreedily} from './text';
 
@@ -49,7 +49,7 @@ const createTokens = (span, nextWord, {font, isUppercase, wrapping}) => {
     widthEm,
     breakCost:
       index === words.length - 1 ? getBreakCost(span.word, nextWord) : 0,
-    isKept: hasFrames(span),
+    isKept: !span.word.isDeleted,
     startFrame: index === 0 ? span.startFrame : getSpokenFrame(index),
     spokenFrame: getSpokenFrame(index),
     endFrame: index === words.length - 1 ? endFrame : getSpokenFrame(index + 1),
