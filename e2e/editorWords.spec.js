@@ -1,4 +1,3 @@
-const {convertMsToFrames} = require('../tools/timeline/frames');
 const {getButton, pressButton} = require('./support/controls');
 const {
   SHORT_FOOTAGE,
@@ -19,10 +18,6 @@ const {BRAND, expect, test} = require('./support/fixtures');
 const {captureScreen} = require('./support/screens');
 
 const MIN_FRAME_BRIGHTNESS = 100;
-
-/** A word between two frames is captioned, but the highlight passes over it. */
-const canBeHighlighted = ({cutStartMs, cutEndMs}) =>
-  convertMsToFrames(cutStartMs) < convertMsToFrames(cutEndMs);
 
 /** Plays the preview until it shows `lastText`, and resolves with all the text that it showed. */
 const playPreviewUntil = async (page, lastText) => {
@@ -84,9 +79,7 @@ test('acceptance check 5: word deletion', async ({page, owner}) => {
     expect(heardText).not.toContain('taste');
   });
   await test.step('the exported captions have one word fewer', () => {
-    const autoCutWordCount = words.filter(
-      word => !word.cutReason && canBeHighlighted(word),
-    ).length;
+    const autoCutWordCount = words.filter(word => !word.cutReason).length;
     expect(countCaptionedWords(videoPath)).toBe(autoCutWordCount - 1);
   });
   await test.step('no exported frame is black', () => {

@@ -71,13 +71,24 @@ const createPlates = (lineRects, sizePx, {style: {plate}, palette}) => {
   );
 };
 
+/** A word that is shorter than a frame takes one from the next, so the highlight skips no word. */
+const getActiveStart = (tokens, index, range) => {
+  if (index === 0) {
+    return 0;
+  }
+  const spokenStart = tokens[index].spokenFrame - range.startFrame;
+  const earliestStart = getActiveStart(tokens, index - 1, range) + 1;
+  return Math.min(Math.max(spokenStart, earliestStart), range.frameCount);
+};
+
 /** A word stays active until the next one is spoken, so the highlight never blinks off. */
-const getPhases = (tokens, index, {startFrame, frameCount}) => {
-  const activeStart = index === 0 ? 0 : tokens[index].spokenFrame - startFrame;
+const getPhases = (tokens, index, range) => {
+  const {frameCount} = range;
+  const activeStart = getActiveStart(tokens, index, range);
   const activeEnd =
     index === tokens.length - 1
       ? frameCount
-      : tokens[index + 1].spokenFrame - startFrame;
+      : getActiveStart(tokens, index + 1, range);
   return {
     upcoming: createRange(0, activeStart),
     active: createRange(activeStart, activeEnd),
